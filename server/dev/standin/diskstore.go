@@ -1,0 +1,37 @@
+package standin
+
+import (
+	"context"
+	"errors"
+	"io/fs"
+	"net/url"
+	"os"
+	"path/filepath"
+)
+
+// DiskStore keeps each object as one file in an existing directory.
+type DiskStore struct {
+	Directory string
+}
+
+// PutObject implements asset.ObjectStore.
+func (s DiskStore) PutObject(_ context.Context, key, _ string, content []byte) error {
+	return os.WriteFile(s.getPath(key), content, 0o600)
+}
+
+// GetObject implements asset.ObjectStore.
+func (s DiskStore) GetObject(_ context.Context, key string) ([]byte, error) {
+	return os.ReadFile(s.getPath(key))
+}
+
+// DeleteObject implements asset.ObjectStore.
+func (s DiskStore) DeleteObject(_ context.Context, key string) error {
+	if err := os.Remove(s.getPath(key)); !errors.Is(err, fs.ErrNotExist) {
+		return err
+	}
+	return nil
+}
+
+func (s DiskStore) getPath(key string) string {
+	return filepath.Join(s.Directory, url.PathEscape(key))
+}

@@ -1,0 +1,111 @@
+package repository
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"siteslip/server/internal/account"
+)
+
+type accountRow struct {
+	ID    uuid.UUID
+	Email string
+}
+
+func (accountRow) TableName() string { return "accounts" }
+
+// ReplaceCode implements account.Repository.
+func (r *Repository) ReplaceCode(ctx context.Context, email string, codeHash []byte, lifetime time.Duration) error {
+	return r.db.WithContext(ctx).Table("sign_in_codes").
+		Clauses(clause.OnConflict{
+			Columns:   []clause.Column{{Name: "email"}},
+			DoUpdates: clause.AssignmentColumns([]string{"code_hash", "attempt_count", "expires_at"}),
+		}).
+		Create(map[string]any{"email": email, "code_hash": codeHash, "attempt_count": 0, "expires_at": addToNow(lifetime)}).Error
+}
+
+// RecordAttempt implements account.Repository.
+func (r *Repository) RecordAttempt(ctx context.Context, email string) (account.SignInCode, error) {
+	var code account.SignInCode
+	result := r.db.WithContext(ctx).Model(&code).Clauses(clause.Returning{}).
+		Where("email = ? AND expires_at > now()", email).
+		Update("attempt_count", gorm.Expr("attempt_count + 1"))
+	if result.Error == nil && result.RowsAffected == 0 {
+		return code, account.ErrExpiredCode
+	}
+	return code, result.Error
+}
+
+// RedeemCode implements account.Repository.
+func (r *Repository) RedeemCode(ctx context.Context, code account.SignInCode, expiresAt time.Time) (account.Session, bool, error) {
+	newAccountID := uuid.New()
+	session := account.Session{ID: uuid.New(), ExpiresAt: expiresAt}
+	err := r.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		deletion := tx.Delete(&account.SignInCode{}, "email = ? AND code_hash = ?", code.Email, code.CodeHash)
+		if deletion.Error != nil {
+			return deletion.Error
+		}
+		if deletion.RowsAffected == 0 {
+			return account.ErrExpiredCode
+		}
+		// The no-op update locks an existing account and makes RETURNING yield its id.
+		row := accountRow{ID: newAccountID, Email: code.Email}
+		upsert := clause.OnConflict{Columns: []clause.Column{{Name: "email"}}, DoUpdates: clause.AssignmentColumns([]string{"email"})}
+		if err := tx.Clauses(upsert, clause.Returning{Columns: []clause.Column{{Name: "id"}}}).Create(&row).Error; err != nil {
+			return err
+		}
+		session.AccountID = row.ID
+		return tx.Create(&session).Error
+	})
+	return session, session.AccountID != newAccountID, err
+}
+
+// CheckSession implements account.Repository.
+func (r *Repository) CheckSession(ctx context.Context, session account.Session) error {
+	db := r.db.WithContext(ctx)
+	var isOpen bool
+	err := db.Raw("SELECT EXISTS (SELECT FROM sessions WHERE id = ? AND account_id = ? AND expires_at > now())",
+		session.ID, session.AccountID).Row().Scan(&isOpen)
+	if err != nil || isOpen {
+		return err
+	}
+	var isDeleted bool
+	if err := db.Raw("SELECT EXISTS (SELECT FROM deleted_accounts WHERE id = ?)", session.AccountID).Row().Scan(&isDeleted); err != nil {
+		return err
+	}
+	if isDeleted {
+		return account.ErrDeleted
+	}
+	return account.ErrUnauthorized
+}
+
+// DeleteSession implements account.Repository.
+func (r *Repository) DeleteSession(ctx context.Context, sessionID uuid.UUID) error {
+	return r.db.WithContext(ctx).Delete(&account.Session{}, "id = ?", sessionID).Error
+}
+
+// DeleteAccount implements account.Repository.
+func (r *Repository) DeleteAccount(ctx context.Context, accountID uuid.UUID, retention time.Duration) error {
+	// RedeemCode locks the code before the account, so deleting it under the account lock could deadlock.
+	err := r.db.WithContext(ctx).Delete(&account.SignInCode{}, "email = (SELECT email FROM accounts WHERE id = ?)", accountID).Error
+	if err != nil {
+		return err
+	}
+	return r.transactForAccount(ctx, accountID, func(tx *gorm.DB) error {
+		err := tx.Exec(`
+			INSERT INTO orphaned_objects (object_key, account_id, delete_after)
+			SELECT object_key, account_id, now() FROM assets WHERE account_id = ?`, accountID).Error
+		if err != nil {
+			return err
+		}
+		if err := tx.Table("deleted_accounts").Create(map[string]any{"id": accountID, "expires_at": addToNow(retention)}).Error; err != nil {
+			return err
+		}
+		// Sessions, assets and purchases follow by ON DELETE CASCADE.
+		return tx.Delete(&accountRow{}, "id = ?", accountID).Error
+	})
+}

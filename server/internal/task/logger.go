@@ -1,0 +1,23 @@
+package task
+
+import (
+	"fmt"
+	"log/slog"
+	"os"
+)
+
+// asynqLogger sends asynq's messages to the structured log.
+type asynqLogger struct {
+	logger *slog.Logger
+}
+
+func (l asynqLogger) Debug(args ...any) { l.logger.Debug(fmt.Sprint(args...)) }
+func (l asynqLogger) Info(args ...any)  { l.logger.Info(fmt.Sprint(args...)) }
+func (l asynqLogger) Warn(args ...any)  { l.logger.Warn(fmt.Sprint(args...)) }
+func (l asynqLogger) Error(args ...any) { l.logger.Error(fmt.Sprint(args...)) }
+
+// Fatal exits, as the asynq.Logger interface requires.
+func (l asynqLogger) Fatal(args ...any) {
+	l.Error(args...)
+	os.Exit(1)
+}
