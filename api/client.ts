@@ -1,0 +1,53 @@
+import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
+
+import type { components } from './schema.generated';
+
+export type ApiSchemas = components['schemas'];
+
+/** Where and as whom a request is sent. */
+export interface ApiConnection {
+  apiUrl: string;
+  token?: string | null;
+}
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+/** A failed request. `status` is null and `code` is `unreachable` when no reply came: offline or a timeout. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ApiSchemas['ErrorCode'] | 'unreachable',
+    readonly status: number | null,
+    readonly retryAfterSeconds: number | null = null,
+  ) {
+    super(`API request failed with code "${code}" and status ${status}`);
+    this.name = 'ApiError';
+  }
+}
+
+function createApiError(response: AxiosResponse<Partial<ApiSchemas['Error']> | undefined> | undefined): ApiError {
+  if (!response) return new ApiError('unreachable', null);
+  // A proxy's reply has no body in our error format.
+  return new ApiError(response.data?.code ?? 'internal_error', response.status, response.data?.retryAfterSeconds);
+}
+
+/** Sends one request. Rejects with `ApiError` on a failure status, a network failure or the timeout. */
+export async function sendRequest<Body>(
+  { apiUrl, token }: ApiConnection,
+  config: AxiosRequestConfig,
+): Promise<AxiosResponse<Body>> {
+  // On iOS axios's own `timeout` only limits idle time, so an abort bounds the whole request.
+  const abortController = new AbortController();
+  const timer = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
+  try {
+    return await axios.request<Body>({
+      ...config,
+      baseURL: apiUrl,
+      signal: abortController.signal,
+      headers: { ...config.headers, ...(token ? { Authorization: `Bearer ${token}` } : {}) },
+    });
+  } catch (error) {
+    throw isAxiosError(error) ? createApiError(error.response) : error;
+  } finally {
+    clearTimeout(timer);
+  }
+}

@@ -1,0 +1,15 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+export { RenderErrorScreen as ErrorBoundary } from '@/components/app/RenderErrorScreen';
+
+// A screen that is opened by a link has the tabs behind it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MainLayout(): ReactNode {
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+    </>
+  );
+}

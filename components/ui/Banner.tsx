@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { useLocalization } from '@/context/LocalizationContext';
+
+import { TONES, type Tone } from './Badge';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface BannerProps {
+  text: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress(): void };
+  onDismiss?(): void;
+}
+
+/** A notice inside a screen's content, with an optional way forward. */
+export function Banner({
+  text,
+  tone = 'info',
+  icon = 'information-circle',
+  action,
+  onDismiss,
+}: BannerProps): ReactNode {
+  const { t } = useLocalization();
+  const { className, color } = TONES[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      className={`flex-row gap-2.5 rounded-field pl-3.5 ${onDismiss ? '' : 'pr-3.5'} ${className}`}
+    >
+      <View className="pt-3">
+        <Icon name={icon} size={20} color={color} />
+      </View>
+      <View className={`flex-1 items-start pt-3 ${action ? '' : 'pb-3'}`}>
+        <Text size="detail" color={color}>
+          {text}
+        </Text>
+        {action && (
+          <Pressable
+            role="button"
+            onPress={action.onPress}
+            className="-mt-1.5 min-h-12 min-w-12 justify-center active:opacity-60"
+          >
+            <Text size="detail" weight="bold" color={color} className="underline">
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </View>
+      {onDismiss && <IconButton icon="close" size={20} color={color} label={t('common.close')} onPress={onDismiss} />}
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface ChipProps {
+  label: string;
+  /** Set on the options of a `ChipGroup`. Without it the chip is a plain button. */
+  isSelected?: boolean;
+  icon?: IconName;
+  /** Replaces the label for screen readers, to say what the icon shows. */
+  accessibilityLabel?: string;
+  onPress(): void;
+}
+
+/** A 36 pt pill inside a 48 pt touch target. */
+export function Chip({ label, isSelected, icon, accessibilityLabel, onPress }: ChipProps): ReactNode {
+  const color = isSelected ? 'onPrimary' : 'text';
+  return (
+    <Pressable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      aria-label={accessibilityLabel ?? label}
+      onPress={onPress}
+      className="min-h-12 min-w-12 justify-center active:opacity-70"
+    >
+      <View
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full px-3.5 ${isSelected ? 'bg-primary' : 'bg-surface-muted'}`}
+      >
+        {icon && <Icon name={icon} size={15} color={color} />}
+        <Text size="detail" weight="semibold" color={color}>
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+/** A single choice among chips. It scrolls sideways, through the 16 pt page margin of its parent. */
+export function ChipGroup({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={label} className="-mx-4">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-2 px-4"
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './Text';
+
+export function getFieldClassName({ hasError, isFocused }: { hasError: boolean; isFocused?: boolean }): string {
+  const idleBorder = isFocused ? 'border-primary' : 'border-border';
+  return `min-h-14 rounded-field border bg-surface ${hasError ? 'border-danger' : idleBorder}`;
+}
+
+/** The error under a field, or else its hint. */
+export function FieldMessage({ error, hint }: { error?: string; hint?: string }): ReactNode {
+  if (!error && !hint) return null;
+  return (
+    <View className="px-1 pt-1.5">
+      <Text role={error ? 'alert' : undefined} size="label" color={error ? 'danger' : 'textMuted'}>
+        {error ?? hint}
+      </Text>
+    </View>
+  );
+}

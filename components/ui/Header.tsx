@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useLocalization } from '@/context/LocalizationContext';
+import { goBack } from '@/hooks/navigation';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface HeaderProps {
+  title?: string;
+  /** `back` for a screen that was pushed, `close` for a form or an offer. */
+  exit?: 'back' | 'close';
+  /** An `IconButton` or a plain `Button`. */
+  action?: ReactNode;
+  onExit?(): void;
+}
+
+/** The top bar of a stack screen. */
+export function Header({ title, exit = 'back', action, onExit = goBack }: HeaderProps): ReactNode {
+  const { t } = useLocalization();
+  return (
+    <View className="min-h-14 flex-row items-center px-1">
+      <View className="min-w-12 grow basis-0 items-start">
+        <IconButton
+          icon={exit === 'back' ? 'chevron-back' : 'close'}
+          color="text"
+          label={t(`common.${exit}`)}
+          onPress={onExit}
+        />
+      </View>
+      {title ? (
+        <Text role="heading" weight="semibold" numberOfLines={2} className="max-w-[60%] shrink text-center">
+          {title}
+        </Text>
+      ) : null}
+      <View className="min-w-12 grow basis-0 items-end">{action}</View>
+    </View>
+  );
+}
+
+/** The large title of a tab, with a badge or a chip at its end. */
+export function TabHeader({ title, accessory }: { title: string; accessory?: ReactNode }): ReactNode {
+  return (
+    <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-2">
+      <Text role="heading" size="display" weight="bold" maxFontSizeMultiplier={1.5}>
+        {title}
+      </Text>
+      {accessory}
+    </View>
+  );
+}

@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+
+import { useLocalization } from '@/context/LocalizationContext';
+import { normalizeSearchText } from '@/domain/search';
+
+import { RowGroup } from './Card';
+import { Icon } from './Icon';
+import { Row, type RowProps } from './Row';
+import { SearchField } from './SearchField';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+export interface PickerOption<Value> extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'trailing'> {
+  value: Value;
+}
+
+interface PickerSheetProps<Value> {
+  title: string;
+  options: readonly PickerOption<Value>[];
+  value: Value;
+  isSearchable?: boolean;
+  onSelect(value: Value): void;
+  /** Also called just before `onSelect`. */
+  onClose(): void;
+}
+
+function OptionList<Value>({
+  title,
+  options,
+  value,
+  isSearchable,
+  onSelect,
+  onClose,
+}: PickerSheetProps<Value>): ReactNode {
+  const { t } = useLocalization();
+  const [searchText, setSearchText] = useState('');
+  const query = normalizeSearchText(searchText);
+  const matches = options.filter((option) =>
+    normalizeSearchText(`${option.title} ${option.subtitle ?? ''}`).includes(query),
+  );
+
+  return (
+    <>
+      {isSearchable && <SearchField placeholder={t('common.search')} value={searchText} onChangeText={setSearchText} />}
+      {matches.length === 0 ? (
+        <Text color="textMuted" className="py-8 text-center">
+          {t('common.noMatches')}
+        </Text>
+      ) : (
+        <RowGroup role="radiogroup" aria-label={title}>
+          {matches.map(({ value: optionValue, trailing, ...rowProps }) => (
+            <Row
+              key={String(optionValue)}
+              {...rowProps}
+              role="radio"
+              aria-checked={optionValue === value}
+              isEmphasized={optionValue === value}
+              trailing={optionValue === value ? <Icon name="checkmark-circle" /> : trailing}
+              onPress={() => {
+                onClose();
+                onSelect(optionValue);
+              }}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </>
+  );
+}
+
+/** A single choice from a list. */
+export function PickerSheet<Value extends string | number | null>(props: PickerSheetProps<Value>): ReactNode {
+  return (
+    <Sheet title={props.title} isFullHeight={props.isSearchable} onClose={props.onClose}>
+      <OptionList {...props} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { Pressable, View, type PressableProps } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-expanded'> {
+  title: string;
+  subtitle?: string | null;
+  /** Muted text at the end of the row, such as a setting's current value. */
+  value?: string | null;
+  icon?: IconName;
+  /** Replaces the icon, for an avatar or a tile. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  isEmphasized?: boolean;
+  isDestructive?: boolean;
+  onPress?(): void;
+}
+
+const ROW_CLASSES = 'min-h-[52px] flex-row items-center gap-3 px-4 py-3';
+
+/** A row of a `RowGroup` or a list. With `onPress` it is a button named by its text. */
+export function Row({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  hasChevron,
+  isEmphasized,
+  isDestructive,
+  onPress,
+  ...accessibilityProps
+}: RowProps): ReactNode {
+  const content = (
+    <>
+      {leading ?? (icon && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />)}
+      <View className="shrink grow">
+        <Text weight={isEmphasized ? 'semibold' : 'regular'} color={isDestructive ? 'danger' : 'text'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text size="detail" color="textMuted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text size="detail" color="textMuted" className="max-w-[40%] shrink-0 text-right">
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
+    </>
+  );
+  if (!onPress) return <View className={ROW_CLASSES}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className={`${ROW_CLASSES} active:bg-surface-muted`}
+      {...accessibilityProps}
+    >
+      {content}
+    </Pressable>
+  );
+}

@@ -1,0 +1,52 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useContext, type ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { useLocalization } from '@/context/LocalizationContext';
+
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { InsideSheetContext } from './SheetHost';
+import { useColors } from './theme';
+
+const MAX_QUERY_LENGTH = 200;
+
+interface SearchFieldProps {
+  placeholder: string;
+  value: string;
+  onChangeText(text: string): void;
+}
+
+export function SearchField({ placeholder, value, onChangeText }: SearchFieldProps): ReactNode {
+  const { t } = useLocalization();
+  const colors = useColors();
+  const Input = useContext(InsideSheetContext) ? BottomSheetTextInput : TextInput;
+  return (
+    <View className="flex-row items-center gap-2 rounded-field bg-surface-muted pl-3.5">
+      <Icon name="search" size={19} color="textMuted" />
+      <Input
+        role="searchbox"
+        aria-label={placeholder}
+        placeholder={placeholder}
+        placeholderTextColor={colors.textMuted}
+        value={value}
+        onChangeText={onChangeText}
+        maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={2}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        className="min-h-12 min-w-0 flex-1 p-0 font-inter text-[16px] text-text outline-none"
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          size={20}
+          color="textMuted"
+          label={t('common.clearSearch')}
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import { BottomSheetFooter, type BottomSheetBackgroundProps, type BottomSheetFooterProps } from '@gorhom/bottom-sheet';
+import { createContext, useContext, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+// The library's own handle and background carry English accessibility labels.
+export function SheetHandle(): ReactNode {
+  return <View className="mb-3 mt-2.5 h-[5px] w-10 self-center rounded-full bg-border" />;
+}
+
+export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={style} className="pointer-events-none rounded-t-bar bg-background" />;
+}
+
+export const FooterContext = createContext<ReactNode>(null);
+
+// A component defined inline would be remounted on each render, so the content arrives by context.
+export function SheetFooter(props: BottomSheetFooterProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <BottomSheetFooter {...props}>
+      <View className="gap-3 bg-background px-4 pt-3" style={{ paddingBottom: Math.max(bottom, 12) }}>
+        {useContext(FooterContext)}
+      </View>
+    </BottomSheetFooter>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+
+const SIZE_CLASSES = {
+  display: 'text-display tracking-[-0.6px]',
+  title: 'text-title tracking-[-0.3px]',
+  body: 'text-body',
+  detail: 'text-detail',
+  label: 'text-label',
+  caption: 'text-caption',
+};
+
+const WEIGHT_CLASSES = { regular: 'font-inter', semibold: 'font-inter-semibold', bold: 'font-inter-bold' };
+
+const COLOR_CLASSES = {
+  text: 'text-text',
+  textMuted: 'text-text-muted',
+  primary: 'text-primary',
+  onPrimary: 'text-on-primary',
+  onAccent: 'text-on-accent',
+  info: 'text-info',
+  success: 'text-success',
+  warning: 'text-warning',
+  danger: 'text-danger',
+  background: 'text-background',
+};
+
+const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
+const MAX_FONT_SCALE = 2;
+
+export type TextColor = keyof typeof COLOR_CLASSES;
+
+export interface TextProps extends NativeTextProps {
+  /** 30, 22, 16, 14, 13 or 12 pt. */
+  size?: keyof typeof SIZE_CLASSES;
+  weight?: keyof typeof WEIGHT_CLASSES;
+  color?: TextColor;
+  /** Uses tabular figures, so that amounts line up and do not shift as they change. */
+  isNumeric?: boolean;
+}
+
+/** All text in the app. Use `className` for layout only; size, weight and colour are props. */
+export function Text({
+  size = 'body',
+  weight = 'regular',
+  color = 'text',
+  isNumeric,
+  className = '',
+  style,
+  ...props
+}: TextProps): ReactNode {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      className={`${SIZE_CLASSES[size]} ${WEIGHT_CLASSES[weight]} ${COLOR_CLASSES[color]} ${className}`}
+      style={[isNumeric && TABULAR_FIGURES, style]}
+      {...props}
+    />
+  );
+}

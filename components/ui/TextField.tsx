@@ -1,0 +1,91 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useContext, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
+
+import { useLocalization } from '@/context/LocalizationContext';
+
+import { FieldMessage, getFieldClassName } from './FieldFrame';
+import { InsideSheetContext } from './SheetHost';
+import { Text } from './Text';
+import { useColors } from './theme';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  error?: string;
+  hint?: string;
+  /** Marks the field as invalid but leaves the message to the parent, for narrow fields that share a row. */
+  isMessageHidden?: boolean;
+  /** A unit or symbol after the text, such as `%`. */
+  suffix?: string;
+  ref?: Ref<TextInput>;
+}
+
+const NUMBER_PADS: TextInputProps['keyboardType'][] = ['decimal-pad', 'number-pad', 'phone-pad'];
+
+/** A text input with its label inside the frame and its error beneath. `className` lays out the whole field. */
+export function TextField({
+  label,
+  error,
+  hint,
+  isMessageHidden,
+  suffix,
+  className,
+  ref,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const { t } = useLocalization();
+  const colors = useColors();
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  // A sheet rises above the keyboard only for its own input component.
+  const Input = (useContext(InsideSheetContext) ? BottomSheetTextInput : TextInput) as typeof TextInput;
+  // iOS number pads have no return key; this label adds one above the pad.
+  const returnKeyLabel = inputProps.returnKeyType === 'next' ? t('common.next') : t('common.done');
+
+  useImperativeHandle(ref, () => inputRef.current as TextInput);
+
+  return (
+    <View className={className}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => inputRef.current?.focus()}
+        className={`px-3.5 py-2 ${getFieldClassName({ hasError: Boolean(error), isFocused })}`}
+      >
+        <Text aria-hidden size="caption" color={error ? 'danger' : 'textMuted'}>
+          {label}
+        </Text>
+        <View className="flex-row items-center gap-1">
+          <Input
+            ref={inputRef}
+            aria-label={label}
+            accessibilityHint={error ?? hint}
+            maxFontSizeMultiplier={2}
+            placeholderTextColor={colors.textMuted}
+            cursorColor={colors.primary}
+            textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+            inputAccessoryViewButtonLabel={NUMBER_PADS.includes(inputProps.keyboardType) ? returnKeyLabel : undefined}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            className="max-h-40 min-h-[22px] min-w-0 flex-1 p-0 font-inter text-[16px] text-text outline-none"
+            {...inputProps}
+          />
+          {suffix ? (
+            <Text aria-hidden color="textMuted">
+              {suffix}
+            </Text>
+          ) : null}
+        </View>
+      </Pressable>
+      {!isMessageHidden && <FieldMessage error={error} hint={hint} />}
+    </View>
+  );
+}

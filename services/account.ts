@@ -1,0 +1,35 @@
+import type { Adapters } from '@/adapters';
+import { openDatabase, type Database } from '@/db/database';
+
+import type { Session } from './session';
+
+/** An account's local storage, opened. Services take it as their first argument. */
+export interface Account {
+  accountId: string;
+  adapters: Adapters;
+  database: Database;
+  /** The `FileStore` directory that holds all of the account's files. */
+  directory: string;
+  closeDatabase(): void;
+}
+
+export function getAccountDirectory(accountId: string): string {
+  return `accounts/${accountId}`;
+}
+
+export async function openAccount(adapters: Adapters, { accountId }: Pick<Session, 'accountId'>): Promise<Account> {
+  const client = await adapters.sqlite.openClient(accountId);
+  try {
+    const database = await openDatabase(client);
+    return {
+      accountId,
+      adapters,
+      database,
+      directory: getAccountDirectory(accountId),
+      closeDatabase: () => client.closeSync(),
+    };
+  } catch (error) {
+    client.closeSync();
+    throw error;
+  }
+}
