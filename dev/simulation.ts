@@ -5,6 +5,9 @@ import type { RegionalSettings } from '@/adapters/system';
 import type { Timestamp } from '@/domain/primitives';
 import { PRODUCT_IDS } from '@/domain/products';
 
+/** `expired` is the free tier after a subscription has ended. */
+export type Tier = 'free' | 'pro' | 'expired';
+
 /** The state of the simulated phone and store, which the stand-ins read on every call. */
 export interface SimulationSettings {
   isConnected: boolean;
@@ -20,8 +23,8 @@ export interface SimulationSettings {
   contactOutcome: ContactPickResult['status'];
   /** `unavailable` makes every billing call reject with `StoreUnavailableError`. */
   purchaseOutcome: 'purchased' | 'cancelled' | 'pending' | 'failed' | 'unavailable';
-  /** What the store holds. An active subscription renews itself. */
-  subscription: 'none' | 'active' | 'expired';
+  /** The subscription that the store holds, which the server may not know yet. `pro` renews itself. */
+  tier: Tier;
   productId: string;
   purchaseId: string;
 }
@@ -44,7 +47,7 @@ export function createSimulation(initialSettings: Partial<SimulationSettings> = 
     printOutcome: 'printed',
     contactOutcome: 'picked',
     purchaseOutcome: 'purchased',
-    subscription: 'none',
+    tier: 'free',
     productId: PRODUCT_IDS.yearly,
     purchaseId: uuid.v4(),
     ...initialSettings,

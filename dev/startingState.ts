@@ -1,7 +1,8 @@
 import type { Language } from '@/domain/languages';
+import type { Session } from '@/services/session';
 
-import type { Region } from './regions';
-import type { SimulationSettings } from './simulation';
+import { createRegionalSettings, type Region } from './regions';
+import type { SimulationSettings, Tier } from './simulation';
 
 /** The simulated time in tests, unless one sets another. It is the same date in every zone from UTC−11 to UTC+11. */
 export const DEFAULT_NOW = '2027-03-15T12:00:00.000Z';
@@ -15,9 +16,20 @@ export interface StartingState {
   /** The phone's language. Defaults to the region's. */
   language?: Language;
   /** Defaults to `free`. */
-  tier?: 'free' | 'pro' | 'expired';
+  tier?: Tier;
   /** Defaults to `/`. */
   path?: string;
   /** The clock, connectivity, store and failures. */
   simulation?: Partial<SimulationSettings>;
+}
+
+/** Returns the settings of the simulated phone in `state`. */
+export function getSimulationSettings(state: StartingState): Partial<SimulationSettings> {
+  const { region = 'US', language, tier = 'free' } = state;
+  return { now: DEFAULT_NOW, regionalSettings: createRegionalSettings(region, language), tier, ...state.simulation };
+}
+
+export interface Credentials {
+  session: Session;
+  token: string;
 }

@@ -10,8 +10,8 @@ const FIELDS = [
   ContactField.ADDRESSES,
 ] as const;
 
-function formatAddress({ street, city, state, region, postcode, country }: ExistingAddress): string {
-  const locality = [city, state ?? region, postcode].filter(Boolean).join(' ');
+function formatAddress({ street, city, region, postcode, country }: ExistingAddress): string {
+  const locality = [city, region, postcode].filter(Boolean).join(' ');
   return [street, locality, country].filter(Boolean).join('\n');
 }
 

@@ -25,10 +25,10 @@ export interface FakePurchase {
 
 /** Returns the store's purchase. Its expiry has the same effect on the simulated clock and on the server's real one. */
 export function getFakePurchase(simulation: Simulation): FakePurchase {
-  const { subscription, purchaseId, productId } = simulation.getSettings();
+  const { tier, purchaseId, productId } = simulation.getSettings();
   const currentTimes = [createClock(simulation).getNow(), new Date()];
   const expiresAt =
-    subscription === 'active'
+    tier === 'pro'
       ? addMonths(max(currentTimes), productId === PRODUCT_IDS.yearly ? 12 : 1)
       : addDays(min(currentTimes), -1);
   return { purchaseId, productId, expiresAt: startOfDay(expiresAt).toISOString() };
@@ -49,7 +49,7 @@ export function createFakeBilling(simulation: Simulation): Billing {
   }
 
   function findReceipt(): Receipt | null {
-    return simulation.getSettings().subscription === 'none' ? null : createFakeReceipt(simulation);
+    return simulation.getSettings().tier === 'free' ? null : createFakeReceipt(simulation);
   }
 
   return {
@@ -65,7 +65,7 @@ export function createFakeBilling(simulation: Simulation): Billing {
       const { purchaseOutcome } = simulation.getSettings();
       if (purchaseOutcome === 'failed') throw new Error('the store declined the payment');
       if (purchaseOutcome === 'cancelled' || purchaseOutcome === 'pending') return { status: purchaseOutcome };
-      simulation.updateSettings({ subscription: 'active', productId, purchaseId: uuid.v4() });
+      simulation.updateSettings({ tier: 'pro', productId, purchaseId: uuid.v4() });
       return { status: 'purchased', receipt: createFakeReceipt(simulation) };
     },
     async restore() {

@@ -1,0 +1,29 @@
+import { use, type ReactNode } from 'react';
+
+import type { Adapters } from '@/adapters';
+import { AppRoot } from '@/components/app/AppRoot';
+
+import { createDevControls } from '../devControls';
+import { loadSavedSimulation } from '../savedSimulation';
+import { applyStartingState } from '../seedAccount';
+import { createBrowserAdapters } from './adapters';
+import { PhonePreview } from './PhonePreview';
+
+const MIN_PREVIEW_WIDTH = 760;
+
+async function prepareBrowser(): Promise<Adapters> {
+  const simulation = await loadSavedSimulation();
+  const adapters = createBrowserAdapters(simulation);
+  const start = await window.takeSiteslipStart?.();
+  if (start) await applyStartingState(adapters, simulation, start.state, start.credentials);
+  window.siteslipControls = createDevControls(adapters, simulation);
+  window.parent.dispatchEvent(new Event('siteslipready'));
+  return adapters;
+}
+
+// A wide window shows the app in a phone-sized frame beside the dev panel. A narrow one shows only the app.
+const preparedAdapters = innerWidth < MIN_PREVIEW_WIDTH ? prepareBrowser() : null;
+
+export function BrowserRoot(): ReactNode {
+  return preparedAdapters ? <AppRoot adapters={use(preparedAdapters)} /> : <PhonePreview />;
+}

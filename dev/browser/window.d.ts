@@ -1,0 +1,11 @@
+import type { DevControls } from '../devControls';
+import type { Credentials, StartingState } from '../startingState';
+
+declare global {
+  interface Window {
+    /** Set just before the app mounts. */
+    siteslipControls?: DevControls;
+    /** Exposed by the Playwright fixtures. It returns the starting state once, and null after a reload. */
+    takeSiteslipStart?(): Promise<{ state: StartingState; credentials: Credentials | null } | null>;
+  }
+}

@@ -1,0 +1,70 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type CDPSession, type Page } from '@playwright/test';
+
+import { PHONE, SMALL_PHONE } from './environment';
+
+const OUTPUT_DIRECTORY = 'output/screenshots';
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+/** Rules about a web page's title and a keyboard's scrolling, which a phone app does not have. */
+const WEB_ONLY_RULES = ['document-title', 'scrollable-region-focusable'];
+const QUIET_PERIOD_MS = 200;
+const MAX_SETTLE_MS = 3000;
+
+// An emulation setting lasts as long as the session that made it.
+const sessionsByPage = new WeakMap<Page, CDPSession>();
+
+export async function emulatePhone(page: Page, { viewport, insets }: typeof PHONE) {
+  const session = sessionsByPage.get(page) ?? (await page.context().newCDPSession(page));
+  sessionsByPage.set(page, session);
+  await page.setViewportSize(viewport);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
+/** Waits until layout and animations have stopped changing the DOM. */
+async function waitUntilSettled(page: Page) {
+  await page.evaluate(
+    ([quietPeriodMs, maxSettleMs]) =>
+      new Promise((resolve) => {
+        let timer = setTimeout(resolve, quietPeriodMs);
+        const observer = new MutationObserver(() => {
+          clearTimeout(timer);
+          timer = setTimeout(resolve, quietPeriodMs);
+        });
+        observer.observe(document, { attributes: true, childList: true, subtree: true });
+        setTimeout(() => observer.disconnect(), maxSettleMs);
+      }),
+    [QUIET_PERIOD_MS, MAX_SETTLE_MS],
+  );
+}
+
+/** Reports each WCAG A and AA violation of the current screen as a failure, and lets the test go on. */
+export async function checkAccessibility(page: Page, label = 'the screen') {
+  await waitUntilSettled(page);
+  // axe cannot run inside the document preview, whose frame has scripts turned off.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ iframes: false })
+    .withTags(WCAG_TAGS)
+    .disableRules(WEB_ONLY_RULES)
+    .analyze();
+  const problems = violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 300)}`),
+  );
+  expect.soft(problems, `accessibility violations in ${label}`).toEqual([]);
+}
+
+/** Saves the current state as `<name>-<light|dark>-<390|320>.png`, and checks its accessibility in both appearances. */
+export async function captureScreen(page: Page, name: string) {
+  const wasDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  for (const phone of [SMALL_PHONE, PHONE]) {
+    await emulatePhone(page, phone);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await waitUntilSettled(page);
+      const path = `${OUTPUT_DIRECTORY}/${name}-${colorScheme}-${phone.viewport.width}.png`;
+      await page.screenshot({ path, animations: 'disabled' });
+      if (phone === PHONE) await checkAccessibility(page, `${name} (${colorScheme})`);
+    }
+  }
+  if (wasDark) await page.emulateMedia({ colorScheme: 'dark' });
+}
