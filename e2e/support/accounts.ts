@@ -25,5 +25,8 @@ export async function createCredentials(email = createUniqueEmail()): Promise<Cr
     url: '/auth/session',
     data: { email, code: await fetchSignInCode(email) },
   });
-  return { token: data.token, session: { email, accountId: data.accountId, isExistingAccount: data.isExistingAccount } };
+  return {
+    token: data.token,
+    session: { email, accountId: data.accountId, isExistingAccount: data.isExistingAccount },
+  };
 }
