@@ -51,3 +51,12 @@ function matchLanguage(languageTag: string): Language | undefined {
 export function selectLanguage(languageTags: readonly string[]): Language {
   return languageTags.map(matchLanguage).find((language) => language !== undefined) ?? 'en';
 }
+
+/** The job's override comes first, then the profile's, then the app's language. */
+export function resolveDocumentLanguage(
+  jobLanguage: Language | null,
+  profileLanguage: Language | null,
+  appLanguage: Language,
+): Language {
+  return jobLanguage ?? profileLanguage ?? appLanguage;
+}

@@ -1,0 +1,39 @@
+import { and, desc, eq } from 'drizzle-orm';
+
+import type { DocumentKind, DocumentSnapshot, EstimateSnapshot, InvoiceSnapshot } from '@/domain/document';
+import { RuleError } from '@/domain/ruleError';
+
+import type { Database } from './database';
+import { documents } from './schema';
+
+type Snapshots = { estimate: EstimateSnapshot; invoice: InvoiceSnapshot };
+
+export type StoredDocument<Snapshot extends DocumentSnapshot = DocumentSnapshot> = Omit<
+  typeof documents.$inferSelect,
+  'snapshot'
+> & { snapshot: Snapshot };
+
+/** Returns the job's documents of one kind, latest first. */
+export function listDocuments<Kind extends DocumentKind>(
+  database: Database,
+  jobId: string,
+  kind: Kind,
+): StoredDocument<Snapshots[Kind]>[] {
+  return database
+    .select()
+    .from(documents)
+    .where(and(eq(documents.jobId, jobId), eq(documents.kind, kind)))
+    .orderBy(desc(documents.revision))
+    .all() as StoredDocument<Snapshots[Kind]>[];
+}
+
+/** Returns the job's invoice that is not void. */
+export function requireCurrentInvoice(database: Database, jobId: string): StoredDocument<InvoiceSnapshot> {
+  const invoice = listDocuments(database, jobId, 'invoice').find((document) => document.voidedAt === null);
+  if (!invoice) throw new RuleError('documentNotFound', { jobId });
+  return invoice;
+}
+
+export function updateDocument(transaction: Database, documentId: string, changes: Partial<StoredDocument>): void {
+  transaction.update(documents).set(changes).where(eq(documents.id, documentId)).run();
+}

@@ -1,0 +1,56 @@
+import { between, eq } from 'drizzle-orm';
+
+import { toTimestamp } from '@/domain/calendarDate';
+import type { InvoiceSnapshot } from '@/domain/document';
+import type { DateRange } from '@/domain/period';
+
+import type { Database } from './database';
+import { invoiceRegister } from './schema';
+
+export type RegisterEntry = typeof invoiceRegister.$inferSelect;
+
+/** Returns the invoices issued in `range`, or all of them, by issue date. Void ones are included. */
+export function listRegisterEntries(database: Database, range?: DateRange): RegisterEntry[] {
+  return database
+    .select()
+    .from(invoiceRegister)
+    .where(range && between(invoiceRegister.issueDate, range.startDate, range.endDate))
+    .orderBy(invoiceRegister.issueDate, invoiceRegister.invoiceNumber)
+    .all();
+}
+
+export function toRegisterEntry(invoice: InvoiceSnapshot, now: Date): RegisterEntry {
+  return {
+    invoiceNumber: invoice.documentNumber,
+    status: 'issued',
+    title: invoice.title,
+    issueDate: invoice.issueDate,
+    supplyDate: invoice.supplyDate,
+    dueDate: invoice.dueDate,
+    paidDate: null,
+    clientName: invoice.client.name,
+    clientCompany: invoice.client.company,
+    clientTaxNumber: invoice.client.taxNumber,
+    currency: invoice.currency,
+    taxGroups: invoice.totals.taxGroups,
+    subtotal: invoice.totals.subtotal,
+    tax: invoice.totals.tax,
+    total: invoice.totals.total,
+    depositAmount: invoice.deposit?.amount ?? null,
+    createdAt: toTimestamp(now),
+    updatedAt: toTimestamp(now),
+  };
+}
+
+export function updateRegisterEntry(
+  transaction: Database,
+  invoiceNumber: string,
+  changes: Partial<Pick<RegisterEntry, 'status' | 'issueDate' | 'supplyDate' | 'dueDate' | 'paidDate'>>,
+  now: Date,
+): void {
+  transaction
+    .update(invoiceRegister)
+    .set({ ...changes, updatedAt: toTimestamp(now) })
+    .where(eq(invoiceRegister.invoiceNumber, invoiceNumber))
+    .run();
+}

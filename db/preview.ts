@@ -1,0 +1,149 @@
+import { type ImagePaths, selectImagePaths } from '@/domain/branding';
+import { toCalendarDate } from '@/domain/calendarDate';
+import type { DocumentKind, DocumentSnapshot, PrintableDocument } from '@/domain/document';
+import { assertFormatAllowed, resolveFormat } from '@/domain/entitlement';
+import type { FormatId } from '@/domain/formats';
+import type { Job } from '@/domain/job';
+import { isActionAllowed, isActiveStatus, type JobStatus } from '@/domain/jobStatus';
+import { type Language, LANGUAGES, resolveDocumentLanguage } from '@/domain/languages';
+import { RuleError } from '@/domain/ruleError';
+import { resolveCurrentEstimate } from '@/domain/snapshots';
+
+import { getBranding } from './branding';
+import { type Database, runTransaction } from './database';
+import { listDocuments, requireCurrentInvoice, type StoredDocument, updateDocument } from './documentRecords';
+import { getStoredAllowance } from './entitlement';
+import { requireJob, updateJob } from './jobRecords';
+import { requireProfile } from './profile';
+
+/** Names a job's current estimate or invoice or, with `documentId`, a stored revision or a void invoice. */
+export interface DocumentTarget {
+  jobId: string;
+  kind: DocumentKind;
+  documentId?: string;
+}
+
+/** With the images at `imagePaths` loaded, this is a `PrintableDocument`. */
+export interface DocumentPreview extends Omit<PrintableDocument, 'images'> {
+  jobId: string;
+  jobStatus: JobStatus;
+  /** Null for an estimate revision that has not been handed to the share sheet yet. */
+  documentId: string | null;
+  imagePaths: ImagePaths;
+  /** Differs from `formatId` when the choice is restricted and a free format is printed instead. */
+  chosenFormatId: FormatId;
+  /** An invoice's own language; for an estimate, the job's override, or null when it follows the profile and the app. */
+  chosenLanguage: Language | null;
+  /** False for an earlier revision and for a void invoice. */
+  isCurrent: boolean;
+  isSent: boolean;
+  hasUnsentChanges: boolean;
+  canEditJob: boolean;
+  canChangeStyle: boolean;
+  canEditInvoice: boolean;
+}
+
+export interface ResolvedDocument {
+  snapshot: DocumentSnapshot;
+  stored: StoredDocument | null;
+  isCurrent: boolean;
+  /** True when the client was sent a revision of an active job's estimate, but not the current one. */
+  hasUnsentChanges: boolean;
+}
+
+function findCurrentEstimate(database: Database, job: Job, now: Date): ResolvedDocument {
+  const revisions = listDocuments(database, job.id, 'estimate');
+  const latestSnapshot = revisions[0]?.snapshot ?? null;
+  const snapshot = resolveCurrentEstimate(job, requireProfile(database), latestSnapshot, toCalendarDate(now));
+  const stored = revisions.find(({ revision }) => revision === snapshot.revision) ?? null;
+  const hasUnsentChanges = isActiveStatus(job.status) && job.estimateSharedAt !== null && !stored?.sentAt;
+  return { snapshot, stored, isCurrent: true, hasUnsentChanges };
+}
+
+export function resolveDocument(database: Database, job: Job, target: DocumentTarget, now: Date): ResolvedDocument {
+  const { kind, documentId } = target;
+  if (kind === 'estimate') {
+    const currentEstimate = findCurrentEstimate(database, job, now);
+    if (!documentId || documentId === currentEstimate.stored?.id) return currentEstimate;
+  }
+  const stored = documentId
+    ? listDocuments(database, job.id, kind).find(({ id }) => id === documentId)
+    : requireCurrentInvoice(database, job.id);
+  if (!stored) throw new RuleError('documentNotFound', { jobId: job.id });
+  const isCurrent = kind === 'invoice' && stored.voidedAt === null;
+  return { snapshot: stored.snapshot, stored, isCurrent, hasUnsentChanges: false };
+}
+
+/** Throws `jobNotFound` or `documentNotFound` when `target` names nothing. */
+export function getDocumentPreview(
+  database: Database,
+  target: DocumentTarget,
+  appLanguage: Language,
+  now: Date,
+): DocumentPreview {
+  const job = requireJob(database, target.jobId);
+  const { snapshot, stored, isCurrent, hasUnsentChanges } = resolveDocument(database, job, target, now);
+  const allowance = getStoredAllowance(database, now);
+  const chosenFormatId = stored?.formatId ?? job.formatId;
+  const isVoid = Boolean(stored?.voidedAt);
+  const isCurrentInvoice = isCurrent && snapshot.kind === 'invoice';
+  return {
+    snapshot,
+    formatId: resolveFormat(chosenFormatId, allowance, snapshot.issuer.taxNumber),
+    language: stored?.language ?? resolveDocumentLanguage(job.language, requireProfile(database).language, appLanguage),
+    isVoid,
+    paidDate: isCurrentInvoice ? job.paidDate : null,
+    jobId: job.id,
+    jobStatus: job.status,
+    documentId: stored?.id ?? null,
+    imagePaths: selectImagePaths(getBranding(database), snapshot.kind, allowance),
+    chosenFormatId,
+    chosenLanguage: stored?.language ?? job.language,
+    isCurrent,
+    isSent: Boolean(stored?.sentAt),
+    hasUnsentChanges,
+    canEditJob: isCurrent && isActionAllowed(job.status, 'edit'),
+    canChangeStyle: !isVoid && isActionAllowed(job.status, 'changeStyle'),
+    canEditInvoice: isCurrentInvoice && isActionAllowed(job.status, 'editInvoice'),
+  };
+}
+
+function requireStylableDocument(
+  database: Database,
+  target: DocumentTarget,
+  now: Date,
+): ResolvedDocument & { job: Job } {
+  const job = requireJob(database, target.jobId, 'changeStyle');
+  const document = resolveDocument(database, job, target, now);
+  if (document.stored?.voidedAt) throw new RuleError('actionNotAllowed', { status: 'void', action: 'changeStyle' });
+  return { ...document, job };
+}
+
+/** Sets the job's format. An issued invoice changes only when it is the `target`. */
+export function setDocumentFormat(database: Database, target: DocumentTarget, formatId: FormatId, now: Date): void {
+  runTransaction(database, (transaction) => {
+    const { job, snapshot, stored } = requireStylableDocument(transaction, target, now);
+    assertFormatAllowed(formatId, getStoredAllowance(transaction, now), snapshot.issuer.taxNumber);
+    if (stored?.kind === 'invoice') updateDocument(transaction, stored.id, { formatId });
+    updateJob(transaction, job, { formatId }, now);
+  });
+}
+
+/** Sets the job's language override; null follows the profile and the app. An issued invoice changes only as the `target`. */
+export function setDocumentLanguage(
+  database: Database,
+  target: DocumentTarget,
+  language: Language | null,
+  appLanguage: Language,
+  now: Date,
+): void {
+  if (language !== null && !LANGUAGES.includes(language)) throw new RuleError('invalidInput', { language });
+  runTransaction(database, (transaction) => {
+    const { job, stored } = requireStylableDocument(transaction, target, now);
+    if (stored?.kind === 'invoice') {
+      const invoiceLanguage = resolveDocumentLanguage(language, requireProfile(transaction).language, appLanguage);
+      updateDocument(transaction, stored.id, { language: invoiceLanguage });
+    }
+    updateJob(transaction, job, { language }, now);
+  });
+}

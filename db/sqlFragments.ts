@@ -1,0 +1,13 @@
+import { and, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+
+import { getSearchTerms } from '@/domain/search';
+
+/** Matches rows whose normalized `column` contains every word of `query`. `instr` has no wildcards to escape. */
+export function matchSearch(column: SQLWrapper, query = ''): SQL | undefined {
+  return and(...getSearchTerms(query).map((term) => sql`instr(${column}, ${term}) > 0`));
+}
+
+/** The sum is read as text, because it can exceed the integers that a JavaScript number holds exactly. */
+export function sumMinorUnits(expression: SQLWrapper): SQL<string> {
+  return sql<string>`cast(coalesce(sum(${expression}), 0) as text)`;
+}

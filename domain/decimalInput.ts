@@ -1,0 +1,80 @@
+import Big from 'big.js';
+
+import { isCurrencyCode } from './currency';
+import type { DecimalString } from './primitives';
+
+export type DecimalSeparator = '.' | ',';
+
+export type DecimalInputResult =
+  | { ok: true; value: DecimalString }
+  | { ok: false; reason: 'empty' | 'negative' | 'invalid' }
+  | { ok: false; reason: 'ambiguous'; asInteger: DecimalString; asFraction: DecimalString };
+
+const MAX_TEXT_LENGTH = 64;
+const THAI_ZERO = 0x0e50;
+const THAI_DIGIT = /[\u0e50-\u0e59]/g;
+const IGNORED_CHARACTERS = /[\s'’‘\u200b-\u200f\u202a-\u202e]/g;
+const MINUS_SIGN = /^[^\d]*[-−–—▲△]/;
+// A currency sign may carry a country's letters, as in `R$` and `NT$`.
+const UNIT_SYMBOL = /^([a-z]{0,2}[$¢£¥฿\u20a0-\u20c0]|[%円元圓원đ]|zł|rp\.?|kr\.?|kč|ft|tl|rm|บาท)?$/i;
+const NUMBER_WITH_AFFIXES = /^((?:rp\.|kr\.)|[^\d.,]*)([\d.,]*\d[.,]?)(\D*)$/i;
+// A first group of 1 to 3 digits, then groups of 3; the groups of 2 are India's lakh and crore.
+const GROUPED_INTEGER = /^[1-9]\d{0,2}((\|\d{3})+|(\|\d{2})+\|\d{3})$/;
+const SINGLE_GROUP = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
+function isUnitSymbol(affix: string): boolean {
+  return UNIT_SYMBOL.test(affix) || isCurrencyCode(affix.toUpperCase());
+}
+
+/** Returns the digits of an integer that is plain or correctly grouped by one separator, or null. */
+function removeGrouping(integerText: string): string | null {
+  const separator = integerText.match(/[.,]/)?.[0];
+  if (!separator) return integerText;
+  const groups = integerText.split(separator);
+  return GROUPED_INTEGER.test(groups.join('|')) ? groups.join('') : null;
+}
+
+function createResult(integerText: string, fractionDigits = ''): DecimalInputResult {
+  const integerDigits = removeGrouping(integerText);
+  if (integerDigits === null) return { ok: false, reason: 'invalid' };
+  return { ok: true, value: new Big(`0${integerDigits}.${fractionDigits}0`).toFixed() };
+}
+
+function parseDigitsAndSeparators(text: string, decimalSeparator: DecimalSeparator): DecimalInputResult {
+  const separatorIndex = Math.max(text.lastIndexOf('.'), text.lastIndexOf(','));
+  const separator = text.charAt(separatorIndex);
+  const isRepeated = text.indexOf(separator) !== separatorIndex;
+  if (separatorIndex === -1 || isRepeated) return createResult(text);
+
+  const integerText = text.slice(0, separatorIndex);
+  const fractionDigits = text.slice(separatorIndex + 1);
+  if (separator === decimalSeparator || !SINGLE_GROUP.test(text)) return createResult(integerText, fractionDigits);
+  if (decimalSeparator === '.') return createResult(text);
+  // Many keypads in decimal-comma regions offer a point, so `1.250` can mean either value.
+  return {
+    ok: false,
+    reason: 'ambiguous',
+    asInteger: integerText + fractionDigits,
+    asFraction: new Big(text).toFixed(),
+  };
+}
+
+/** Reads a non-negative number as typed or pasted in a region that writes `decimalSeparator`. */
+export function parseDecimalInput(text: string, decimalSeparator: DecimalSeparator): DecimalInputResult {
+  if (text.length > MAX_TEXT_LENGTH) return { ok: false, reason: 'invalid' };
+  const compactText = text
+    .normalize('NFKC')
+    .replace(THAI_DIGIT, (digit) => String(digit.charCodeAt(0) - THAI_ZERO))
+    .replace(IGNORED_CHARACTERS, '');
+  if (compactText === '') return { ok: false, reason: 'empty' };
+  if (MINUS_SIGN.test(compactText)) return { ok: false, reason: 'negative' };
+
+  const [, prefix = '', numberText, suffix = ''] = NUMBER_WITH_AFFIXES.exec(compactText) ?? [];
+  if (!numberText || !isUnitSymbol(prefix) || !isUnitSymbol(suffix)) return { ok: false, reason: 'invalid' };
+  return parseDigitsAndSeparators(numberText, decimalSeparator);
+}
+
+/** Returns field text that `parseDecimalInput` reads back as `value`. It has no grouping, which could be misread. */
+export function formatDecimalInput(value: DecimalString, decimalSeparator: DecimalSeparator): string {
+  return value.replace('.', decimalSeparator);
+}

@@ -1,0 +1,125 @@
+import Big from 'big.js';
+import { z } from 'zod';
+
+import { isCalendarDate } from '../calendarDate';
+import { isCurrencyCode } from '../currency';
+import { type DecimalSeparator, formatDecimalInput, parseDecimalInput } from '../decimalInput';
+import { MAX_DIGIT_COUNT } from '../money';
+import type { DecimalString } from '../primitives';
+import { RuleError } from '../ruleError';
+import { createIssueMessage } from '../validationIssue';
+
+/** Text limits are in characters. */
+export const LIMITS = {
+  title: 80,
+  name: 120,
+  description: 200,
+  unit: 20,
+  taxNumber: 40,
+  taxLabel: 40,
+  prefix: 20,
+  phone: 40,
+  email: 254,
+  address: 300,
+  longText: 2000,
+  lineItemCount: 100,
+  paymentTermsDays: 90,
+  estimateValidityDays: 365,
+  nextNumber: 999_999_999,
+} as const;
+
+export type TextField<Output> = z.ZodType<Output, string>;
+
+// Control characters other than tab and line feed. SQLite's text functions stop at a NUL.
+const CONTROL_CHARACTERS = /[\u0000-\u0008\u000b-\u001f\u007f]/g;
+const EMAIL_ADDRESS = /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/;
+
+/** Records an issue from inside a transform, which must return the result. */
+export function rejectValue(context: z.RefinementCtx, message: string, path: PropertyKey[] = []): never {
+  context.addIssue({ code: 'custom', message, path });
+  return z.NEVER;
+}
+
+/** Parses the input of a database write, and throws `invalidInput` when a form would have refused it. */
+export function parseInput<Output, Input>(schema: z.ZodType<Output, Input>, input: Input): Output {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const fields = result.error.issues.map((issue) => issue.path.join('.')).join(', ');
+  throw new RuleError('invalidInput', { fields }, { cause: result.error });
+}
+
+export function createTextField(max: number): TextField<string> {
+  return z.string().transform((rawText, context) => {
+    const text = rawText.replace(/\r\n?/g, '\n').replace(CONTROL_CHARACTERS, '').trim();
+    return [...text].length > max ? rejectValue(context, createIssueMessage('tooLong', { max })) : text;
+  });
+}
+
+export function createRequiredTextField(max: number): TextField<string> {
+  return createTextField(max).refine((text) => text !== '', 'required');
+}
+
+export function createOptionalTextField(max: number): TextField<string | null> {
+  return createTextField(max).transform((text) => text || null);
+}
+
+export const optionalEmailField: TextField<string | null> = createTextField(LIMITS.email)
+  .transform((text) => text.normalize('NFKC') || null)
+  .refine((text) => text === null || EMAIL_ADDRESS.test(text), 'invalidEmail');
+
+export const currencyField = z.string().refine(isCurrencyCode, 'invalidCurrency');
+
+export const calendarDateField = z.string().refine(isCalendarDate, 'invalidDate');
+
+export function createIntegerField(min: number, max: number): TextField<number> {
+  return z.string().transform((text, context) => {
+    const digits = text.normalize('NFKC').trim();
+    const isValid = /^\d+$/.test(digits) && Number(digits) >= min && Number(digits) <= max;
+    return isValid ? Number(digits) : rejectValue(context, createIssueMessage('integerRange', { min, max }));
+  });
+}
+
+export function countDecimals(value: DecimalString): number {
+  return value.split('.')[1]?.length ?? 0;
+}
+
+export function createDecimalsMessage(maxDecimals: number): string {
+  return maxDecimals === 0 ? 'noDecimals' : createIssueMessage('tooManyDecimals', { count: maxDecimals });
+}
+
+interface DecimalRules {
+  maxDecimals: number;
+  /** The value of an empty field. Without it, the field is required. */
+  emptyValue?: DecimalString;
+}
+
+export function createDecimalField(separator: DecimalSeparator, rules: DecimalRules): TextField<DecimalString> {
+  return z.string().transform((text, context) => {
+    const result = parseDecimalInput(text, separator);
+    if (result.ok) {
+      const { value } = result;
+      if (countDecimals(value) > rules.maxDecimals)
+        return rejectValue(context, createDecimalsMessage(rules.maxDecimals));
+      if (value.replace('.', '').length <= MAX_DIGIT_COUNT) return value;
+      return rejectValue(context, createIssueMessage('tooManyDigits', { max: MAX_DIGIT_COUNT }));
+    }
+    switch (result.reason) {
+      case 'empty':
+        return rules.emptyValue ?? rejectValue(context, 'required');
+      case 'negative':
+        return rejectValue(context, 'negativeNumber');
+      case 'invalid':
+        return rejectValue(context, 'invalidNumber');
+      case 'ambiguous': {
+        const readings = { integer: result.asInteger, fraction: formatDecimalInput(result.asFraction, separator) };
+        return rejectValue(context, createIssueMessage('ambiguousNumber', readings));
+      }
+    }
+  });
+}
+
+export function createTaxRateField(separator: DecimalSeparator): TextField<DecimalString> {
+  return createDecimalField(separator, { maxDecimals: 4, emptyValue: '0' }).transform((taxRate, context) =>
+    new Big(taxRate).gt(100) ? rejectValue(context, 'percentRange') : taxRate,
+  );
+}

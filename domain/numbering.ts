@@ -1,0 +1,24 @@
+import type { DocumentKind } from './document';
+
+export interface Counter {
+  prefix: string;
+  nextNumber: number;
+}
+
+export type Numbering = Record<DocumentKind, Counter>;
+
+export const DEFAULT_NUMBERING: Numbering = {
+  estimate: { prefix: 'EST-', nextNumber: 1 },
+  invoice: { prefix: 'INV-', nextNumber: 1 },
+};
+
+export function formatDocumentNumber({ prefix, nextNumber }: Counter): string {
+  return prefix + String(nextNumber).padStart(4, '0');
+}
+
+/** Advances `counter` past every number for which `isIssued` is true. */
+export function skipIssuedNumbers(counter: Counter, isIssued: (documentNumber: string) => boolean): Counter {
+  let { nextNumber } = counter;
+  while (isIssued(formatDocumentNumber({ prefix: counter.prefix, nextNumber }))) nextNumber += 1;
+  return { prefix: counter.prefix, nextNumber };
+}
