@@ -5,6 +5,7 @@ import type { Language } from '@/domain/languages';
 
 import type { MessageKey } from './catalog';
 import { CATALOGS } from './messages';
+import { fillPlaceholders } from './placeholders';
 
 /** Values for a message's `%{name}` placeholders. `count` also selects the plural form. */
 export type MessageValues = Record<string, string | number>;
@@ -21,6 +22,6 @@ export function createTranslator(language: Language): Translate {
     createPluralizer({ pluralizer: pluralRules[primarySubtag], includeZero: false }),
   );
   // i18n-js substitutes placeholders one after another, which would expand a `%{name}` typed by a user.
-  i18n.interpolate = (_i18n, message, values) => message.replace(/%\{(\w+)\}/g, (_match, name) => String(values[name]));
+  i18n.interpolate = (_i18n, message, values) => fillPlaceholders(message, values);
   return (key, values) => i18n.t(key, values);
 }
