@@ -1,0 +1,85 @@
+import { type Layout, sumLengths } from '../layout/block';
+import { type BoxStyle, createRow, createStack } from '../layout/boxes';
+import type { Section } from '../layout/pagination';
+import { createText, getLineHeight, type TextStyle } from '../layout/text';
+import { estimateTextWidth } from '../layout/textMetrics';
+import type { RenderContext } from '../theme';
+
+export const CELL_SIDE_PADDING = 7;
+/** The padding, border and rounding allowance that a column adds to its text. */
+const COLUMN_INSET = 2 * CELL_SIDE_PADDING + 2;
+/** The share of the width that the first column keeps. Beyond it, the other columns' text shrinks. */
+const MIN_FIRST_COLUMN_RATIO = 0.27;
+/** The share of the width that the other columns spread over when their text is short. */
+const PREFERRED_FIGURES_RATIO = 0.54;
+const MAX_COLUMN_SLACK = 20;
+
+export interface TableColumn {
+  heading: string;
+  cells: string[];
+  align?: TextStyle['align'];
+  /** The text width beyond which cells wrap. Without it, the column is as wide as its widest cell. */
+  maxTextWidth?: number;
+}
+
+function measureColumn({ heading, cells, maxTextWidth = Infinity }: TableColumn, font: TextStyle): number {
+  const widestCell = Math.max(0, ...cells.map((cell) => estimateTextWidth(cell, font)));
+  return Math.max(
+    estimateTextWidth(heading, { ...font, size: font.size - 0.5, isBold: true }),
+    Math.min(widestCell, maxTextWidth),
+  );
+}
+
+/** Returns the widths of `columns`, which follow the first column, and the factor by which their text is scaled. */
+function fitColumns(columns: TableColumn[], font: TextStyle, width: number): { widths: number[]; textScale: number } {
+  const textWidths = columns.map((column) => measureColumn(column, font));
+  const textWidth = sumLengths(textWidths);
+  const insets = columns.length * COLUMN_INSET;
+  const textScale = Math.min(1, (width * (1 - MIN_FIRST_COLUMN_RATIO) - insets) / textWidth);
+  const unusedWidth = Math.max(0, width * PREFERRED_FIGURES_RATIO - textWidth - insets);
+  const slack = Math.min(unusedWidth / columns.length, MAX_COLUMN_SLACK);
+  return { widths: textWidths.map((columnWidth) => columnWidth * textScale + COLUMN_INSET + slack), textScale };
+}
+
+/** A table whose first column takes the width that the others leave. Its header repeats on every page. */
+export function createTable(
+  context: RenderContext,
+  columns: TableColumn[],
+  width = context.width,
+): Section & { header: Layout } {
+  const { body, table } = context.theme;
+  const verticalPadding = table.cellPadding[context.density];
+  const { widths, textScale } = fitColumns(columns.slice(1), body, width);
+
+  function createTableRow(texts: string[], text: TextStyle, rowBox: BoxStyle, role: BoxStyle['role']): Layout {
+    const cells = columns.map((column, index) => {
+      const style: TextStyle =
+        index === 0 ? text : { align: column.align ?? 'right', ...text, size: text.size * textScale };
+      const content = createStack(
+        [createText(texts[index] ?? '', { ...style, lineHeight: getLineHeight(body) / style.size })],
+        {
+          role,
+          padding: [verticalPadding, CELL_SIDE_PADDING],
+          minHeight: getLineHeight(body) + 2 * verticalPadding,
+          borders: { left: index === 0 ? undefined : table.columnBorder },
+        },
+      );
+      return { content, width: widths[index - 1] };
+    });
+    return createRow(cells, { ...rowBox, role: 'row' });
+  }
+
+  const headings = columns.map((column) => column.heading);
+  const headerText = { size: body.size - 0.5, isBold: true, ...table.headerText };
+  const rowCount = Math.max(...columns.map((column) => column.cells.length));
+  return {
+    frame: { role: 'table' },
+    spaceBefore: context.gap,
+    header: createTableRow(headings, headerText, table.headerBox, 'columnheader'),
+    items: Array.from({ length: rowCount }, (_, rowIndex) => {
+      const texts = columns.map((column) => column.cells[rowIndex] ?? '');
+      const tint = rowIndex % 2 === 1 ? table.stripeTint : undefined;
+      return createTableRow(texts, body, { ...table.rowBox, tint }, 'cell');
+    }),
+  };
+}
