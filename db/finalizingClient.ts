@@ -18,8 +18,7 @@ export function createFinalizingClient(client: SqliteClient): SQLiteDatabase {
     const statement = client.prepareSync(source);
     try {
       const result = isRaw ? statement.executeForRawResultSync(parameters) : statement.executeSync(parameters);
-      // Reading rows from a finished write would step the statement, and so run it, a second time.
-      const rows: unknown[] = statement.getColumnNamesSync().length > 0 ? result.getAllSync() : [];
+      const rows: unknown[] = result.getAllSync();
       const { changes, lastInsertRowId } = result;
       return { changes, lastInsertRowId, getAllSync: () => rows, getFirstSync: () => rows[0] ?? null };
     } finally {

@@ -20,7 +20,6 @@ export function createSqlJsClient(sqlite: SqlJsDatabase, onWrite?: () => void): 
     return {
       executeSync: (parameters: BindParams) => executeStatement(parameters, false),
       executeForRawResultSync: (parameters: BindParams) => executeStatement(parameters, true),
-      getColumnNamesSync: () => statement.getColumnNames(),
       finalizeSync: () => void statement.free(),
     };
   }
