@@ -1,3 +1,5 @@
+import type { IssueKey } from '@/domain/validationIssue';
+
 export const validation = {
   required: 'Fill in this field.',
   tooLong: 'Shorten this to %{max} characters or fewer.',
@@ -18,4 +20,4 @@ export const validation = {
   tooManyLineItems: 'A job can have up to %{max} items. Remove one, or split the job in two.',
   totalTooLarge: 'The total is too large. Check the quantities and prices.',
   depositTooLarge: 'Enter a deposit no larger than the total.',
-};
+} satisfies Record<IssueKey, unknown>;
