@@ -1,0 +1,32 @@
+import initSqlJs from 'sql.js';
+
+import { openDatabase } from '@/db/database';
+import { createSqlJsClient } from '@/dev/sqlJsClient';
+
+/**
+ * Opens a migrated in-memory database. `failWriteAt(n)` makes the nth write from now throw, once.
+ * `restart()` opens a copy of the database file, as the app does after its process is killed.
+ */
+export async function openTestDatabase(bytes?: Uint8Array) {
+  const { Database } = await initSqlJs();
+  const sqlite = new Database(bytes);
+  const client = createSqlJsClient(sqlite);
+  let remainingWriteCount = Infinity;
+
+  function prepareSync(source: string) {
+    if (/^(insert|update|delete)/i.test(source) && --remainingWriteCount === 0) throw new Error('disk I/O error');
+    return client.prepareSync(source);
+  }
+
+  return {
+    database: await openDatabase({ ...client, prepareSync }),
+    sqlite,
+    failWriteAt: (writeNumber: number) => void (remainingWriteCount = writeNumber),
+    restart: async () => (await openTestDatabase(sqlite.export())).database,
+    /** Returns every row of every table. */
+    dumpTables: () =>
+      sqlite
+        .exec("select name from sqlite_master where type = 'table'")[0]
+        .values.map(([name]) => sqlite.exec(`select * from "${name}"`)),
+  };
+}

@@ -1,0 +1,116 @@
+import { addDays } from 'date-fns/addDays';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import { type Client, toClientRow } from '@/db/clients';
+import { type Database, runTransaction } from '@/db/database';
+import { toRegisterEntry } from '@/db/invoiceRegister';
+import { toJobRow, toLineItemRows } from '@/db/jobRecords';
+import { saveNumbering } from '@/db/numbering';
+import { clients, documents, invoiceRegister, jobs, lineItems } from '@/db/schema';
+import { toTimestamp } from '@/domain/calendarDate';
+import { createEmptyJob } from '@/domain/forms/job';
+import { createDraftJob, type Job } from '@/domain/job';
+import type { JobStatus } from '@/domain/jobStatus';
+import { DEFAULT_NUMBERING, formatDocumentNumber } from '@/domain/numbering';
+import { createInvoiceSnapshot } from '@/domain/snapshots';
+
+import { DAYTON_ELECTRICIAN } from './daytonElectrician';
+import { loadSampleProfile } from './index';
+
+export interface BulkDataOptions {
+  jobCount: number;
+  clientCount?: number;
+  seed?: number;
+  now: Date;
+}
+
+const HISTORY_DAY_COUNT = 5 * 365;
+const BATCH_SIZE = 100;
+const STATUS_MIX: JobStatus[] = ['draft', 'in_progress', 'cancelled', 'completed', ...Array(16).fill('paid')];
+
+type PickItem = <Item>(items: readonly Item[]) => Item;
+
+/** Picks items with the Park–Miller generator, so that one seed always gives the same data. */
+function createPicker(seed: number): PickItem {
+  let state = seed;
+  return <Item>(items: readonly Item[]) => {
+    state = (state * 48_271) % 2_147_483_647;
+    return items[state % items.length] as Item;
+  };
+}
+
+function insertRows<Table extends SQLiteTable>(database: Database, table: Table, rows: Table['$inferInsert'][]): void {
+  if (rows.length > 0) database.insert(table).values(rows).run();
+}
+
+function insertInBatches<Item>(items: Item[], insertBatch: (batch: Item[]) => void): void {
+  for (let index = 0; index < items.length; index += BATCH_SIZE) insertBatch(items.slice(index, index + BATCH_SIZE));
+}
+
+function generateJob(index: number, date: Date, client: Client, pickItem: PickItem): Job {
+  const { profile, jobs: sampleJobs } = DAYTON_ELECTRICIAN;
+  const content = { ...createEmptyJob(profile, client), ...pickItem(sampleJobs), siteAddress: client.address };
+  const job = createDraftJob({ ...content, id: `job-${index}`, formatId: profile.defaultFormat, language: null }, date);
+  const status = pickItem(STATUS_MIX);
+  return {
+    ...job,
+    status,
+    startedAt: status === 'in_progress' ? job.createdAt : null,
+    cancelledAt: status === 'cancelled' ? job.createdAt : null,
+    paidDate: status === 'paid' ? job.statusDate : null,
+  };
+}
+
+function insertJobs(database: Database, batch: Job[], allocateNumber: () => string): void {
+  const documentRows: (typeof documents.$inferInsert)[] = [];
+  const registerRows: (typeof invoiceRegister.$inferInsert)[] = [];
+  const jobRows = batch.map((job) => {
+    if (job.status !== 'completed' && job.status !== 'paid') return toJobRow(job, []);
+    const { id: jobId, statusDate: issueDate, createdAt, formatId, paidDate } = job;
+    const documentNumber = allocateNumber();
+    const issue = { documentNumber, issueDate, estimateNumber: null, replacedNumber: null };
+    const snapshot = createInvoiceSnapshot(job, DAYTON_ELECTRICIAN.profile, issue);
+    const document = { id: `invoice-${jobId}`, jobId, documentNumber, revision: 1, formatId, snapshot, createdAt };
+    documentRows.push({ ...document, kind: 'invoice', language: 'en', sentAt: createdAt });
+    registerRows.push({
+      ...toRegisterEntry(snapshot, new Date(createdAt)),
+      status: paidDate ? 'paid' : 'issued',
+      paidDate,
+    });
+    const invoiceDates = { completionDate: issueDate, invoiceIssueDate: issueDate, dueDate: snapshot.dueDate };
+    return toJobRow({ ...job, ...invoiceDates, invoiceNumber: documentNumber, invoiceSharedAt: createdAt }, []);
+  });
+  insertRows(database, jobs, jobRows);
+  insertRows(database, lineItems, batch.flatMap(toLineItemRows));
+  insertRows(database, documents, documentRows);
+  insertRows(database, invoiceRegister, registerRows);
+}
+
+/** Fills an empty database with five years of jobs, mostly paid. For speed, it inserts rows instead of running actions. */
+export function generateBulkData(database: Database, options: BulkDataOptions): void {
+  const { jobCount, clientCount = Math.ceil(jobCount / 10), seed = 1, now } = options;
+  const pickItem = createPicker(seed);
+  const timestamps = { createdAt: toTimestamp(now), updatedAt: toTimestamp(now) };
+  const generatedClients = Array.from({ length: clientCount }, (_, index) => {
+    const client = pickItem(DAYTON_ELECTRICIAN.clients);
+    return { ...client, ...timestamps, id: `client-${index}`, name: `${client.name} ${index + 1}` };
+  });
+  const generatedJobs = Array.from({ length: jobCount }, (_, index) => {
+    const date = addDays(now, -Math.floor((1 - (index + 1) / jobCount) * HISTORY_DAY_COUNT));
+    return generateJob(index, date, pickItem(generatedClients), pickItem);
+  });
+  const counter = { ...DEFAULT_NUMBERING.invoice };
+
+  function allocateNumber(): string {
+    const documentNumber = formatDocumentNumber(counter);
+    counter.nextNumber += 1;
+    return documentNumber;
+  }
+
+  runTransaction(database, (transaction) => {
+    loadSampleProfile(transaction, now);
+    insertInBatches(generatedClients, (batch) => insertRows(transaction, clients, batch.map(toClientRow)));
+    insertInBatches(generatedJobs, (batch) => insertJobs(transaction, batch, allocateNumber));
+    saveNumbering(transaction, { ...DEFAULT_NUMBERING, invoice: counter });
+  });
+}
