@@ -14,6 +14,9 @@ const MAX_TEXT_LENGTH = 64;
 const THAI_ZERO = 0x0e50;
 const THAI_DIGIT = /[\u0e50-\u0e59]/g;
 const IGNORED_CHARACTERS = /[\s'’‘\u200b-\u200f\u202a-\u202e]/g;
+// Dropping the space in `12 50`, or normalizing `10²`, would join digits that are not one number.
+const MISPLACED_SPACE = /\d[\s'’‘]+(?!\d{3}(?!\d))\d/;
+const SUPERSCRIPT_OR_SUBSCRIPT = /[²³¹\u2070-\u2089]/;
 const MINUS_SIGN = /^[^\d]*[-−–—▲△]/;
 // A currency sign may carry a country's letters, as in `R$` and `NT$`.
 const UNIT_SYMBOL = /^([a-z]{0,2}[$¢£¥฿\u20a0-\u20c0]|[%円元圓원đ]|zł|rp\.?|kr\.?|kč|ft|tl|rm|บาท)?$/i;
@@ -61,11 +64,10 @@ function parseDigitsAndSeparators(text: string, decimalSeparator: DecimalSeparat
 
 /** Reads a non-negative number as typed or pasted in a region that writes `decimalSeparator`. */
 export function parseDecimalInput(text: string, decimalSeparator: DecimalSeparator): DecimalInputResult {
-  if (text.length > MAX_TEXT_LENGTH) return { ok: false, reason: 'invalid' };
-  const compactText = text
-    .normalize('NFKC')
-    .replace(THAI_DIGIT, (digit) => String(digit.charCodeAt(0) - THAI_ZERO))
-    .replace(IGNORED_CHARACTERS, '');
+  if (text.length > MAX_TEXT_LENGTH || SUPERSCRIPT_OR_SUBSCRIPT.test(text)) return { ok: false, reason: 'invalid' };
+  const normalizedText = text.normalize('NFKC').replace(THAI_DIGIT, (digit) => String(digit.charCodeAt(0) - THAI_ZERO));
+  if (MISPLACED_SPACE.test(normalizedText)) return { ok: false, reason: 'invalid' };
+  const compactText = normalizedText.replace(IGNORED_CHARACTERS, '');
   if (compactText === '') return { ok: false, reason: 'empty' };
   if (MINUS_SIGN.test(compactText)) return { ok: false, reason: 'negative' };
 
