@@ -1,0 +1,120 @@
+import { reopenJob } from '@/db/invoices';
+import { listJobs } from '@/db/jobList';
+import { startJob } from '@/db/jobs';
+import { listLineSuggestions } from '@/db/suggestions';
+import { generateBulkData } from '@/dev/sampleData/bulkData';
+import { getPeriod } from '@/domain/period';
+
+import {
+  addCompletedJob,
+  addJob,
+  buildLine,
+  createInstant,
+  NOW,
+  openAccount,
+  sendEstimate,
+} from '../support/factories';
+
+let database;
+beforeEach(async () => {
+  ({ database } = await openAccount({ isPro: true }));
+});
+
+const listTitles = (query) => listJobs(database, query).jobs.map(({ title }) => title);
+
+describe('groups', () => {
+  beforeEach(() => {
+    addCompletedJob(database, { title: 'Invoiced' });
+    addJob(database, { title: 'New draft' });
+    addJob(database, { title: 'Old draft' }, createInstant('2027-01-10T15:00:00Z'));
+    startJob(database, addJob(database, { title: 'Started' }), NOW);
+  });
+
+  test('jobs come by status, then latest first', () => {
+    expect(listTitles()).toEqual(['Started', 'New draft', 'Old draft', 'Invoiced']);
+  });
+
+  test('a collapsed group keeps its count and loses its jobs', () => {
+    const page = listJobs(database, { collapsedStatuses: ['draft'] });
+    expect(page.groups).toContainEqual({ status: 'draft', jobCount: 2 });
+    expect(page.jobs.map(({ title }) => title)).toEqual(['Started', 'Invoiced']);
+  });
+
+  test('the status filter leaves one group', () => {
+    expect(listJobs(database, { status: 'draft' }).groups).toEqual([{ status: 'draft', jobCount: 2 }]);
+  });
+
+  test('unpaid jobs can be limited to the period of their invoice', () => {
+    addCompletedJob(database, { title: 'February' }, createInstant('2027-02-10T15:00:00Z'));
+    expect(listTitles({ status: 'completed', issuedIn: getPeriod('month', '2027-02-01') })).toEqual(['February']);
+  });
+});
+
+test.each([{}, { search: 'linden' }, { collapsedStatuses: ['draft'] }])('pages of %j hold each job once', (query) => {
+  generateBulkData(database, { jobCount: 120, clientCount: 30, now: NOW });
+  const pagedJobs = [];
+  for (let offset = 0; offset !== null;) {
+    const page = listJobs(database, { ...query, offset, limit: 7 });
+    pagedJobs.push(...page.jobs);
+    offset = page.nextOffset;
+  }
+  expect(pagedJobs.length).toBeGreaterThan(7);
+  expect(pagedJobs).toEqual(listJobs(database, { ...query, limit: 1000 }).jobs);
+});
+
+describe('search', () => {
+  beforeEach(() => {
+    const jobId = addCompletedJob(database, {
+      title: '500 m',
+      clientName: 'Électricité Démo',
+      siteAddress: '大阪市北区',
+    });
+    sendEstimate(database, jobId);
+    reopenJob(database, jobId, NOW);
+    addJob(database, { title: 'Other' });
+  });
+
+  test.each(['électricité', 'ELECTRICITE', 'demo 500', '北区', 'est-0001', 'ＩＮＶ-0001'])(
+    '"%s" finds the job',
+    (search) => {
+      expect(listTitles({ search })).toEqual(['500 m']);
+    },
+  );
+
+  test.each(['50%', '5_0', "' or 1=1 --", 'demo other'])('"%s" finds nothing', (search) => {
+    expect(listJobs(database, { search })).toEqual({ groups: [], jobs: [], nextOffset: null });
+  });
+});
+
+describe('line suggestions', () => {
+  const addLines = (lines, currency = 'USD') => addJob(database, { currency, lineItems: lines.map(buildLine) });
+  const listDescriptions = (query) => listLineSuggestions(database, query, 'USD').map(({ description }) => description);
+
+  test('a description is suggested once, with its latest price', () => {
+    addLines([{ unitPrice: '80' }]);
+    addLines([{ unitPrice: '85', taxRate: '8' }]);
+    expect(listLineSuggestions(database, 'lab', 'USD')).toEqual([
+      { description: 'Labor', unit: 'h', unitPrice: '85', taxRate: '8' },
+    ]);
+  });
+
+  test('a frequent description does not hide a rare one', () => {
+    addLines([{ description: 'Labor, after hours' }, ...Array(99).fill({})]);
+    expect(listDescriptions('lab')).toEqual(['Labor', 'Labor, after hours']);
+  });
+
+  test('descriptions that start with the query come first', () => {
+    addLines([{}, { description: 'Concrete slab' }]);
+    expect(listDescriptions('lab')).toEqual(['Labor', 'Concrete slab']);
+  });
+
+  test.each([
+    ['USD', '80'],
+    ['EUR', '70'],
+    ['JPY', null],
+  ])('a job in %s is offered the price %s', (currency, unitPrice) => {
+    addLines([{ unitPrice: '80' }]);
+    addLines([{ unitPrice: '70' }], 'EUR');
+    expect(listLineSuggestions(database, 'lab', currency)).toMatchObject([{ unitPrice }]);
+  });
+});
