@@ -7,11 +7,13 @@ import { createDevControls } from '../devControls';
 import { loadSavedSimulation } from '../savedSimulation';
 import { applyStartingState } from '../seedAccount';
 import { createBrowserAdapters } from './adapters';
+import { installPhoneApis } from './phoneApis';
 import { PhonePreview } from './PhonePreview';
 
 const MIN_PREVIEW_WIDTH = 760;
 
 async function prepareBrowser(): Promise<Adapters> {
+  installPhoneApis();
   const simulation = await loadSavedSimulation();
   const adapters = createBrowserAdapters(simulation);
   const start = await window.takeSiteslipStart?.();

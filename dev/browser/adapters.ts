@@ -1,5 +1,4 @@
 import axios from 'axios';
-import { TextInput } from 'react-native';
 
 import type { Adapters } from '@/adapters';
 import { deviceSystem } from '@/adapters/device/system';
@@ -36,8 +35,6 @@ async function downloadFile({ name, mimeType, base64 }: SharedFile): Promise<voi
 }
 
 export function createBrowserAdapters(simulation: Simulation): Adapters {
-  // BottomSheetTextInput calls this method on blur; react-native-web has only the deprecated name.
-  TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField as never;
   const apiUrl = `http://127.0.0.1:${ports.api}`;
   routeApiRequests(apiUrl, simulation);
   const files = createFileStore(createIndexedDbRecordStore('files'), simulation);
