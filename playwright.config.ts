@@ -17,7 +17,6 @@ export default defineConfig({
     viewport: PHONE_VIEWPORT,
     deviceScaleFactor: 2,
     hasTouch: true,
-    isMobile: true,
     locale: 'en-US',
     timezoneId: 'UTC',
     actionTimeout: 20_000,

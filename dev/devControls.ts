@@ -3,9 +3,9 @@ import { ApiError, sendRequest } from '@/api/client';
 import { loadSession } from '@/services/session';
 
 import type { Region } from './regions';
-import { seedAccount } from './seedAccount';
+import { loadSampleData } from './sampleData';
+import { accessDatabase, sendFakeReceipt } from './seedAccount';
 import type { Simulation, Tier } from './simulation';
-import { createFakeReceipt } from './standIns/billing';
 
 export interface SignInMail {
   email: string;
@@ -19,12 +19,12 @@ export interface DevControls {
   fetchLatestMail(): Promise<SignInMail | null>;
   /** Changes the subscription in the store and on the server, which then tells the app. */
   setTier(tier: Tier): Promise<void>;
-  /** Fills the signed-in account, which must have no jobs. The app shows the data after a reload. */
+  /** Replaces the signed-in account's profile and adds clients and jobs. The app shows them after a reload. */
   loadSampleData(region: Region): Promise<void>;
 }
 
 export function createDevControls(adapters: Adapters, simulation: Simulation): DevControls {
-  const { apiUrl, tokenStore } = adapters;
+  const { apiUrl } = adapters;
   return {
     simulation,
     async fetchLatestMail() {
@@ -37,16 +37,12 @@ export function createDevControls(adapters: Adapters, simulation: Simulation): D
     },
     async setTier(tier) {
       simulation.updateSettings({ tier });
-      // The server never forgets a purchase, so it records `free` as an expired one.
-      await sendRequest(
-        { apiUrl, token: await tokenStore.readToken() },
-        { method: 'POST', url: '/entitlements/verify', data: createFakeReceipt(simulation) },
-      );
+      await sendFakeReceipt(adapters, simulation);
     },
     async loadSampleData(region) {
       const session = await loadSession(adapters);
       if (!session) throw new Error('sign in before loading sample data');
-      await seedAccount(adapters, session.accountId, { data: 'sampleData', region });
+      await accessDatabase(adapters, session, (database, now) => loadSampleData(database, now, region));
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { Language } from '@/domain/languages';
 import type { Session } from '@/services/session';
 
-import { createRegionalSettings, type Region } from './regions';
+import type { Region } from './regions';
 import type { SimulationSettings, Tier } from './simulation';
 
 /** The simulated time in tests, unless one sets another. It is the same date in every zone from UTC−11 to UTC+11. */
@@ -21,12 +21,6 @@ export interface StartingState {
   path?: string;
   /** The clock, connectivity, store and failures. */
   simulation?: Partial<SimulationSettings>;
-}
-
-/** Returns the settings of the simulated phone in `state`. */
-export function getSimulationSettings(state: StartingState): Partial<SimulationSettings> {
-  const { region = 'US', language, tier = 'free' } = state;
-  return { now: DEFAULT_NOW, regionalSettings: createRegionalSettings(region, language), tier, ...state.simulation };
 }
 
 export interface Credentials {

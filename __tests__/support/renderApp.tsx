@@ -4,9 +4,11 @@ import { act, renderRouter, screen, waitFor } from 'expo-router/testing-library'
 
 import type { Adapters } from '@/adapters';
 import { AdaptersContext } from '@/context/AdaptersContext';
+import type { Database } from '@/db/database';
+import { createDevControls } from '@/dev/devControls';
 import { TEST_SESSION } from '@/dev/memory/fakeApi';
-import { applyStartingState } from '@/dev/seedAccount';
-import type { SimulationSettings } from '@/dev/simulation';
+import { accessDatabase, applyStartingState } from '@/dev/seedAccount';
+import type { SimulationSettings, Tier } from '@/dev/simulation';
 import type { StartingState } from '@/dev/startingState';
 import { createTestAdapters, type TestAdapters } from '@/dev/testAdapters';
 
@@ -16,13 +18,16 @@ export const TEST_CREDENTIALS = { token, session: { ...account, email: 'owner@ex
 
 export interface RenderOptions extends StartingState {
   overrides?: Partial<Adapters>;
+  /** Adds records before the app starts. A string result, such as a new job's route, replaces `path`. */
+  seed?(database: Database, now: Date): string | undefined;
 }
 
-/** Returns a phone in the starting state. Use it with `mountApp` to add data before the app starts. */
-export async function preparePhone({ overrides, ...state }: RenderOptions = {}) {
+/** Returns a phone in the starting state. Use it with `mountApp` to change the phone before the app starts. */
+export async function preparePhone({ overrides, ...state }: Omit<RenderOptions, 'seed'> = {}) {
   const adapters = createTestAdapters(overrides);
   const credentials = state.data === 'signedOut' ? null : TEST_CREDENTIALS;
   await applyStartingState(adapters, adapters.simulation, state, credentials);
+  adapters.api.requests.length = 0;
   return adapters;
 }
 
@@ -36,12 +41,18 @@ export async function mountApp(adapters: TestAdapters, path = '/') {
   return {
     ...rendered,
     adapters,
+    /** Reads the account's database, to check what the screens saved. */
+    query: <Result,>(runQueries: (database: Database) => Result) => accessDatabase(adapters, account, runQueries),
+    /** Changes the subscription in the store and on the server. */
+    setTier: (tier: Tier) => act(() => createDevControls(adapters, adapters.simulation).setTier(tier)),
     /** Changes the clock, connectivity, store or failures. */
     simulate: (changes: Partial<SimulationSettings>) => act(async () => adapters.simulation.updateSettings(changes)),
   };
 }
 
 /** Renders the app in the starting state. Timers are fake from then on: `findBy…` and `waitFor` advance them. */
-export async function renderApp(options: RenderOptions = {}) {
-  return mountApp(await preparePhone(options), options.path);
+export async function renderApp({ seed, ...options }: RenderOptions = {}) {
+  const adapters = await preparePhone(options);
+  const seededPath = seed && (await accessDatabase(adapters, account, seed));
+  return mountApp(adapters, seededPath ?? options.path);
 }

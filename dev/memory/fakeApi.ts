@@ -34,8 +34,6 @@ export interface FakeApi {
   requests: ApiRequest[];
   /** Answers every later request to `route` with `reply`. Null restores the normal answer. */
   setReply(route: string, reply: ApiReply | null): void;
-  /** Records the purchase as if its receipt had been verified, and announces it. */
-  recordPurchase(purchase: FakePurchase): void;
   publishEvent(event: Schemas['Event']): void;
   transport: AxiosAdapter;
   openSocket: Network['openSocket'];
@@ -94,6 +92,7 @@ export function createFakeApi(clock: Clock): FakeApi {
     if (route === 'GET /entitlements/current') return { status: 200, body: getEntitlement() };
     if (route === 'POST /entitlements/verify') {
       purchase = JSON.parse((body as Schemas['VerificationRequest']).receipt);
+      publishEvent({ type: 'entitlement_changed' });
       return { status: 200, body: getEntitlement() };
     }
     if (config.url?.startsWith('/assets/')) return answerAssetRequest(config);
@@ -104,10 +103,6 @@ export function createFakeApi(clock: Clock): FakeApi {
     requests,
     publishEvent,
     setReply: (route, reply) => void repliesByRoute.set(route, reply),
-    recordPurchase(verifiedPurchase) {
-      purchase = verifiedPurchase;
-      publishEvent({ type: 'entitlement_changed' });
-    },
     async transport(config) {
       const request = {
         route: `${config.method?.toUpperCase()} ${config.url}`,

@@ -24,7 +24,7 @@ export interface FakePurchase {
 }
 
 /** Returns the store's purchase. Its expiry has the same effect on the simulated clock and on the server's real one. */
-export function getFakePurchase(simulation: Simulation): FakePurchase {
+function getFakePurchase(simulation: Simulation): FakePurchase {
   const { tier, purchaseId, productId } = simulation.getSettings();
   const currentTimes = [createClock(simulation).getNow(), new Date()];
   const expiresAt =

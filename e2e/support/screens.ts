@@ -16,8 +16,10 @@ const sessionsByPage = new WeakMap<Page, CDPSession>();
 export async function emulatePhone(page: Page, { viewport, insets }: typeof PHONE) {
   const session = sessionsByPage.get(page) ?? (await page.context().newCDPSession(page));
   sessionsByPage.set(page, session);
-  await page.setViewportSize(viewport);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  // An open sheet measures itself again only on a resize, so the insets must have arrived by then.
+  await waitUntilSettled(page);
+  await page.setViewportSize(viewport);
 }
 
 /** Waits until layout and animations have stopped changing the DOM. */
