@@ -16,14 +16,18 @@ const { token, ...account } = TEST_SESSION;
 
 export const TEST_CREDENTIALS = { token, session: { ...account, email: 'owner@example.com' } };
 
-export interface RenderOptions extends StartingState {
+export interface PhoneOptions extends StartingState {
   overrides?: Partial<Adapters>;
-  /** Adds records before the app starts. A string result, such as a new job's route, replaces `path`. */
-  seed?(database: Database, now: Date): string | undefined;
+}
+
+export interface RenderOptions<Seeded> extends Omit<PhoneOptions, 'path'> {
+  /** Adds records before the app starts. Its result is passed to `path` and returned as `seeded`. */
+  seed?(database: Database, now: Date): Seeded;
+  path?: string | ((seeded: Seeded) => string);
 }
 
 /** Returns a phone in the starting state. Use it with `mountApp` to change the phone before the app starts. */
-export async function preparePhone({ overrides, ...state }: Omit<RenderOptions, 'seed'> = {}) {
+export async function preparePhone({ overrides, ...state }: PhoneOptions = {}) {
   const adapters = createTestAdapters(overrides);
   const credentials = state.data === 'signedOut' ? null : TEST_CREDENTIALS;
   await applyStartingState(adapters, adapters.simulation, state, credentials);
@@ -51,8 +55,8 @@ export async function mountApp(adapters: TestAdapters, path = '/') {
 }
 
 /** Renders the app in the starting state. Timers are fake from then on: `findBy…` and `waitFor` advance them. */
-export async function renderApp({ seed, ...options }: RenderOptions = {}) {
+export async function renderApp<Seeded>({ seed, path, ...options }: RenderOptions<Seeded> = {}) {
   const adapters = await preparePhone(options);
-  const seededPath = seed && (await accessDatabase(adapters, account, seed));
-  return mountApp(adapters, seededPath ?? options.path);
+  const seeded = (seed && (await accessDatabase(adapters, account, seed))) as Seeded;
+  return { ...(await mountApp(adapters, typeof path === 'function' ? path(seeded) : path)), seeded };
 }
