@@ -6,15 +6,11 @@ import type { Adapters } from '@/adapters';
 import { AdaptersContext } from '@/context/AdaptersContext';
 import type { Database } from '@/db/database';
 import { createDevControls } from '@/dev/devControls';
-import { TEST_SESSION } from '@/dev/memory/fakeApi';
+import { TEST_CREDENTIALS, TEST_SESSION } from '@/dev/memory/fakeApi';
 import { accessDatabase, applyStartingState } from '@/dev/seedAccount';
 import type { SimulationSettings, Tier } from '@/dev/simulation';
 import type { StartingState } from '@/dev/startingState';
 import { createTestAdapters, type TestAdapters } from '@/dev/testAdapters';
-
-const { token, ...account } = TEST_SESSION;
-
-export const TEST_CREDENTIALS = { token, session: { ...account, email: 'owner@example.com' } };
 
 export interface PhoneOptions extends StartingState {
   overrides?: Partial<Adapters>;
@@ -46,7 +42,7 @@ export async function mountApp(adapters: TestAdapters, path = '/') {
     ...rendered,
     adapters,
     /** Reads the account's database, to check what the screens saved. */
-    query: <Result,>(runQueries: (database: Database) => Result) => accessDatabase(adapters, account, runQueries),
+    query: <Result,>(runQueries: (database: Database) => Result) => accessDatabase(adapters, TEST_SESSION, runQueries),
     /** Changes the subscription in the store and on the server. */
     setTier: (tier: Tier) => act(() => createDevControls(adapters, adapters.simulation).setTier(tier)),
     /** Changes the clock, connectivity, store or failures. */
@@ -57,6 +53,6 @@ export async function mountApp(adapters: TestAdapters, path = '/') {
 /** Renders the app in the starting state. Timers are fake from then on: `findBy…` and `waitFor` advance them. */
 export async function renderApp<Seeded>({ seed, path, ...options }: RenderOptions<Seeded> = {}) {
   const adapters = await preparePhone(options);
-  const seeded = (seed && (await accessDatabase(adapters, account, seed))) as Seeded;
+  const seeded = (seed && (await accessDatabase(adapters, TEST_SESSION, seed))) as Seeded;
   return { ...(await mountApp(adapters, typeof path === 'function' ? path(seeded) : path)), seeded };
 }

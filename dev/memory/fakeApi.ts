@@ -7,6 +7,7 @@ import type { components } from '@/api/schema.generated';
 
 import type { FakePurchase } from '../standIns/billing';
 import { SimulatedSocket } from '../standIns/SimulatedSocket';
+import type { Credentials } from '../startingState';
 
 type Schemas = components['schemas'];
 
@@ -15,6 +16,11 @@ export const TEST_SESSION: Schemas['Session'] = {
   token: 'test-token',
   accountId: '3f0c9a52-7d1e-4b6a-9c48-2e5f8a1b7d30',
   isExistingAccount: false,
+};
+
+export const TEST_CREDENTIALS: Credentials = {
+  token: TEST_SESSION.token,
+  session: { accountId: TEST_SESSION.accountId, email: 'owner@example.com', isExistingAccount: false },
 };
 
 export interface ApiRequest {

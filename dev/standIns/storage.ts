@@ -11,7 +11,7 @@ export interface RecordStore<Value> {
 }
 
 const TOKEN_KEY = 'token';
-const WRITE_STATEMENT = /^\s*(insert|update|delete|replace|create|alter|drop)\b/i;
+const WRITE_STATEMENT = /^\s*(insert|update|delete|replace|alter|drop|create(?! table if not exists))\b/i;
 
 export function assertDiskHasSpace(simulation: Simulation): void {
   if (simulation.getSettings().isDiskFull) throw new Error('database or disk is full');
