@@ -52,11 +52,12 @@ export function toJobRow(job: Job, documentNumbers: readonly string[]): typeof j
   };
 }
 
-export function toLineItemRows(job: Pick<Job, 'id' | 'lineItems'>): (typeof lineItems.$inferInsert)[] {
+export function toLineItemRows(job: Pick<Job, 'id' | 'currency' | 'lineItems'>): (typeof lineItems.$inferInsert)[] {
   return job.lineItems.map((line, position) => ({
     ...line,
     jobId: job.id,
     position,
+    currency: job.currency,
     searchText: normalizeSearchText(line.description),
   }));
 }
@@ -81,7 +82,7 @@ export function updateJob(transaction: Database, job: Job, changes: Partial<Omit
     .map((document) => document.documentNumber);
   const { id, ...row } = toJobRow(changedJob, documentNumbers);
   transaction.update(jobs).set(row).where(eq(jobs.id, id)).run();
-  if (changes.lineItems) {
+  if (changes.lineItems || changes.currency) {
     transaction.delete(lineItems).where(eq(lineItems.jobId, id)).run();
     insertLineItems(transaction, changedJob);
   }

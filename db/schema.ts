@@ -148,9 +148,14 @@ export const lineItems = sqliteTable(
     discountType: text().$type<DiscountType>().notNull(),
     discountValue: text().notNull(),
     taxRate: text().notNull(),
+    /** The job's currency, copied so that a suggested price is found by index. */
+    currency: text().notNull(),
     searchText: text().notNull(),
   },
-  (table) => [uniqueIndex('line_items_by_job').on(table.jobId, table.position)],
+  (table) => [
+    uniqueIndex('line_items_by_job').on(table.jobId, table.position),
+    index('line_items_by_description').on(table.currency, table.searchText),
+  ],
 );
 
 /** An estimate revision that was handed to the share sheet, or an issued invoice. */

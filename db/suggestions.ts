@@ -4,7 +4,7 @@ import type { CurrencyCode, DecimalString } from '@/domain/primitives';
 import { normalizeSearchText } from '@/domain/search';
 
 import type { Database } from './database';
-import { jobs, lineItems } from './schema';
+import { lineItems } from './schema';
 import { matchSearch } from './sqlFragments';
 
 const DEFAULT_SUGGESTION_COUNT = 4;
@@ -17,26 +17,17 @@ export interface LineSuggestion {
   taxRate: DecimalString;
 }
 
-type UsedLine = LineSuggestion & { id: number; searchText: string; currency: CurrencyCode };
+type UsedLine = typeof lineItems.$inferSelect;
 
 function findLatestLine(database: Database, condition: SQL | undefined): UsedLine | undefined {
-  const { id, searchText, description, unit, unitPrice, taxRate } = lineItems;
-  // A left join makes SQLite scan `line_items` backwards and stop at the first match.
-  return database
-    .select({ id, searchText, description, unit, unitPrice, taxRate, currency: jobs.currency })
-    .from(lineItems)
-    .leftJoin(jobs, eq(jobs.id, lineItems.jobId))
-    .where(condition)
-    .orderBy(desc(id))
-    .limit(1)
-    .get() as UsedLine | undefined;
+  return database.select().from(lineItems).where(condition).orderBy(desc(lineItems.id)).limit(1).get();
 }
 
 function toSuggestion(database: Database, line: UsedLine, currency: CurrencyCode): LineSuggestion {
   const pricedLine =
     line.currency === currency
       ? line
-      : findLatestLine(database, and(eq(lineItems.searchText, line.searchText), eq(jobs.currency, currency)));
+      : findLatestLine(database, and(eq(lineItems.searchText, line.searchText), eq(lineItems.currency, currency)));
   const { description, unit, taxRate } = pricedLine ?? line;
   return { description, unit, taxRate, unitPrice: pricedLine?.unitPrice ?? null };
 }

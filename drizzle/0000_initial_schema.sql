@@ -157,11 +157,13 @@ CREATE TABLE `line_items` (
 	`discount_type` text NOT NULL,
 	`discount_value` text NOT NULL,
 	`tax_rate` text NOT NULL,
+	`currency` text NOT NULL,
 	`search_text` text NOT NULL,
 	FOREIGN KEY (`job_id`) REFERENCES `jobs`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `line_items_by_job` ON `line_items` (`job_id`,`position`);--> statement-breakpoint
+CREATE INDEX `line_items_by_description` ON `line_items` (`currency`,`search_text`);--> statement-breakpoint
 CREATE TABLE `pending_receipts` (
 	`receipt` text PRIMARY KEY NOT NULL,
 	`store` text NOT NULL
