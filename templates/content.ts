@@ -30,7 +30,7 @@ export interface DocumentContent extends PrintableDocument {
   /** An invoice's supply date, estimate number and replaced number. */
   references: Field[];
   /** The amount that the reader looks for first: the balance while one is due, otherwise the total. */
-  headline: Field;
+  headline: Field & { isBalance?: boolean };
   taxLabel: string;
   taxNumberLabel: string;
 }
@@ -42,7 +42,7 @@ function qualifyTitle(title: string, { snapshot, language }: PrintableDocument):
   return language === 'en' ? AUSTRALIAN_TITLE : `${title} / ${AUSTRALIAN_TITLE}`;
 }
 
-function formatNumber(snapshot: DocumentSnapshot, labels: DocumentLabels): string {
+function formatDocumentNumber(snapshot: DocumentSnapshot, labels: DocumentLabels): string {
   if (snapshot.documentNumber === null) return labels.draft;
   if (snapshot.kind === 'invoice' || snapshot.revision === 1) return snapshot.documentNumber;
   return fillPlaceholders(labels.revision, { number: snapshot.documentNumber, revision: snapshot.revision });
@@ -53,7 +53,7 @@ export function createContent(document: PrintableDocument): DocumentContent {
   const labels = DOCUMENT_LABELS[language];
   const formatter = createFormatter(language, snapshot.issuer.country);
   const formatMoney = (amount: DecimalString): string => formatter.formatMoney(amount, snapshot.currency);
-  const number = formatNumber(snapshot, labels);
+  const number = formatDocumentNumber(snapshot, labels);
   const total = formatMoney(snapshot.totals.total);
   const commonContent = {
     ...document,
@@ -91,7 +91,7 @@ export function createContent(document: PrintableDocument): DocumentContent {
     ],
     headline:
       snapshot.deposit && !document.paidDate
-        ? { label: labels.balanceDue, value: formatMoney(snapshot.deposit.balanceDue) }
+        ? { label: labels.balanceDue, value: formatMoney(snapshot.deposit.balanceDue), isBalance: true }
         : { label: labels.invoiceAmount, value: total },
   };
 }

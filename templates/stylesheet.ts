@@ -31,7 +31,6 @@ function getFontFamily({ language, snapshot }: PrintableDocument, theme: Theme):
  * A frame that ignores the viewport is narrow, and gets the app's 16 px margin.
  */
 export function renderStylesheet(document: PrintableDocument, theme: Theme, paperHeight: number): Html {
-  const { margin } = theme;
   return renderHtml`<style>${FONT_FACES}
 @page { margin: 0 }
 * { box-sizing: border-box; margin: 0; min-width: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
@@ -42,8 +41,7 @@ p { white-space: pre-line; overflow-wrap: anywhere }
 .sheet { container-type: inline-size }
 .sheet + .sheet { break-before: page }
 .page { position: relative; z-index: 0; display: flex; flex-direction: column; justify-content: space-between;
-  min-height: ${formatLength(paperHeight * PRINTED_HEIGHT_RATIO)};
-  padding: ${formatLength(margin)} ${formatLength(margin)} 0 }
+  min-height: ${formatLength(paperHeight * PRINTED_HEIGHT_RATIO)}; padding: 0 ${formatLength(theme.margin)} }
 .filled { position: relative; z-index: 0 }
 .filled > svg { position: absolute; z-index: -1; top: 0; left: 0; width: 100%; height: 100% }
 .watermark { position: absolute; top: 40%; left: 0; right: 0; text-align: center; font-weight: bold;

@@ -47,6 +47,8 @@ export interface Theme {
   /** Japanese formats have a unit column, and name the currency only in the totals. */
   convention: 'international' | 'japanese';
   margin: number;
+  /** The first page's top margin, where it differs from `margin`. */
+  firstPageTopMargin?: number;
   sectionGap: Record<Density, number>;
   body: TextStyle;
   caption: TextStyle;

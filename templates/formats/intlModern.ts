@@ -23,19 +23,19 @@ const TOTALS: TotalsStyle = {
 };
 
 function createBanner(context: RenderContext): Layout {
-  const { images, labels, title, number, headline, deadline, paidDate } = context;
+  const { images, title, number, headline, deadline, paidDate } = context;
   const logo = createPlatedImage(images.logo, { width: 170, height: 46, align: 'left' });
   const issuer = createIssuerBlock(context, { ...BANNER_TEXT, size: 12.5, isBold: true }, BANNER_TEXT);
   const summaryText: TextStyle = { ...BANNER_TEXT, align: 'right' };
   const summary = [
     createText(`${title} ${number.value}`, { ...summaryText, size: 11.5, isBold: true, color: COLORS.gold }),
     createFittedText(headline.value, { ...summaryText, size: 30, lineHeight: 1.25, isBold: true }),
-    createText(headline.label === labels.balanceDue ? headline.label : null, { ...summaryText, isBold: true }),
+    createText(headline.isBalance ? headline.label : null, { ...summaryText, isBold: true }),
     createText(paidDate ? null : formatField(context, deadline), summaryText),
     createStatusBadge(context, 'end'),
   ];
   const banner = createRow(
-    [{ content: createStack([logo, issuer], { gap: 7 }) }, { content: createStack(summary, { gap: 2 }), width: 235 }],
+    [{ content: createStack([logo, issuer], { gap: 7 }) }, { content: createStack(summary, { gap: 2 }), width: 215 }],
     { gap: 20, padding: [38, MARGIN, 28], fill: COLORS.navy },
   );
   return createBleed(banner, MARGIN);
@@ -54,6 +54,7 @@ export const INTL_MODERN: DocumentFormat = {
     typeface: 'sans',
     convention: 'international',
     margin: MARGIN,
+    firstPageTopMargin: 0,
     sectionGap: { roomy: 26, tight: 16 },
     body: BODY_TEXT,
     caption: UPPERCASE_CAPTION,

@@ -80,7 +80,8 @@ function createHeading(context: RenderContext): Layout {
 
 /** The transaction date and the other terms, side by side in ruled cells. */
 function createTermsStrip(context: RenderContext): Layout {
-  const cells = getTermFields(context).map(({ label, value, isEmphasized }, index) => ({
+  const fields = context.snapshot.kind === 'estimate' ? [context.issueDate, context.deadline] : getTermFields(context);
+  const cells = fields.map(({ label, value, isEmphasized }, index) => ({
     content: createStack(
       [
         createStack([createText(label, { size: 8, isBold: true, align: 'center', color: COLORS.navy })], {

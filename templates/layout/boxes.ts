@@ -1,5 +1,16 @@
-import { type Block, EMPTY_LAYOUT, formatLength, formatStyle, hasContent, type Layout, sumLengths } from './block';
+import {
+  type Block,
+  EMPTY_LAYOUT,
+  formatLength,
+  formatStyle,
+  hasContent,
+  type Layout,
+  PAGE_WIDTH,
+  sumLengths,
+} from './block';
 import { renderHtml } from './html';
+
+const FALLBACK_SCALES = [0.8, 0.65, 0.5];
 
 export interface Border {
   width: number;
@@ -133,11 +144,30 @@ export function createSpacer(height: number): Layout {
   return createStack([], { minHeight: height });
 }
 
-/** Extends `content`, which must be first on its page, over the page's top and side margins. */
+/** Extends `content` over the page's side margins. */
 export function createBleed(content: Layout, margin: number): Layout {
   return (width) => {
     const { html, height } = content(width + 2 * margin);
-    const css = formatStyle({ margin: -margin, 'margin-bottom': 0 });
-    return { html: renderHtml`<div style="${css}">${html}</div>`, height: height - margin };
+    const css = formatStyle({ 'margin-left': -margin, 'margin-right': -margin });
+    return { html: renderHtml`<div style="${css}">${html}</div>`, height };
+  };
+}
+
+/** Lays out `content` at the largest of `FALLBACK_SCALES` at which it fits `maxHeight`, unless it fits at full size. */
+export function createHeightLimit(content: Layout, maxHeight: number): Layout {
+  return (width) => {
+    let block = content(width);
+    for (const scale of FALLBACK_SCALES) {
+      if (block.height <= maxHeight) break;
+      const { html, height } = content(width / scale);
+      // Lengths are shares of the nearest container's width, so a narrower container scales everything inside it.
+      const containerCss = formatStyle({ 'container-type': 'inline-size', width: PAGE_WIDTH * scale });
+      const contentCss = formatStyle({ width: width / scale });
+      block = {
+        html: renderHtml`<div style="${containerCss}"><div style="${contentCss}">${html}</div></div>`,
+        height: height * scale,
+      };
+    }
+    return block;
   };
 }

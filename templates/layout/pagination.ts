@@ -1,7 +1,7 @@
 import { type Block, EMPTY_LAYOUT, hasContent, type Layout, sumLengths } from './block';
-import { type BoxStyle, getInsets, stackBlocks } from './boxes';
+import { type BoxStyle, createHeightLimit, getInsets, stackBlocks } from './boxes';
 
-/** A run of content that a page break may divide between items, but never inside one. */
+/** Content that a page break may divide between items, never inside one. An item taller than a page is scaled down. */
 export interface Section {
   items: Layout[];
   /** Printed above the section's items on every page that has some. */
@@ -29,11 +29,13 @@ interface Item {
 
 type ItemGroup = [Item, ...Item[]];
 
-function layOutItems(section: Section, width: number): Item[] {
-  const innerWidth = width - getInsets(section.frame ?? {}).horizontal;
+function layOutItems(section: Section, area: PageArea): Item[] {
+  const insets = getInsets(section.frame ?? {});
+  const innerWidth = area.width - insets.horizontal;
   const header = (section.header ?? EMPTY_LAYOUT)(innerWidth);
+  const maxItemHeight = area.laterPageHeight - insets.vertical - header.height;
   return section.items
-    .map((item) => item(innerWidth))
+    .map((item) => createHeightLimit(item, maxItemHeight)(innerWidth))
     .filter(hasContent)
     .map((block, index) => ({ section, header, block, keepWithPrevious: index === 0 && !!section.keepWithPrevious }));
 }
@@ -78,7 +80,7 @@ function renderPage(items: Item[]): Block {
 
 /** Distributes `sections` over pages, in order, and returns one block for each page. No page is empty. */
 export function paginateSections(sections: Section[], area: PageArea): Block[] {
-  const items = sections.flatMap((section) => layOutItems(section, area.width));
+  const items = sections.flatMap((section) => layOutItems(section, area));
   const unbreakableGroups = groupItems(items, (item) => item.keepWithPrevious).flatMap((group): Item[][] =>
     measurePage(group) <= area.laterPageHeight ? [group] : group.map((item) => [item]),
   );

@@ -39,7 +39,7 @@ export function createFieldList(fields: Field[], style: FieldListStyle): Layout 
   };
 }
 
-/** Letter spacing separates Thai marks from their consonants, so Thai is never spaced. */
+/** Scripts without capitals get a larger, unspaced caption in place of small capitals. */
 export function createCaption({ theme, language }: RenderContext, caption: string, align?: TextStyle['align']): Layout {
   const isLatinScript = !/^(ja|ko|zh|th)/.test(language);
   const style = isLatinScript ? theme.caption : { ...theme.caption, size: theme.body.size - 0.5, letterSpacing: 0 };

@@ -57,7 +57,7 @@ function createIssuer(context: RenderContext): Layout {
   ];
   return createStack(
     [
-      createStack([sealedName], { padding: images.seal ? [12, SEAL_SIZE - 4, 0, 0] : [2, 0, 0] }),
+      createStack([sealedName], { padding: images.seal ? [14, SEAL_SIZE - 4, 0, 0] : [2, 0, 0] }),
       createText(joinText(details, '\n'), { size: theme.body.size - 0.5 }),
       createImage(images.signature, { width: 130, height: 36, align: 'left' }),
     ],

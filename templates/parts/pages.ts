@@ -1,7 +1,7 @@
 import { fillPlaceholders } from '@/locales/placeholders';
 
 import { EMPTY_LAYOUT, type Layout } from '../layout/block';
-import { createRow, createStack } from '../layout/boxes';
+import { createRow, createSpacer, createStack } from '../layout/boxes';
 import { type Html, renderHtml } from '../layout/html';
 import { paginateSections, type Section } from '../layout/pagination';
 import { createText, joinText, splitLines, type TextStyle } from '../layout/text';
@@ -10,7 +10,7 @@ import { createParagraphs } from './closing';
 import { formatTaxNumber } from './parties';
 
 /** Height that is left free on every page, in case a phone's fonts wrap to more lines than estimated. */
-const SPARE_HEIGHT = 24;
+const SPARE_HEIGHT = 20;
 const PAGE_NUMBER_WIDTH = 150;
 const WIDEST_PAGE_NUMBER = 888;
 /** A taller legal footer is printed once, at the end, and not on every page. */
@@ -23,7 +23,7 @@ function createRunningHeader({ title, number, snapshot, theme }: RenderContext):
       { content: createText(`${title} ${number.value}`, { ...theme.body, isBold: true }) },
       { content: createText(snapshot.issuer.name, { ...theme.body, color: COLORS.muted, align: 'right' }) },
     ],
-    { gap: 16, padding: [0, 0, 12] },
+    { gap: 16, padding: [theme.margin, 0, 12] },
   );
 }
 
@@ -52,19 +52,20 @@ export function renderPages(context: RenderContext, sections: Section[], pageHei
   const repeatedFooter = isFooterRepeated ? legalFooter : EMPTY_LAYOUT;
   const finalFooter = isFooterRepeated ? [] : createParagraphs(splitLines(legalText), SMALL_PRINT);
 
+  const firstPageHeader = createSpacer(theme.firstPageTopMargin ?? theme.margin)(width);
   const runningHeader = createRunningHeader(context)(width);
   const footerHeight = createFooter(context, repeatedFooter, WIDEST_PAGE_NUMBER, WIDEST_PAGE_NUMBER)(width).height;
-  const firstPageHeight = pageHeight - theme.margin - footerHeight - SPARE_HEIGHT;
+  const usableHeight = pageHeight - footerHeight - SPARE_HEIGHT;
   const bodies = paginateSections([...sections, { items: finalFooter, spaceBefore: gap }], {
     width,
-    firstPageHeight,
-    laterPageHeight: firstPageHeight - runningHeader.height,
+    firstPageHeight: usableHeight - firstPageHeader.height,
+    laterPageHeight: usableHeight - runningHeader.height,
   });
 
   const watermark = context.isVoid ? renderHtml`<p class="watermark" aria-hidden="true">${labels.void}</p>` : '';
   return bodies.map((body, index) => {
-    const header = index === 0 ? '' : runningHeader.html;
+    const header = index === 0 ? firstPageHeader : runningHeader;
     const footer = createFooter(context, repeatedFooter, index + 1, bodies.length)(width).html;
-    return renderHtml`<section class="sheet"><div class="page"><div>${header}${body.html}</div>${footer}${watermark}</div></section>`;
+    return renderHtml`<section class="sheet"><div class="page"><div>${header.html}${body.html}</div>${footer}${watermark}</div></section>`;
   });
 }

@@ -7,12 +7,16 @@ import type { RenderContext } from '../theme';
 
 export const CELL_SIDE_PADDING = 7;
 /** The padding, border and rounding allowance that a column adds to its text. */
-const COLUMN_INSET = 2 * CELL_SIDE_PADDING + 2;
+export const COLUMN_INSET = 2 * CELL_SIDE_PADDING + 2;
 /** The share of the width that the first column keeps. Beyond it, the other columns' text shrinks. */
 const MIN_FIRST_COLUMN_RATIO = 0.27;
 /** The share of the width that the other columns spread over when their text is short. */
 const PREFERRED_FIGURES_RATIO = 0.54;
 const MAX_COLUMN_SLACK = 20;
+
+export interface Table extends Section {
+  header: Layout;
+}
 
 export interface TableColumn {
   heading: string;
@@ -42,11 +46,7 @@ function fitColumns(columns: TableColumn[], font: TextStyle, width: number): { w
 }
 
 /** A table whose first column takes the width that the others leave. Its header repeats on every page. */
-export function createTable(
-  context: RenderContext,
-  columns: TableColumn[],
-  width = context.width,
-): Section & { header: Layout } {
+export function createTable(context: RenderContext, columns: TableColumn[], width = context.width): Table {
   const { body, table } = context.theme;
   const verticalPadding = table.cellPadding[context.density];
   const { widths, textScale } = fitColumns(columns.slice(1), body, width);

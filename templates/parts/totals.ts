@@ -8,7 +8,7 @@ import { createFittedText, createText, type TextStyle } from '../layout/text';
 import { estimateTextWidth } from '../layout/textMetrics';
 import type { RenderContext } from '../theme';
 import { createReducedRateNote, formatReduction, formatTableAmount } from './lineItems';
-import { CELL_SIDE_PADDING, createTable } from './table';
+import { CELL_SIDE_PADDING, COLUMN_INSET, createTable, type Table } from './table';
 
 /** With more rates, the tax per rate moves from the totals to a table that can continue over pages. */
 export const MAX_INLINE_RATE_COUNT = 4;
@@ -16,7 +16,7 @@ const MIN_TOTALS_WIDTH = 210;
 const MAX_TOTALS_WIDTH = 380;
 const MIN_VALUE_WIDTH = 84;
 const MAX_VALUE_RATIO = 0.55;
-const CELL_INSET = 2 * CELL_SIDE_PADDING + 2;
+const TIGHT_PADDING_RATIO = 0.61;
 
 export interface TotalsRowStyle {
   text: TextStyle;
@@ -76,14 +76,15 @@ export function createTotals(
     ...getDepositFields(context),
   ].map((field) => ({ ...field, ...(field.isEmphasized ? style.emphasizedRow : style.row) }));
   const labelWidth =
-    Math.max(...rows.map((row) => estimateTextWidth(row.label, { ...row.text, ...row.labelText }))) + CELL_INSET;
+    Math.max(...rows.map((row) => estimateTextWidth(row.label, { ...row.text, ...row.labelText }))) + COLUMN_INSET;
   const valueWidth = Math.max(
     MIN_VALUE_WIDTH,
-    ...rows.map((row) => estimateTextWidth(row.value, row.text) + CELL_INSET),
+    ...rows.map((row) => estimateTextWidth(row.value, row.text) + COLUMN_INSET),
   );
 
   function createTotalsRow(row: Field & TotalsRowStyle, width: number): Layout {
-    const padding: BoxStyle['padding'] = [row.padding, CELL_SIDE_PADDING];
+    const paddingRatio = context.density === 'tight' ? TIGHT_PADDING_RATIO : 1;
+    const padding: BoxStyle['padding'] = [row.padding * paddingRatio, CELL_SIDE_PADDING];
     const label = createStack([createText(row.label, { ...row.text, ...row.labelText })], { ...row.labelBox, padding });
     const value = createStack([createFittedText(row.value, { ...row.text, align: 'right' })], { padding });
     return createRow(
@@ -99,7 +100,7 @@ export function createTotals(
 }
 
 /** The net and the tax of each rate. */
-export function createTaxTable(context: RenderContext, width?: number): Section & { header: Layout } {
+export function createTaxTable(context: RenderContext, width?: number): Table {
   const { snapshot, labels, formatter, taxLabel } = context;
   const { taxGroups } = snapshot.totals;
   const rates = taxGroups.map((group) =>
