@@ -91,6 +91,7 @@ export const jobs = sqliteTable(
     taxNote: text(),
     currency: text().notNull(),
     depositAmount: text(),
+    paymentTermsDays: integer(),
     /** Integers, so that SQL sums them exactly. */
     totalMinorUnits: integer().notNull(),
     balanceMinorUnits: integer().notNull(),

@@ -90,7 +90,7 @@ export function createInvoiceSnapshot(
     ...content,
     ...issue,
     kind: 'invoice',
-    dueDate: addCalendarDays(issue.issueDate, profile.paymentTermsDays),
+    dueDate: addCalendarDays(issue.issueDate, job.paymentTermsDays ?? profile.paymentTermsDays),
     supplyDate: issue.issueDate,
     deposit: depositAmount
       ? { amount: depositAmount, balanceDue: calculateBalanceDue(content.totals.total, depositAmount, currency) }

@@ -188,3 +188,8 @@ describe('reopen', () => {
     expect(getJob(database, jobId).invoiceSharedAt).toBeNull();
   });
 });
+
+test("a job's own payment terms set the due date of its invoice", () => {
+  const jobId = addCompletedJob(database, { paymentTermsDays: 0 });
+  expect(getJob(database, jobId)).toMatchObject({ invoiceIssueDate: '2027-03-05', dueDate: '2027-03-05' });
+});

@@ -79,6 +79,13 @@ export function createIntegerField(min: number, max: number): TextField<number> 
   });
 }
 
+export function createOptionalIntegerField(min: number, max: number): TextField<number | null> {
+  return z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(createIntegerField(min, max).nullable());
+}
+
 export function countDecimals(value: DecimalString): number {
   return value.split('.')[1]?.length ?? 0;
 }

@@ -8,6 +8,7 @@ import { createIssueMessage } from '../validationIssue';
 import { type ClientInput, clientSchema } from './client';
 import { createDepositField, findDepositIssue } from './deposit';
 import {
+  createOptionalIntegerField,
   createOptionalTextField,
   createRequiredTextField,
   createTextField,
@@ -36,6 +37,8 @@ export interface JobInput extends JobClient {
   taxNote: string | null;
   currency: CurrencyCode;
   depositAmount: DecimalString | null;
+  /** Null means the profile's terms on the day that the invoice is issued. */
+  paymentTermsDays: number | null;
   lineItems: LineItemInput[];
 }
 
@@ -59,6 +62,7 @@ export function createJobSchema(separator: DecimalSeparator): z.ZodType<JobInput
       taxNote: createOptionalTextField(LIMITS.longText),
       currency: currencyField,
       depositAmount: createDepositField(separator),
+      paymentTermsDays: createOptionalIntegerField(0, LIMITS.paymentTermsDays),
       lineItems: z
         .array(createLineItemSchema('.'))
         .max(LIMITS.lineItemCount, createIssueMessage('tooManyLineItems', { max: LIMITS.lineItemCount })),
@@ -96,6 +100,7 @@ export function createEmptyJob(
     taxNote: profile.defaultTaxNote,
     currency: profile.currency,
     depositAmount: null,
+    paymentTermsDays: null,
     lineItems: [],
   };
 }
@@ -115,6 +120,7 @@ export function toJobFormValues(job: JobInput, separator: DecimalSeparator): Job
     taxNote: job.taxNote ?? '',
     currency: job.currency,
     depositAmount: formatDecimalInput(job.depositAmount ?? '', separator),
+    paymentTermsDays: String(job.paymentTermsDays ?? ''),
     lineItems: job.lineItems,
   };
 }

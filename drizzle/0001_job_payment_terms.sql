@@ -1,0 +1,1 @@
+ALTER TABLE `jobs` ADD `payment_terms_days` integer;
