@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 
-import { clearSession, loadSession, saveSession, type Session } from '@/services/session';
+import { signOut } from '@/services/authentication';
+import { loadSession, saveSession, type Session } from '@/services/session';
 
 import { useAdapters } from './AdaptersContext';
 import { createRequiredContext } from './createRequiredContext';
@@ -9,7 +10,7 @@ interface SessionValue {
   /** Null while signed out. */
   session: Session | null;
   startSession(session: Session, token: string): Promise<void>;
-  /** Forgets the session and its token. The account's data stays on the phone. */
+  /** Signs out, also offline. The account's data stays on the phone. */
   endSession(): Promise<void>;
 }
 
@@ -34,7 +35,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
         setSession(newSession);
       },
       async endSession() {
-        await clearSession(adapters);
+        await signOut(adapters);
         setSession(null);
       },
     }),

@@ -1,6 +1,7 @@
 import type { Adapters } from '@/adapters';
 import { openDatabase, type Database } from '@/db/database';
 
+import { createAccountEvents, type AccountEvents } from './accountEvents';
 import type { Session } from './session';
 
 /** An account's local storage, opened. Services take it as their first argument. */
@@ -10,6 +11,7 @@ export interface Account {
   database: Database;
   /** The `FileStore` directory that holds all of the account's files. */
   directory: string;
+  events: AccountEvents;
   closeDatabase(): void;
 }
 
@@ -26,6 +28,7 @@ export async function openAccount(adapters: Adapters, { accountId }: Pick<Sessio
       adapters,
       database,
       directory: getAccountDirectory(accountId),
+      events: createAccountEvents(),
       closeDatabase: () => client.closeSync(),
     };
   } catch (error) {

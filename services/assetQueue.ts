@@ -1,0 +1,48 @@
+import uuid from 'react-native-uuid';
+
+import type { AssetKind } from '@/domain/assets';
+
+import type { Account } from './account';
+
+export interface QueuedChange {
+  /** Tells a change apart from a newer one that replaced it while it was being sent. */
+  changeId: string;
+  operation: 'upload' | 'remove';
+}
+
+export interface AssetQueue {
+  /** The newest unsent change of each kind. */
+  changes: Partial<Record<AssetKind, QueuedChange>>;
+  /** The ETag of each image as last uploaded or downloaded. */
+  etags: Partial<Record<AssetKind, string>>;
+}
+
+const lastTaskByAccount = new WeakMap<Account, Promise<unknown>>();
+
+export function getAssetQueueKey(accountId: string): string {
+  return `assetQueue.${accountId}`;
+}
+
+export function createQueuedChange(hasImage: boolean): QueuedChange {
+  return { changeId: uuid.v4(), operation: hasImage ? 'upload' : 'remove' };
+}
+
+export function saveAssetQueue({ accountId, adapters }: Account, queue: AssetQueue): Promise<void> {
+  return adapters.keyValueStore.setItem(getAssetQueueKey(accountId), JSON.stringify(queue));
+}
+
+/** Runs `runTask` with the stored queue, after every earlier task of `account`. A task must not wait for the network. */
+export function lockAssetQueue<Result>(
+  account: Account,
+  runTask: (queue: AssetQueue) => Result | Promise<Result>,
+): Promise<Result> {
+  const task = (lastTaskByAccount.get(account) ?? Promise.resolve()).then(async () => {
+    const json = await account.adapters.keyValueStore.getItem(getAssetQueueKey(account.accountId));
+    return runTask(json ? (JSON.parse(json) as AssetQueue) : { changes: {}, etags: {} });
+  });
+  lastTaskByAccount.set(
+    account,
+    task.catch(() => undefined),
+  );
+  return task;
+}

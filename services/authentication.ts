@@ -1,0 +1,36 @@
+import type { Adapters } from '@/adapters';
+import { sendRequest, type ApiSchemas } from '@/api/client';
+import type { Language } from '@/domain/languages';
+
+import { clearSession, type Session } from './session';
+
+export interface SignInResult {
+  session: Session;
+  token: string;
+}
+
+/** Has the server mail a code to `email`. Rejects with `ApiError`. */
+export async function requestSignInCode({ apiUrl }: Adapters, email: string, language: Language): Promise<void> {
+  const data: ApiSchemas['SignInCodeRequest'] = { email, language };
+  await sendRequest({ apiUrl }, { method: 'POST', url: '/auth/code', data });
+}
+
+/** Exchanges `code` for a session, and stores nothing. Rejects with `ApiError`. */
+export async function verifySignInCode({ apiUrl }: Adapters, email: string, code: string): Promise<SignInResult> {
+  const data: ApiSchemas['SessionRequest'] = { email, code };
+  const response = await sendRequest<ApiSchemas['Session']>({ apiUrl }, { method: 'POST', url: '/auth/session', data });
+  const { token, accountId, isExistingAccount } = response.data;
+  return { token, session: { accountId, email, isExistingAccount } };
+}
+
+/** Revokes `token` in the background. If the server is unreachable, the token stays valid until it expires. */
+export function revokeToken({ apiUrl }: Adapters, token: string): void {
+  sendRequest({ apiUrl, token }, { method: 'DELETE', url: '/auth/session' }).catch(() => undefined);
+}
+
+/** Forgets the session and its token without waiting for the server. */
+export async function signOut(adapters: Adapters): Promise<void> {
+  const token = await adapters.tokenStore.readToken().catch(() => null);
+  await clearSession(adapters);
+  if (token) revokeToken(adapters, token);
+}
