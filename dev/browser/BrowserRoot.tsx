@@ -9,6 +9,7 @@ import { applyStartingState } from '../seedAccount';
 import { createBrowserAdapters } from './adapters';
 import { installPhoneApis } from './phoneApis';
 import { PhonePreview } from './PhonePreview';
+import { waitForDatabaseSaves } from './storage';
 
 const MIN_PREVIEW_WIDTH = 760;
 
@@ -18,7 +19,7 @@ async function prepareBrowser(): Promise<Adapters> {
   const adapters = createBrowserAdapters(simulation);
   const start = await window.takeSiteslipStart?.();
   if (start) await applyStartingState(adapters, simulation, start.state, start.credentials);
-  window.siteslipControls = createDevControls(adapters, simulation);
+  window.siteslipControls = { ...createDevControls(adapters, simulation), waitForDatabaseSaves };
   window.parent.dispatchEvent(new Event('siteslipready'));
   return adapters;
 }

@@ -17,19 +17,19 @@ export function PhonePreview(): ReactNode {
     return () => removeEventListener('siteslipready', readControls);
   }, []);
 
+  async function reloadApp(): Promise<void> {
+    const appWindow = frame.current?.contentWindow;
+    await appWindow?.siteslipControls?.waitForDatabaseSaves();
+    appWindow?.location.assign('/');
+  }
+
   return (
     <View style={styles.page}>
       <View style={styles.column}>
         <iframe ref={frame} title="Siteslip" src={appUrl} style={{ flex: 1, border: 0 }} />
       </View>
       <View style={styles.column}>
-        {controls && (
-          <DevPanel
-            controls={controls}
-            hasSimulatedDevice
-            onReload={() => frame.current?.contentWindow?.location.reload()}
-          />
-        )}
+        {controls && <DevPanel controls={controls} hasSimulatedDevice onReload={reloadApp} />}
       </View>
     </View>
   );

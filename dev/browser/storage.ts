@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 import { createStore, del, get, keys, set } from 'idb-keyval';
-import initSqlJs from 'sql.js';
+import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 import sqliteWasm from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import type { SqliteFiles } from '@/adapters/storage';
@@ -8,6 +8,13 @@ import type { SqliteFiles } from '@/adapters/storage';
 import type { Simulation } from '../simulation';
 import { createSqlJsClient, exportSqlJsDatabase } from '../sqlJsClient';
 import { limitToDiskSpace, type RecordStore } from '../standIns/storage';
+
+let pendingSaves: Promise<unknown> = Promise.resolve();
+
+/** Resolves when every SQLite change so far is in IndexedDB. A reload before then would lose it. */
+export async function waitForDatabaseSaves(): Promise<void> {
+  await pendingSaves;
+}
 
 export function createIndexedDbRecordStore<Value>(name: string): RecordStore<Value> {
   const store = createStore(`siteslip-${name}`, 'records');
@@ -30,7 +37,7 @@ export function createBrowserSqliteFiles(records: RecordStore<Uint8Array>, simul
       function saveChanges(): void {
         if (!hasUnsavedChanges) return;
         hasUnsavedChanges = false;
-        void records.set(accountId, exportSqlJsDatabase(sqlite));
+        pendingSaves = Promise.all([pendingSaves, records.set(accountId, exportSqlJsDatabase(sqlite))]);
       }
 
       // Transactions are synchronous, so a microtask always runs outside them.

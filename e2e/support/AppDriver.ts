@@ -52,6 +52,7 @@ export class AppDriver {
 
   /** Starts the app afresh at `path`, with its data kept: a restart, or a link that opens it. */
   async navigateTo(path: string) {
+    await this.page.evaluate(() => window.siteslipControls?.waitForDatabaseSaves());
     await this.page.goto(path);
     await this.page.waitForFunction(() => window.siteslipControls, undefined, { timeout: 60_000 });
   }
