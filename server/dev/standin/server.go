@@ -17,8 +17,8 @@ import (
 
 const (
 	// tokenSecret is constant so that sessions survive a restart. It protects nothing, because
-	// the outbox shows anyone the code of any address.
-	tokenSecret = "siteslip-development-token-secret"
+	// the outbox shows anyone the code of any address, and it is too short for production.
+	tokenSecret = "siteslip-development"
 	// codesPerIPPerHour lets browser tests sign in without limit from loopback.
 	codesPerIPPerHour = 1_000_000
 )

@@ -25,7 +25,7 @@ const (
 	codeValueCount      = 1_000_000
 	codesPerHour        = 5
 	codesPerDay         = 20
-	codeDeliveryTimeout = 12 * time.Second
+	codeDeliveryTimeout = 30 * time.Second
 )
 
 // SignInResult is what a phone needs after signing in.

@@ -33,7 +33,7 @@ type Jobs interface {
 
 // Queue enqueues and processes tasks.
 type Queue struct {
-	Redis redis.UniversalClient
+	Redis *redis.Client
 	Name  string
 	// SweepSchedule is a cron expression.
 	SweepSchedule string
@@ -53,7 +53,7 @@ func (q *Queue) SchedulePurge(ctx context.Context, accountID uuid.UUID) {
 
 // Run processes tasks and schedules the sweep until ctx ends.
 func (q *Queue) Run(ctx context.Context, jobs Jobs) error {
-	scheduler := asynq.NewSchedulerFromRedisClient(q.Redis, &asynq.SchedulerOpts{Logger: asynqLogger{q.Logger}, LogLevel: asynq.WarnLevel})
+	scheduler := asynq.NewScheduler(q.getConnectionOptions(), &asynq.SchedulerOpts{Logger: asynqLogger{q.Logger}, LogLevel: asynq.WarnLevel})
 	// Every replica schedules the sweep, and Unique drops the duplicates. The next sweep is its retry.
 	sweep := asynq.NewTask(sweepType, nil,
 		asynq.Queue(q.Name), asynq.Unique(taskTimeout), asynq.MaxRetry(0), asynq.Timeout(taskTimeout))
@@ -65,7 +65,7 @@ func (q *Queue) Run(ctx context.Context, jobs Jobs) error {
 	}
 	defer scheduler.Shutdown()
 
-	worker := asynq.NewServerFromRedisClient(q.Redis, asynq.Config{
+	worker := asynq.NewServer(q.getConnectionOptions(), asynq.Config{
 		Concurrency: workerConcurrency,
 		Queues:      map[string]int{q.Name: 1},
 		Logger:      asynqLogger{q.Logger},
@@ -81,6 +81,19 @@ func (q *Queue) Run(ctx context.Context, jobs Jobs) error {
 
 	<-ctx.Done()
 	return nil
+}
+
+// getConnectionOptions lets the scheduler and the worker open and close their own connections.
+func (q *Queue) getConnectionOptions() asynq.RedisClientOpt {
+	options := q.Redis.Options()
+	return asynq.RedisClientOpt{
+		Network:   options.Network,
+		Addr:      options.Addr,
+		Username:  options.Username,
+		Password:  options.Password,
+		DB:        options.DB,
+		TLSConfig: options.TLSConfig,
+	}
 }
 
 func newServeMux(jobs Jobs) *asynq.ServeMux {
