@@ -3,6 +3,7 @@ package database
 
 import (
 	"context"
+	"crypto/rand"
 	"errors"
 	"fmt"
 	"net/url"
@@ -50,6 +51,11 @@ func WithName(databaseURL *url.URL, name string) *url.URL {
 	renamed := *databaseURL
 	renamed.Path = "/" + name
 	return &renamed
+}
+
+// WithUniqueName returns the URL of a database, not yet created, that nothing else uses.
+func WithUniqueName(databaseURL *url.URL) *url.URL {
+	return WithName(databaseURL, "siteslip_temporary_"+strings.ToLower(rand.Text()))
 }
 
 // CreateIfMissing creates the database. Its errors are single lines for the console.

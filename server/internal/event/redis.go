@@ -58,6 +58,7 @@ func (b *RedisBus) handleMessage(ctx context.Context, message any) {
 	case *redis.Subscription:
 		// Redis does not replay what was published while this replica was not subscribed.
 		b.Hub.UnsubscribeAll()
+		b.Logger.InfoContext(ctx, "subscribed to events")
 	case *redis.Message:
 		var event Event
 		if err := json.Unmarshal([]byte(message.Payload), &event); err != nil {

@@ -12,8 +12,9 @@ import (
 	"strings"
 	"time"
 
+	"github.com/golang-jwt/jwt/v5"
 	"golang.org/x/oauth2"
-	"golang.org/x/oauth2/jwt"
+	oauth2jwt "golang.org/x/oauth2/jwt"
 
 	"siteslip/server/internal/entitlement"
 )
@@ -54,7 +55,10 @@ func NewClient(ctx context.Context, config Config, baseURL string) (*Client, err
 	if json.Unmarshal([]byte(config.ServiceAccountKey), &key) != nil || key.ClientEmail == "" || key.PrivateKey == "" || key.TokenURI == "" {
 		return nil, errors.New("the Google Play service account key must be JSON with client_email, private_key and token_uri")
 	}
-	credentials := jwt.Config{
+	if _, err := jwt.ParseRSAPrivateKeyFromPEM([]byte(key.PrivateKey)); err != nil {
+		return nil, fmt.Errorf("parse the Google Play service account's private_key: %w", err)
+	}
+	credentials := oauth2jwt.Config{
 		Email:        key.ClientEmail,
 		PrivateKey:   []byte(key.PrivateKey),
 		PrivateKeyID: key.PrivateKeyID,
