@@ -51,8 +51,9 @@ func NewVerificationRequest(purchaseID string, expiresAt time.Time) api.Verifica
 func drawPattern(width, height int) image.Image {
 	pattern := image.NewGray(image.Rect(0, 0, width, height))
 	for index := range pattern.Pix {
+		// The product has no short period, so the image compresses about as well as a real logo.
 		x, y := index%width, index/width
-		pattern.Pix[index] = uint8((x ^ y) & 0xff)
+		pattern.Pix[index] = uint8((x * x * y / 4096) & 0xf0)
 	}
 	return pattern
 }

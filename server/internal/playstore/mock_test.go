@@ -20,7 +20,7 @@ import (
 
 const (
 	purchasesPath = "/androidpublisher/v3/applications/com.example.siteslip/purchases"
-	accessToken   = "issued-by-the-mock"
+	accessToken   = "test"
 )
 
 var generateKey = sync.OnceValues(func() (*rsa.PrivateKey, error) { return rsa.GenerateKey(rand.Reader, 2048) })
