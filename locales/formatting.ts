@@ -120,3 +120,8 @@ export function createFormatter(language: Language, country: CountryCode | null)
     formatMonth: (date, width) => formatPattern(date, width === 'short' ? 'LLL' : 'LLLLL'),
   };
 }
+
+/** Joins independent details, such as `Harlow Bakery · Mar 4`, leaving out the empty ones. */
+export function joinDetails(details: readonly (string | null | false)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+/** The notices above the Jobs list, most urgent first. Each renders nothing while it has nothing to say. */
+export function JobsBanners(): ReactNode {
+  return <View className="gap-2"></View>;
+}
