@@ -24,10 +24,27 @@ export class ApiError extends Error {
   }
 }
 
-function createApiError(response: AxiosResponse<Partial<ApiSchemas['Error']> | undefined> | undefined): ApiError {
+/** True for `unauthorized` and `account_deleted`, which repeating the request cannot fix. */
+export function isUnauthorized(error: unknown): error is ApiError & { status: 401 } {
+  return error instanceof ApiError && error.status === 401;
+}
+
+/** A request for an image gets its error body as bytes. A proxy's reply has no body in our error format. */
+function parseErrorBody(body: unknown): Partial<ApiSchemas['Error']> {
+  try {
+    const isParsed = typeof body === 'object' && body !== null && 'code' in body;
+    return isParsed
+      ? (body as ApiSchemas['Error'])
+      : JSON.parse(String.fromCharCode(...new Uint8Array(body as ArrayBuffer)));
+  } catch {
+    return {};
+  }
+}
+
+function createApiError(response: AxiosResponse<unknown> | undefined): ApiError {
   if (!response) return new ApiError('unreachable', null);
-  // A proxy's reply has no body in our error format.
-  return new ApiError(response.data?.code ?? 'internal_error', response.status, response.data?.retryAfterSeconds);
+  const { code = 'internal_error', retryAfterSeconds } = parseErrorBody(response.data);
+  return new ApiError(code, response.status, retryAfterSeconds);
 }
 
 /** Sends one request. Rejects with `ApiError` on a failure status, a network failure or the timeout. */

@@ -1,5 +1,7 @@
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 
+import type { Adapters } from '@/adapters';
+import { finishErasures, scheduleErasure } from '@/services/accountDeletion';
 import { signOut } from '@/services/authentication';
 import { loadSession, saveSession, type Session } from '@/services/session';
 
@@ -12,11 +14,18 @@ interface SessionValue {
   startSession(session: Session, token: string): Promise<void>;
   /** Signs out, also offline. The account's data stays on the phone. */
   endSession(): Promise<void>;
+  /** Ends the session of `accountId` and erases its data. Call it only once the server has deleted the account. */
+  eraseAccount(accountId: string): Promise<void>;
 }
 
 const [SessionContext, useSession] = createRequiredContext<SessionValue>('SessionContext');
 
 export { useSession };
+
+/** An erase that fails stays scheduled for the next start. */
+function attemptErasures(adapters: Adapters): Promise<void> {
+  return finishErasures(adapters).catch(() => undefined);
+}
 
 /** Renders nothing until the stored session is read. */
 export function SessionProvider({ children }: PropsWithChildren): ReactNode {
@@ -24,8 +33,15 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const [session, setSession] = useState<Session | null>();
 
   useEffect(() => {
-    loadSession(adapters).then(setSession, () => setSession(null));
+    attemptErasures(adapters)
+      .then(() => loadSession(adapters))
+      .then(setSession, () => setSession(null));
   }, [adapters]);
+
+  // An account's database closes when its screens unmount, which is before this effect runs.
+  useEffect(() => {
+    if (session === null) void attemptErasures(adapters);
+  }, [adapters, session]);
 
   const value = useMemo(
     (): SessionValue => ({
@@ -37,6 +53,10 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
       async endSession() {
         await signOut(adapters);
         setSession(null);
+      },
+      async eraseAccount(accountId) {
+        await scheduleErasure(adapters, accountId);
+        setSession((current) => (current?.accountId === accountId ? null : current));
       },
     }),
     [adapters, session],

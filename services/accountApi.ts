@@ -1,6 +1,6 @@
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 
-import { ApiError, sendRequest } from '@/api/client';
+import { ApiError, isUnauthorized, sendRequest } from '@/api/client';
 
 import type { Account } from './account';
 import { loadSession } from './session';
@@ -35,7 +35,7 @@ export async function sendAccountRequest<Body>(
     events.emit({ type: 'tokenAccepted' });
     return response;
   } catch (error) {
-    if (error instanceof ApiError && error.status === 401) {
+    if (isUnauthorized(error)) {
       const isWrite = (config.method ?? 'GET').toUpperCase() !== 'GET';
       if (error.code === 'account_deleted') events.emit({ type: 'accountDeleted' });
       else if (isWrite) events.emit({ type: 'signInRequired' });

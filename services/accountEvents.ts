@@ -5,8 +5,9 @@ export type AccountEvent =
   | { type: 'tokenAccepted' }
   /** A change could not be sent, because the token is missing, expired or revoked. */
   | { type: 'signInRequired' }
+  | { type: 'signedInAgain' }
   | { type: 'accountDeleted' }
-  | { type: 'assetQueued' }
+  | { type: 'assetQueued'; kinds: readonly AssetKind[] }
   | { type: 'assetDownloaded' }
   /** The server refused a queued change, which was dropped. */
   | { type: 'assetRefused'; kind: AssetKind };

@@ -42,7 +42,7 @@ async function changeAsset(account: Account, kind: AssetKind, pngBase64: string 
       throw error;
     }
   });
-  account.events.emit({ type: 'assetQueued' });
+  account.events.emit({ type: 'assetQueued', kinds: [kind] });
 }
 
 /** Replaces the image on the phone and queues its upload. */
@@ -62,5 +62,5 @@ export async function queueAllAssets(account: Account): Promise<void> {
     for (const kind of ASSET_KINDS) queue.changes[kind] = createQueuedChange(branding[`${kind}Path`] !== null);
     return saveAssetQueue(account, queue);
   });
-  account.events.emit({ type: 'assetQueued' });
+  account.events.emit({ type: 'assetQueued', kinds: ASSET_KINDS });
 }

@@ -2,6 +2,7 @@ import type { Adapters } from '@/adapters';
 import { sendRequest, type ApiSchemas } from '@/api/client';
 import type { Language } from '@/domain/languages';
 
+import type { Account } from './account';
 import { clearSession, type Session } from './session';
 
 export interface SignInResult {
@@ -33,4 +34,19 @@ export async function signOut(adapters: Adapters): Promise<void> {
   const token = await adapters.tokenStore.readToken().catch(() => null);
   await clearSession(adapters);
   if (token) revokeToken(adapters, token);
+}
+
+/**
+ * Stores the token of a new sign-in to the open `account`, and returns true.
+ * Returns false when the address now names another account, which means that `account` was deleted.
+ */
+export async function renewToken(account: Account, { session, token }: SignInResult): Promise<boolean> {
+  if (session.accountId !== account.accountId) {
+    revokeToken(account.adapters, token);
+    account.events.emit({ type: 'accountDeleted' });
+    return false;
+  }
+  await account.adapters.tokenStore.writeToken(token);
+  account.events.emit({ type: 'signedInAgain' });
+  return true;
 }

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { AccountSync } from '@/components/account/AccountSync';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { AccountProvider } from '@/context/AccountContext';
 import { useSession } from '@/context/SessionContext';
@@ -40,7 +41,9 @@ function AccountNavigator({ accountId }: { accountId: string }): ReactNode {
   if (opened.status === 'failed') return <StorageErrorScreen onRetry={opened.retry} />;
   return (
     <AccountProvider account={opened.account}>
-      <AccountStack />
+      <AccountSync>
+        <AccountStack />
+      </AccountSync>
     </AccountProvider>
   );
 }

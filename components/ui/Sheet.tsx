@@ -2,11 +2,12 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
 import { useContext, useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalization } from '@/context/LocalizationContext';
+import { useBackButton } from '@/hooks/useBackButton';
 
 import { InsideSheetContext, RegisterSheetContext } from './SheetHost';
 import { FooterContext, SheetBackground, SheetFooter, SheetHandle } from './SheetParts';
@@ -49,13 +50,7 @@ function SheetOverlay({
 
   useEffect(registerSheet, [registerSheet]);
   useEffect(() => Keyboard.dismiss(), []);
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 
   return (
     <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>

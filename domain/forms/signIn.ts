@@ -7,3 +7,13 @@ export const signInEmailSchema = z.object({
 });
 
 export type SignInEmailFormValues = z.input<typeof signInEmailSchema>;
+
+export const SIGN_IN_CODE_LENGTH = 6;
+
+const COMPLETE_CODE = new RegExp(`\\d{${SIGN_IN_CODE_LENGTH}}(?!\\d)`);
+
+/** Returns the code's digits so far, from text that may be full-width, spaced, or a pasted sentence. */
+export function extractSignInCode(text: string): string {
+  const normalized = text.normalize('NFKC');
+  return normalized.match(COMPLETE_CODE)?.[0] ?? normalized.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+}
