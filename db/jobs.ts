@@ -19,7 +19,7 @@ import { updateRegisterEntry } from './invoiceRegister';
 import { countActiveJobs } from './jobList';
 import { insertJob, requireJob, updateJob } from './jobRecords';
 import { requireProfile } from './profile';
-import { documents, jobs } from './schema';
+import { jobs } from './schema';
 
 const jobSchema = createJobSchema('.');
 
@@ -99,18 +99,11 @@ export function cancelJob(database: Database, jobId: string, now: Date): void {
   });
 }
 
-/** Voids the job's invoice in the register. Returns the paths of its stored PDFs, for the caller to delete. */
-export function deleteJob(database: Database, jobId: string, now: Date): { pdfPaths: string[] } {
-  return runTransaction(database, (transaction) => {
+/** Voids the job's invoice in the register. The caller deletes its files. */
+export function deleteJob(database: Database, jobId: string, now: Date): void {
+  runTransaction(database, (transaction) => {
     const { invoiceNumber } = requireJob(transaction, jobId, 'delete');
     if (invoiceNumber !== null) updateRegisterEntry(transaction, invoiceNumber, { status: 'void' }, now);
-    const pdfPaths = transaction
-      .select({ pdfPath: documents.pdfPath })
-      .from(documents)
-      .where(eq(documents.jobId, jobId))
-      .all()
-      .flatMap(({ pdfPath }) => pdfPath ?? []);
     transaction.delete(jobs).where(eq(jobs.id, jobId)).run();
-    return { pdfPaths };
   });
 }

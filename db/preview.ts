@@ -6,7 +6,7 @@ import type { FormatId } from '@/domain/formats';
 import type { Job } from '@/domain/job';
 import { isActionAllowed, isActiveStatus, type JobStatus } from '@/domain/jobStatus';
 import { type Language, LANGUAGES, resolveDocumentLanguage } from '@/domain/languages';
-import { RuleError } from '@/domain/ruleError';
+import { isRuleError, RuleError } from '@/domain/ruleError';
 import { resolveCurrentEstimate } from '@/domain/snapshots';
 
 import { getBranding } from './branding';
@@ -41,6 +41,8 @@ export interface DocumentPreview extends Omit<PrintableDocument, 'images'> {
   canEditJob: boolean;
   canChangeStyle: boolean;
   canEditInvoice: boolean;
+  /** True while a change to the business profile still reaches this document. */
+  followsProfile: boolean;
 }
 
 export interface ResolvedDocument {
@@ -87,6 +89,8 @@ export function getDocumentPreview(
   const chosenFormatId = stored?.formatId ?? job.formatId;
   const isVoid = Boolean(stored?.voidedAt);
   const isCurrentInvoice = isCurrent && snapshot.kind === 'invoice';
+  const canEditJob = isCurrent && isActionAllowed(job.status, 'edit');
+  const canEditInvoice = isCurrentInvoice && isActionAllowed(job.status, 'editInvoice');
   return {
     snapshot,
     formatId: resolveFormat(chosenFormatId, allowance, snapshot.issuer.taxNumber),
@@ -102,10 +106,26 @@ export function getDocumentPreview(
     isCurrent,
     isSent: Boolean(stored?.sentAt),
     hasUnsentChanges,
-    canEditJob: isCurrent && isActionAllowed(job.status, 'edit'),
+    canEditJob,
     canChangeStyle: !isVoid && isActionAllowed(job.status, 'changeStyle'),
-    canEditInvoice: isCurrentInvoice && isActionAllowed(job.status, 'editInvoice'),
+    canEditInvoice,
+    followsProfile: canEditJob || (canEditInvoice && !stored?.sentAt && !stored?.askedAt),
   };
+}
+
+/** As `getDocumentPreview`, but returns null when `target` names nothing. */
+export function findDocumentPreview(
+  database: Database,
+  target: DocumentTarget,
+  appLanguage: Language,
+  now: Date,
+): DocumentPreview | null {
+  try {
+    return getDocumentPreview(database, target, appLanguage, now);
+  } catch (error) {
+    if (isRuleError(error, 'jobNotFound') || isRuleError(error, 'documentNotFound')) return null;
+    throw error;
+  }
 }
 
 function requireStylableDocument(

@@ -27,3 +27,7 @@ export class RuleError extends Error {
     this.values = values;
   }
 }
+
+export function isRuleError(error: unknown, code: RuleErrorCode): boolean {
+  return error instanceof RuleError && error.code === code;
+}

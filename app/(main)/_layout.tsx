@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ShareQuestionSheet } from '@/components/preview/ShareQuestionSheet';
+
 export { RenderErrorScreen as ErrorBoundary } from '@/components/app/RenderErrorScreen';
 
 // A screen that is opened by a link has the tabs behind it.
@@ -10,6 +12,7 @@ export default function MainLayout(): ReactNode {
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />
+      <ShareQuestionSheet />
     </>
   );
 }

@@ -15,6 +15,7 @@ export const common = {
   next: 'Next',
   noMatches: 'Nothing matches your search.',
   notNow: 'Not now',
+  openFailed: 'No app on this phone can open that.',
   pro: 'Pro',
   save: 'Save',
   saveFailed: 'That could not be saved. Nothing was changed. Try again.',

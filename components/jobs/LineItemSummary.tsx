@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { useLocalization } from '@/context/LocalizationContext';
+import type { DocumentLine } from '@/domain/document';
+import type { CurrencyCode } from '@/domain/primitives';
+import { calculateLineNet } from '@/domain/totals';
+import { joinDetails } from '@/locales/formatting';
+
+interface LineItemSummaryProps {
+  line: DocumentLine;
+  currency: CurrencyCode;
+  /** Cuts a longer description short. */
+  maxLineCount?: number;
+}
+
+/** A line's description, its price as `6 h × $85.00 · 10% off`, and its net. The parent supplies the padding. */
+export function LineItemSummary({ line, currency, maxLineCount }: LineItemSummaryProps): ReactNode {
+  const { t, formatter } = useLocalization();
+  const quantity = `${formatter.formatDecimal(line.quantity)} ${line.unit}`.trim();
+  const discount =
+    line.discountType === 'percent'
+      ? formatter.formatPercent(line.discountValue)
+      : formatter.formatMoney(line.discountValue, currency);
+  return (
+    <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+      <View className="shrink grow basis-[45%]">
+        <Text weight="semibold" numberOfLines={maxLineCount}>
+          {line.description}
+        </Text>
+        <Text size="detail" color="textMuted">
+          {joinDetails([
+            `${quantity} × ${formatter.formatMoney(line.unitPrice, currency)}`,
+            line.discountType !== 'none' && t('job.items.discount', { discount }),
+          ])}
+        </Text>
+      </View>
+      <Text weight="semibold" isNumeric className="ml-auto max-w-full text-right">
+        {formatter.formatMoney(calculateLineNet(line, currency), currency)}
+      </Text>
+    </View>
+  );
+}

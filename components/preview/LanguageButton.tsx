@@ -1,0 +1,30 @@
+import { useState, type ReactNode } from 'react';
+
+import { LanguagePickerSheet } from '@/components/profile/LanguagePickerSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { useLocalization } from '@/context/LocalizationContext';
+import type { Language } from '@/domain/languages';
+
+interface LanguageButtonProps {
+  /** Null follows the business profile and the app. */
+  value: Language | null;
+  onSelect(language: Language | null): void;
+}
+
+export function LanguageButton(pickerProps: LanguageButtonProps): ReactNode {
+  const { t } = useLocalization();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon="language" label={t('preview.language.title')} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <LanguagePickerSheet
+          title={t('preview.language.title')}
+          defaultTitle={t('preview.language.default')}
+          onClose={() => setIsOpen(false)}
+          {...pickerProps}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button, type ButtonProps } from './Button';
+
+/** A screen's primary action, with an optional second one before it. They stack when their labels do not fit in a row. */
+export function ButtonPair({
+  primary,
+  secondary,
+}: {
+  primary: ButtonProps;
+  secondary?: ButtonProps | null;
+}): ReactNode {
+  return (
+    <View className="flex-row flex-wrap gap-x-3 gap-y-2">
+      {secondary && <Button variant="secondary" className="max-w-full grow" {...secondary} />}
+      <Button className="max-w-full grow-[8]" {...primary} />
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import type { FileStore } from '@/adapters/storage';
+import { ASSET_KINDS, type AssetKind } from '@/domain/assets';
+import type { ImagePaths } from '@/domain/branding';
+import type { PrintableDocument } from '@/domain/document';
+
+/** How the base64 of each accepted image type begins. */
+const BASE64_SIGNATURES = [
+  { prefix: 'iVBORw0KGg', mimeType: 'image/png' },
+  { prefix: '/9j/', mimeType: 'image/jpeg' },
+];
+
+export interface DocumentImages {
+  images: PrintableDocument['images'];
+  /** The images whose file is missing or is not an image. */
+  unreadableKinds: AssetKind[];
+}
+
+async function readDataUri(files: FileStore, path: string): Promise<string | null> {
+  const base64 = await files.readBase64(path).catch(() => '');
+  const signature = BASE64_SIGNATURES.find(({ prefix }) => base64.startsWith(prefix));
+  return signature ? `data:${signature.mimeType};base64,${base64}` : null;
+}
+
+/** Never rejects: a document prints without an image that cannot be read. */
+export async function loadDocumentImages(files: FileStore, paths: ImagePaths): Promise<DocumentImages> {
+  const loaded: DocumentImages = { images: {}, unreadableKinds: [] };
+  for (const kind of ASSET_KINDS) {
+    const path = paths[kind];
+    if (!path) continue;
+    const dataUri = await readDataUri(files, path);
+    if (dataUri) loaded.images[kind] = dataUri;
+    else loaded.unreadableKinds.push(kind);
+  }
+  return loaded;
+}
