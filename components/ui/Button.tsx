@@ -15,6 +15,8 @@ const VARIANTS = {
 
 export interface ButtonProps {
   label: string;
+  /** For a `label` that is ambiguous without the content around it. */
+  accessibilityLabel?: string;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
   /** Shows a spinner and ignores presses. */
@@ -27,6 +29,7 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   variant = 'primary',
   icon,
   isBusy,
@@ -39,7 +42,7 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}

@@ -20,6 +20,7 @@ export const LIMITS = {
   prefix: 20,
   phone: 40,
   email: 254,
+  sealText: 40,
   address: 300,
   longText: 2000,
   lineItemCount: 100,

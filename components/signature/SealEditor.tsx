@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { Keyboard, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FormField } from '@/components/ui/FormField';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useLocalization } from '@/context/LocalizationContext';
+import { SEAL_SHAPES, sealSchema } from '@/domain/forms/seal';
+import { useAssetActions } from '@/hooks/useAssetActions';
+import { useProfile } from '@/hooks/useProfile';
+import { useToast } from '@/hooks/useToast';
+import { getDefaultSealShape } from '@/templates/sealLayout';
+
+import { SealDrawing } from './SealDrawing';
+import { SEAL_PREVIEW_SIZE, SealPaper } from './SealPaper';
+
+interface SealEditorProps {
+  /** True when a saved seal is there to go back to. */
+  canCancel: boolean;
+  onClose(): void;
+}
+
+export function SealEditor({ canCancel, onClose }: SealEditorProps): ReactNode {
+  const { t } = useLocalization();
+  const { showMessage } = useToast();
+  const { name } = useProfile();
+  const { isSaving, saveView, savePickedImage } = useAssetActions('seal');
+  const captureRef = useRef<View>(null);
+  const form = useForm({
+    resolver: zodResolver(sealSchema),
+    defaultValues: { text: name, shape: getDefaultSealShape(name) },
+  });
+  const [text, shape] = useWatch({ control: form.control, name: ['text', 'shape'] });
+
+  async function finishSave(saving: Promise<boolean>): Promise<void> {
+    if (!(await saving)) return;
+    showMessage(t('signature.seal.saved'));
+    onClose();
+  }
+
+  async function saveDrawing(): Promise<void> {
+    Keyboard.dismiss();
+    if (captureRef.current) await finishSave(saveView(captureRef.current));
+  }
+
+  return (
+    <>
+      <Card className="flex-row flex-wrap items-center justify-center gap-3 p-3">
+        <SealPaper>
+          <View ref={captureRef} accessible role="img" aria-label={t('signature.seal.preview')} collapsable={false}>
+            <SealDrawing text={text} shape={shape} size={SEAL_PREVIEW_SIZE} />
+          </View>
+        </SealPaper>
+        <View className="grow basis-44 gap-1">
+          <SegmentedControl
+            label={t('signature.seal.shape')}
+            options={SEAL_SHAPES.map((value) => ({ value, label: t(`signature.seal.${value}`) }))}
+            value={shape}
+            onChange={(value) => form.setValue('shape', value)}
+          />
+          <Button
+            label={t('signature.seal.pickImage')}
+            variant="plain"
+            icon="image-outline"
+            isDisabled={isSaving}
+            onPress={() => void finishSave(savePickedImage())}
+          />
+        </View>
+      </Card>
+      <FormField
+        control={form.control}
+        name="text"
+        label={t('signature.seal.text')}
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <View className="flex-row gap-3">
+        {canCancel && <Button label={t('common.cancel')} variant="secondary" className="flex-1" onPress={onClose} />}
+        <Button
+          label={t('signature.seal.save')}
+          isBusy={isSaving}
+          className="flex-1"
+          onPress={() => void form.handleSubmit(saveDrawing)()}
+        />
+      </View>
+    </>
+  );
+}

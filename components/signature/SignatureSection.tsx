@@ -1,0 +1,90 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Section } from '@/components/ui/Section';
+import { useLocalization } from '@/context/LocalizationContext';
+import type { Stroke } from '@/domain/signature';
+import { useAssetActions } from '@/hooks/useAssetActions';
+import { useBranding } from '@/hooks/useBranding';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useToast } from '@/hooks/useToast';
+
+import { RemoveImageButton } from './RemoveImageButton';
+import { SavedImage } from './SavedImage';
+import { SignaturePad } from './SignaturePad';
+import { SignaturePaper } from './SignaturePaper';
+
+export function SignatureSection(): ReactNode {
+  const { t } = useLocalization();
+  const { showMessage } = useToast();
+  const { isSaving, saveView } = useAssetActions('signature');
+  const hasSignature = useBranding().signaturePath !== null;
+  const [isRedrawing, setIsRedrawing] = useState(false);
+  const [strokes, setStrokes] = useState<Stroke[]>([]);
+  const captureRef = useRef<View>(null);
+  const hasInk = strokes.length > 0;
+  const leaveGuard = useLeaveGuard(hasInk);
+
+  async function saveSignature(): Promise<void> {
+    if (!captureRef.current || !(await saveView(captureRef.current))) return;
+    setStrokes([]);
+    setIsRedrawing(false);
+    showMessage(t('signature.pad.saved'));
+  }
+
+  if (hasSignature && !isRedrawing && !hasInk) {
+    return (
+      <Section title={t('signature.pad.heading')}>
+        <SignaturePaper>
+          <SavedImage kind="signature" />
+        </SignaturePaper>
+        <View className="flex-row gap-3">
+          <RemoveImageButton kind="signature" />
+          <Button
+            label={t('signature.pad.redraw')}
+            variant="secondary"
+            className="flex-1"
+            onPress={() => setIsRedrawing(true)}
+          />
+        </View>
+      </Section>
+    );
+  }
+
+  const canCancel = hasSignature && !hasInk;
+  return (
+    <Section title={t('signature.pad.heading')}>
+      <SignaturePad strokes={strokes} captureRef={captureRef} onChange={setStrokes} />
+      <View className="flex-row gap-3">
+        <Button
+          label={t(canCancel ? 'common.cancel' : 'signature.pad.clear')}
+          variant="secondary"
+          isDisabled={isSaving || !(hasInk || canCancel)}
+          className="flex-1"
+          onPress={() => (canCancel ? setIsRedrawing(false) : setStrokes([]))}
+        />
+        <Button
+          label={t('common.save')}
+          accessibilityLabel={t('signature.pad.save')}
+          isBusy={isSaving}
+          isDisabled={!hasInk}
+          className="flex-1"
+          onPress={() => void saveSignature()}
+        />
+      </View>
+      {leaveGuard.isAsking && (
+        <ConfirmSheet
+          title={t('common.discardTitle')}
+          body={t('signature.pad.unsaved')}
+          confirmLabel={t('common.discard')}
+          cancelLabel={t('common.keepEditing')}
+          isDestructive
+          onConfirm={leaveGuard.confirmLeave}
+          onCancel={leaveGuard.cancelLeave}
+        />
+      )}
+    </Section>
+  );
+}
