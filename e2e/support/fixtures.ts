@@ -14,21 +14,30 @@ interface Fixtures {
   /** Errors that the test provokes. Any other page error or console error fails it. */
   expectedErrors: RegExp | undefined;
   app: AppDriver;
+  /** Another phone, with storage of its own. */
+  secondApp: AppDriver;
   t: Translate;
+}
+
+async function driveApp(app: AppDriver, expectedErrors: RegExp | undefined, runTest: (app: AppDriver) => Promise<void>) {
+  const errors: string[] = [];
+  app.page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+  app.page.on('console', (message) => {
+    if (message.type() === 'error' && !NETWORK_LOG.test(message.text())) errors.push(message.text());
+  });
+  await runTest(app);
+  const unexpectedErrors = errors.filter((error) => !expectedErrors?.test(error));
+  expect(unexpectedErrors, 'page and console errors').toEqual([]);
 }
 
 export const test = baseTest.extend<Fixtures>({
   language: [undefined, { option: true }],
   expectedErrors: [undefined, { option: true }],
-  app: async ({ page, language, expectedErrors }, runTest) => {
-    const errors: string[] = [];
-    page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
-    page.on('console', (message) => {
-      if (message.type() === 'error' && !NETWORK_LOG.test(message.text())) errors.push(message.text());
-    });
-    await runTest(new AppDriver(page, language));
-    const unexpectedErrors = errors.filter((error) => !expectedErrors?.test(error));
-    expect(unexpectedErrors, 'page and console errors').toEqual([]);
+  app: ({ page, language, expectedErrors }, runTest) => driveApp(new AppDriver(page, language), expectedErrors, runTest),
+  secondApp: async ({ browser, language, expectedErrors }, runTest) => {
+    const page = await browser.newPage();
+    await driveApp(new AppDriver(page, language), expectedErrors, runTest);
+    await page.close();
   },
   t: ({ app }, runTest) => runTest(app.t),
 });

@@ -1,0 +1,62 @@
+import { createUniqueEmail } from '../support/accounts';
+import { describeInLanguages, expect, test } from '../support/fixtures';
+import { saveSeal } from '../support/signature';
+import { sendAsAccount, submitEmail } from '../support/signIn';
+
+describeInLanguages(() => {
+  test('sign-in', async ({ app, page, t }) => {
+    await app.open({ data: 'signedOut' });
+    await expect(page.getByText(t('auth.welcome.worksOffline'))).toBeVisible();
+    await app.captureScreen('sign-in');
+    await submitEmail(app, createUniqueEmail());
+    await page.getByLabel(t('auth.code.label')).fill('482');
+    await app.captureScreen('sign-in-code');
+    await page.getByRole('button', { name: t('common.back') }).tap();
+    await app.captureScreen('sign-in-email');
+  });
+
+  test('delete account', async ({ app, page, t }) => {
+    await app.open({ path: '/settings/delete-account' });
+    await expect(page.getByText(t('sync.delete.erasedHeading'))).toBeVisible();
+    await app.captureScreen('delete-account');
+    await page.getByRole('button', { name: t('sync.delete.title') }).tap();
+    await app.captureScreen('delete-account-confirm');
+  });
+
+  test('account deleted on another phone', async ({ app, page, t }) => {
+    await app.open();
+    await sendAsAccount(app, 'DELETE', '/account');
+    await expect(page.getByText(t('sync.deleted.title'))).toBeVisible();
+    await app.captureScreen('account-deleted');
+  });
+});
+
+test('sign-in failures', { tag: '@en' }, async ({ app, page, t }) => {
+  await app.open({ data: 'signedOut', simulation: { isConnected: false } });
+  await expect(page.getByText(t('auth.offline'))).toBeVisible();
+  await app.captureScreen('sign-in-offline');
+  await submitEmail(app, createUniqueEmail());
+  await app.captureScreen('sign-in-email-offline');
+  await app.simulate({ isConnected: true });
+  await page.getByRole('button', { name: t('auth.sendCode') }).tap();
+  await page.getByLabel(t('auth.code.label')).fill('000000');
+  await expect(page.getByText(t('auth.failure.wrongCode'))).toBeVisible();
+  await app.captureScreen('sign-in-wrong-code');
+});
+
+test('sign in again', { tag: '@en' }, async ({ app, page, t }) => {
+  await app.open({ data: 'sampleData', tier: 'pro', path: '/settings/signature' });
+  await sendAsAccount(app, 'DELETE', '/auth/session');
+  await saveSeal(app);
+  await app.navigateTo('/');
+  await expect(page.getByText(t('sync.signInRequired'))).toBeVisible();
+  await app.captureScreen('sign-in-again-banner');
+  await page.getByRole('button', { name: t('auth.again.title') }).tap();
+  await app.captureScreen('sign-in-again');
+});
+
+test('delete account offline', { tag: '@en' }, async ({ app, page, t }) => {
+  await app.open({ path: '/settings/delete-account', simulation: { isConnected: false } });
+  await expect(page.getByText(t('sync.delete.offline'))).toBeVisible();
+  await app.captureScreen('delete-account-offline');
+});
