@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { SignInAgainBanner } from '@/components/account/SignInAgainBanner';
+
 /** The notices above the Jobs list, most urgent first. Each renders nothing while it has nothing to say. */
 export function JobsBanners(): ReactNode {
-  return <View className="gap-2"></View>;
+  return (
+    <View className="gap-2">
+      <SignInAgainBanner />
+    </View>
+  );
 }

@@ -19,7 +19,11 @@ interface Fixtures {
   t: Translate;
 }
 
-async function driveApp(app: AppDriver, expectedErrors: RegExp | undefined, runTest: (app: AppDriver) => Promise<void>) {
+async function driveApp(
+  app: AppDriver,
+  expectedErrors: RegExp | undefined,
+  runTest: (app: AppDriver) => Promise<void>,
+) {
   const errors: string[] = [];
   app.page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   app.page.on('console', (message) => {
@@ -33,7 +37,8 @@ async function driveApp(app: AppDriver, expectedErrors: RegExp | undefined, runT
 export const test = baseTest.extend<Fixtures>({
   language: [undefined, { option: true }],
   expectedErrors: [undefined, { option: true }],
-  app: ({ page, language, expectedErrors }, runTest) => driveApp(new AppDriver(page, language), expectedErrors, runTest),
+  app: ({ page, language, expectedErrors }, runTest) =>
+    driveApp(new AppDriver(page, language), expectedErrors, runTest),
   secondApp: async ({ browser, language, expectedErrors }, runTest) => {
     const page = await browser.newPage();
     await driveApp(new AppDriver(page, language), expectedErrors, runTest);

@@ -17,7 +17,10 @@ export async function drawSignature({ page, t }: AppDriver) {
       x: x + width * (0.15 + 0.65 * progress + 0.05 * Math.sin(angle)),
       y: y + height * (0.55 + 0.3 * (1 - progress) ** 2 * Math.cos(angle) + 0.05 * Math.cos(angle)),
     };
-    await session.send('Input.dispatchTouchEvent', { type: index === 0 ? 'touchStart' : 'touchMove', touchPoints: [touchPoint] });
+    await session.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [touchPoint],
+    });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
