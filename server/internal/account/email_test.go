@@ -12,7 +12,7 @@ import (
 
 func TestNormalizeEmailTrimsAndLowersCase(t *testing.T) {
 	for input, expected := range map[string]string{
-		"  Owner@Example.COM \n ":     "owner@example.com",
+		"\tOwner@Example.COM\n":       "owner@example.com",
 		"\u3000owner@example.com":     "owner@example.com",
 		"first.last+jobs@example.com": "first.last+jobs@example.com",
 		"owner's@mail.example.com":    "owner's@mail.example.com",

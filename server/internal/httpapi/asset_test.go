@@ -1,14 +1,17 @@
 package httpapi_test
 
 import (
+	"bufio"
 	"bytes"
 	"io"
+	"net"
 	"net/http"
 	"slices"
 	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"siteslip/server/api"
 	"siteslip/server/dev/apitest"
@@ -151,10 +154,23 @@ func TestOversizedUploadOfUndeclaredLengthIsRefused(t *testing.T) {
 }
 
 func TestLargeUploadWithARevokedTokenReceivesThe401(t *testing.T) {
-	owner := newFixture(t).signIn(ownerEmail)
-	owner.Delete("/auth/session")
+	f := newFixture(t)
+	token := f.createSession(ownerEmail).Token
+	f.anonymous.WithToken(token).Delete("/auth/session")
+	request, err := http.NewRequestWithContext(t.Context(), http.MethodPut, "http://"+f.address+"/assets/logo", bytes.NewReader(padImage(asset.MaxFileSize)))
+	require.NoError(t, err)
+	request.Header.Set("Authorization", "Bearer "+token)
+	conn, err := new(net.Dialer).DialContext(t.Context(), "tcp", f.address)
+	require.NoError(t, err)
+	defer conn.Close()
 
-	owner.PutAsset("logo", padImage(asset.MaxFileSize)).RequireError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+	// Unlike Go's HTTP client, this one reads nothing until it has sent the whole body.
+	require.NoError(t, request.Write(conn))
+	response, err := http.ReadResponse(bufio.NewReader(conn), request)
+
+	require.NoError(t, err)
+	defer response.Body.Close()
+	assert.Equal(t, http.StatusUnauthorized, response.StatusCode)
 }
 
 func TestUploadWithoutTheFilePartIsRefused(t *testing.T) {

@@ -38,6 +38,7 @@ var (
 // fixture is a server on its own database and bucket. Background jobs run only when a test calls them.
 type fixture struct {
 	t          *testing.T
+	address    string
 	anonymous  apitest.Client
 	app        *app.App
 	database   *testenv.Database
@@ -88,7 +89,8 @@ func newFixture(t *testing.T, options ...option) *fixture {
 
 	listener := testenv.Listen(t)
 	testenv.RunInBackground(t, func(ctx context.Context) error { return f.app.Serve(ctx, listener) })
-	f.anonymous = apitest.NewClient(t, "http://"+listener.Addr().String())
+	f.address = listener.Addr().String()
+	f.anonymous = apitest.NewClient(t, "http://"+f.address)
 	return f
 }
 
