@@ -97,8 +97,9 @@ export function createFakeApi(clock: Clock): FakeApi {
     if (route === 'DELETE /auth/session' || route === 'DELETE /account') return { status: 204 };
     if (route === 'GET /entitlements/current') return { status: 200, body: getEntitlement() };
     if (route === 'POST /entitlements/verify') {
+      const previousJson = JSON.stringify(getEntitlement());
       purchase = JSON.parse((body as Schemas['VerificationRequest']).receipt);
-      publishEvent({ type: 'entitlement_changed' });
+      if (JSON.stringify(getEntitlement()) !== previousJson) publishEvent({ type: 'entitlement_changed' });
       return { status: 200, body: getEntitlement() };
     }
     if (config.url?.startsWith('/assets/')) return answerAssetRequest(config);

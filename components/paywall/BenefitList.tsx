@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { RowGroup } from '@/components/ui/Card';
+import type { IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Tile } from '@/components/ui/Tile';
+import { useLocalization } from '@/context/LocalizationContext';
+import type { PaywallReason } from '@/hooks/navigation';
+
+const BENEFITS = [
+  { reason: 'jobLimit', icon: 'infinite' },
+  { reason: 'format', icon: 'documents' },
+  { reason: 'clients', icon: 'people' },
+  { reason: 'dashboard', icon: 'stats-chart' },
+  { reason: 'signature', icon: 'ribbon' },
+] as const satisfies { reason: PaywallReason; icon: IconName }[];
+
+/** What Pro includes. The benefit that answers `reason` is emphasized. */
+export function BenefitList({ reason }: { reason?: PaywallReason }): ReactNode {
+  const { t } = useLocalization();
+  return (
+    <RowGroup>
+      {BENEFITS.map((benefit) => (
+        <View key={benefit.reason} className="flex-row items-center gap-3 px-4 py-1.5">
+          <Tile icon={benefit.icon} />
+          <Text weight={benefit.reason === reason ? 'semibold' : 'regular'} className="flex-1">
+            {t(`pro.benefits.${benefit.reason}`)}
+          </Text>
+        </View>
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,36 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import type { Tone } from '@/components/ui/Badge';
+import { Banner } from '@/components/ui/Banner';
+import type { IconName } from '@/components/ui/Icon';
+import { useLocalization } from '@/context/LocalizationContext';
+import type { PurchaseOutcome } from '@/services/purchases';
+
+const FAILURE = { tone: 'danger', icon: 'alert-circle' } as const;
+
+const STYLES: Record<Exclude<PurchaseOutcome, 'unconfirmed'>, { tone: Tone; icon?: IconName }> = {
+  activated: { tone: 'success', icon: 'checkmark-circle' },
+  pending: { tone: 'info', icon: 'time' },
+  cancelled: { tone: 'neutral' },
+  nothingToRestore: { tone: 'info' },
+  offline: { tone: 'warning', icon: 'cloud-offline' },
+  storeUnavailable: { tone: 'warning', icon: 'storefront' },
+  failed: FAILURE,
+  restoreFailed: FAILURE,
+  ownedByAnotherAccount: FAILURE,
+  invalidReceipt: FAILURE,
+};
+
+/** The result of a purchase or a restore. `VerificationBanner` shows an unconfirmed one, which outlasts the screen. */
+export function OutcomeBanner({ outcome }: { outcome: PurchaseOutcome | null }): ReactNode {
+  const { t } = useLocalization();
+  const banner = outcome && outcome !== 'unconfirmed' && { ...STYLES[outcome], text: t(`pro.outcomes.${outcome}`) };
+  const text = banner ? banner.text : null;
+
+  useEffect(() => {
+    if (text) AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+
+  return banner && <Banner {...banner} />;
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Badge, type Tone } from '@/components/ui/Badge';
+import { RowGroup } from '@/components/ui/Card';
+import { Mark } from '@/components/ui/Mark';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useLocalization } from '@/context/LocalizationContext';
+import { FREE_ACTIVE_JOB_LIMIT } from '@/domain/entitlement';
+import type { SubscriptionStatus } from '@/domain/subscription';
+import { useEntitlement } from '@/hooks/useEntitlement';
+
+const TONES: Record<SubscriptionStatus, Tone> = { free: 'neutral', active: 'success', expired: 'warning' };
+
+export function SubscriptionCard(): ReactNode {
+  const { t, formatter } = useLocalization();
+  const { status, period, endDate } = useEntitlement();
+  return (
+    <RowGroup>
+      <View className="gap-3 p-4">
+        <View className="flex-row items-center gap-3">
+          <Mark size={64} />
+          <View className="flex-1 items-start gap-1">
+            <Text role="heading" size="title" weight="bold">
+              {t(status === 'free' ? 'pro.subscription.freePlan' : 'pro.name')}
+            </Text>
+            <Badge tone={TONES[status]} label={t(`pro.subscription.${status}.badge`)} />
+          </View>
+        </View>
+        <Text size="detail" color="textMuted">
+          {t(`pro.subscription.${status}.body`, { limit: FREE_ACTIVE_JOB_LIMIT })}
+        </Text>
+      </View>
+      {period && <Row title={t('pro.plan')} value={t(`pro.periods.${period}`)} />}
+      {endDate && (
+        <Row
+          title={t(status === 'active' ? 'pro.subscription.paidUntil' : 'pro.subscription.endedOn')}
+          value={formatter.formatDate(endDate)}
+        />
+      )}
+    </RowGroup>
+  );
+}
