@@ -1,1 +1,55 @@
-export const clients = {};
+export const clients = {
+  search: 'Search clients',
+  fromContacts: 'From contacts',
+  newClient: 'New client',
+  editClient: 'Edit client',
+  save: 'Save client',
+  saved: 'Client saved.',
+  jobCount: { one: '%{count} job', other: '%{count} jobs' },
+  dueBadge: '%{amount} due',
+  amountDue: 'Amount due',
+  nothingDue: 'Nothing due',
+  call: 'Call',
+  sendEmail: 'Send an email',
+  noJobs: 'No jobs for this client yet.',
+  newJob: 'New job for this client',
+  billingSection: 'Printed on documents',
+  privateSection: 'Only you see this',
+  fields: {
+    name: 'Name',
+    company: 'Company',
+    email: 'Email',
+    phone: 'Phone',
+    address: 'Billing address',
+    taxNumber: 'Tax number',
+    notes: 'Notes',
+  },
+  import: {
+    action: 'Import from contacts',
+    denied: "Siteslip is not allowed to read your contacts. Allow it in your phone's settings, or type the client below.",
+    unreadable:
+      "That contact could not be read. Check contact access in your phone's settings, or type the client below.",
+    openSettings: 'Open settings',
+  },
+  delete: {
+    action: 'Delete client',
+    title: 'Delete %{name}?',
+    body: 'The client is removed from your list. This cannot be undone.',
+    bodyWithJobs: {
+      one: "Their %{count} job stays, with the client's name on it. This cannot be undone.",
+      other: "Their %{count} jobs stay, with the client's name on them. This cannot be undone.",
+    },
+    done: 'Client deleted.',
+  },
+  empty: { title: 'No clients yet.', body: 'Add one, or bring one in from your contacts.' },
+  noResults: {
+    title: 'No clients found',
+    body: 'Try a name, company, email, phone number or address.',
+    action: 'Show all clients',
+  },
+  teaser: {
+    title: 'Keep your clients at hand',
+    body: 'Save a client once, start their next job in a tap, and see who still owes you.',
+    expiredBody: 'Siteslip Pro is not active. Your saved clients are kept, and come back with Pro.',
+  },
+};

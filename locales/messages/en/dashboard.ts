@@ -1,1 +1,31 @@
-export const dashboard = {};
+export const dashboard = {
+  period: 'Period',
+  units: { month: 'Month', quarter: 'Quarter', year: 'Year' },
+  previous: { month: 'Previous month', quarter: 'Previous quarter', year: 'Previous year' },
+  next: { month: 'Next month', quarter: 'Next quarter', year: 'Next year' },
+  quarterTitle: 'Q%{quarter} %{year}',
+  yearTitle: '%{year}',
+  revenueInvoiced: 'Revenue invoiced',
+  revenuePaid: 'Revenue paid',
+  paid: 'Paid',
+  outstanding: 'Outstanding',
+  outstandingHint: 'Shows your unpaid jobs',
+  jobsCompleted: 'Jobs completed',
+  monthByMonth: 'Month by month',
+  monthDescription: '%{month}: %{invoiced} invoiced, %{paid} paid, %{outstanding} outstanding',
+  monthSplit: '%{paid} paid, %{outstanding} outstanding',
+  otherCurrencies: {
+    one: 'Amounts are in %{currency}. %{count} job in another currency is left out.',
+    other: 'Amounts are in %{currency}. %{count} jobs in other currencies are left out.',
+  },
+  empty: {
+    title: 'Complete a job to see revenue.',
+    body: 'What you invoice and what gets paid adds up here.',
+    action: 'Go to Jobs',
+  },
+  teaser: {
+    title: 'See how business is going',
+    body: 'What you invoiced, what was paid and what is still owed, by month, quarter or year.',
+    expiredBody: 'Siteslip Pro is not active. Your figures are kept, and come back with Pro.',
+  },
+};

@@ -1,0 +1,30 @@
+import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { useAccount } from '@/context/AccountContext';
+import type { Database } from '@/db/database';
+
+interface PagedQuery<Page> {
+  /** Every page loaded so far. */
+  pages: Page[];
+  loadNextPage(): void;
+}
+
+/** As `useDatabaseQuery`, for a list that is read a page at a time. */
+export function usePagedQuery<Page extends { nextOffset: number | null }>(
+  queryKey: QueryKey,
+  readPage: (database: Database, offset: number) => Page,
+): PagedQuery<Page> {
+  const { database } = useAccount();
+  const { data, fetchNextPage } = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => readPage(database, pageParam),
+    initialPageParam: 0,
+    getNextPageParam: (page) => page.nextOffset,
+    initialData: () => ({ pages: [readPage(database, 0)], pageParams: [0] }),
+    throwOnError: true,
+  });
+  // A refetch that follows a write must finish, or the earlier pages stay stale.
+  const loadNextPage = useCallback(() => void fetchNextPage({ cancelRefetch: false }), [fetchNextPage]);
+  return { pages: data.pages, loadNextPage };
+}
