@@ -13,6 +13,7 @@ interface FigureCardProps {
 
 /** Takes half of a wrapping row, or all of it when `value` needs the width. */
 export function FigureCard({ label, value, link }: FigureCardProps): ReactNode {
+  const accessibilityLabel = `${label}, ${value}`;
   const content = (
     <>
       <View className="flex-row items-center justify-between gap-1">
@@ -31,6 +32,7 @@ export function FigureCard({ label, value, link }: FigureCardProps): ReactNode {
       {link ? (
         <Pressable
           role="button"
+          aria-label={accessibilityLabel}
           accessibilityHint={link.hint}
           onPress={link.onPress}
           className="grow px-4 py-3.5 active:bg-surface-muted"
@@ -38,7 +40,7 @@ export function FigureCard({ label, value, link }: FigureCardProps): ReactNode {
           {content}
         </Pressable>
       ) : (
-        <View accessible className="px-4 py-3.5">
+        <View accessible role="group" aria-label={accessibilityLabel} className="px-4 py-3.5">
           {content}
         </View>
       )}

@@ -27,6 +27,7 @@ export function RevenueReport(): ReactNode {
   const period = shiftPeriod(getPeriod(selection.unit, today), selection.offset);
   const dashboard = useDashboard(period);
   const { currency, otherCurrencyJobCount } = dashboard;
+  const completedJobCount = formatter.formatDecimal(String(dashboard.completedJobCount));
 
   return (
     <Screen>
@@ -51,10 +52,10 @@ export function RevenueReport(): ReactNode {
                 }}
               />
             </View>
-            <Card accessible className="flex-row items-center justify-between gap-3 px-4 py-3">
+            <Card accessible role="group" aria-label={`${t('dashboard.jobsCompleted')}, ${completedJobCount}`} className="flex-row items-center justify-between gap-3 px-4 py-3">
               <Text className="shrink">{t('dashboard.jobsCompleted')}</Text>
               <Text size="title" weight="bold" isNumeric>
-                {formatter.formatDecimal(String(dashboard.completedJobCount))}
+                {completedJobCount}
               </Text>
             </Card>
             {otherCurrencyJobCount > 0 && (
