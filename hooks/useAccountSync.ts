@@ -7,6 +7,7 @@ import { useLocalization } from '@/context/LocalizationContext';
 import { startAccountSync } from '@/services/accountSync';
 
 import { useAccountEvents } from './useAccountEvents';
+import { useEntitlementCheck } from './useEntitlementCheck';
 import { useToast } from './useToast';
 
 /** Synchronizes the open account while mounted, and shows the results on its screens. */
@@ -15,6 +16,7 @@ export function useAccountSync(): void {
   const queryClient = useQueryClient();
   const { t } = useLocalization();
   const { showFailure } = useToast();
+  const { refetch: checkEntitlement } = useEntitlementCheck();
 
   useAccountEvents((event) => {
     if (event.type === 'assetDownloaded') void queryClient.invalidateQueries();
@@ -22,12 +24,12 @@ export function useAccountSync(): void {
   });
 
   useEffect(() => {
-    const sync = startAccountSync(account, () => void queryClient.invalidateQueries());
+    const sync = startAccountSync(account, () => void checkEntitlement());
     // iOS is `inactive` under a system dialog, where the socket stays open.
     const subscription = AppState.addEventListener('change', (state) => sync.setIsForeground(state !== 'background'));
     return () => {
       subscription.remove();
       sync.stop();
     };
-  }, [account, queryClient]);
+  }, [account, checkEntitlement]);
 }

@@ -2,22 +2,22 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useAccount } from '@/context/AccountContext';
-import { useSession } from '@/context/SessionContext';
 import { getEntitlement } from '@/db/entitlement';
 import { getNextCheckDelayMs } from '@/domain/subscription';
 
+import { useAccountEvents } from './useAccountEvents';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useEntitlementCheck } from './useEntitlementCheck';
 
 /** Checks the entitlement at launch and sign-in, on foreground, when connectivity changes, periodically and at expiry. */
 export function useEntitlementWatcher(): void {
   const { clock, network } = useAccount().adapters;
-  const { session } = useSession();
   const entitlement = useDatabaseQuery(['storedEntitlement'], getEntitlement);
   const { data: problem, dataUpdatedAt, refetch } = useEntitlementCheck();
 
-  // Signing in again replaces `session`. At launch this joins the query's first fetch.
-  useEffect(() => void refetch({ cancelRefetch: false }), [refetch, session]);
+  useAccountEvents(({ type }) => {
+    if (type === 'signedInAgain') void refetch();
+  });
 
   useEffect(() => network.subscribe(() => void refetch()), [network, refetch]);
 

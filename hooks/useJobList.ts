@@ -1,19 +1,11 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { useAccount } from '@/context/AccountContext';
 import { hasUnsentEstimateChanges } from '@/db/jobDetail';
-import {
-  countActiveJobs,
-  listJobs,
-  type JobGroup,
-  type JobListPage,
-  type JobListQuery,
-  type JobSummary,
-} from '@/db/jobList';
+import { countActiveJobs, listJobs, type JobGroup, type JobListQuery, type JobSummary } from '@/db/jobList';
 import { isActiveStatus } from '@/domain/jobStatus';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
+import { usePagedQuery } from './usePagedQuery';
 
 export interface PagedJobs {
   groups: JobGroup[];
@@ -23,24 +15,12 @@ export interface PagedJobs {
 }
 
 export function useJobList(query: Omit<JobListQuery, 'offset' | 'limit'>): PagedJobs {
-  const { database } = useAccount();
-  const readPage = (offset: number): JobListPage => listJobs(database, { ...query, offset });
-  const { data, fetchNextPage } = useInfiniteQuery({
-    queryKey: ['jobList', query],
-    queryFn: ({ pageParam }) => readPage(pageParam),
-    initialPageParam: 0,
-    getNextPageParam: (page) => page.nextOffset,
-    initialData: () => ({ pages: [readPage(0)], pageParams: [0] }),
-    throwOnError: true,
-  });
+  const { pages, loadNextPage } = usePagedQuery(['jobList', query], (database, offset) =>
+    listJobs(database, { ...query, offset }),
+  );
   return useMemo(
-    () => ({
-      groups: data.pages[0]?.groups ?? [],
-      jobs: data.pages.flatMap((page) => page.jobs),
-      // A refetch that follows a write must finish, or the earlier pages stay stale.
-      loadNextPage: () => void fetchNextPage({ cancelRefetch: false }),
-    }),
-    [data, fetchNextPage],
+    () => ({ groups: pages[0]?.groups ?? [], jobs: pages.flatMap((page) => page.jobs), loadNextPage }),
+    [loadNextPage, pages],
   );
 }
 

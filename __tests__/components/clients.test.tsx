@@ -45,7 +45,7 @@ test('an imported contact is saved once on a double tap', async () => {
   expect((await app.query(listClients)).clients).toEqual([expect.objectContaining(SAMPLE_CONTACT)]);
 });
 
-test("the detail calls and emails the client", async () => {
+test('the detail calls and emails the client', async () => {
   const app = await openClientDetail();
   await pressButton(/Call/);
   await pressButton(/Send an email/);

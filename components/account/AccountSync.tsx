@@ -4,6 +4,7 @@ import { SignInPromptContext } from '@/context/SignInPromptContext';
 import { useAccountEvents } from '@/hooks/useAccountEvents';
 import { useAccountSync } from '@/hooks/useAccountSync';
 import { useDeletionWatcher } from '@/hooks/useDeletionWatcher';
+import { useEntitlementWatcher } from '@/hooks/useEntitlementWatcher';
 
 /** Connects the open account to the server for as long as its screens, `children`, are mounted. */
 export function AccountSync({ children }: PropsWithChildren): ReactNode {
@@ -15,6 +16,7 @@ export function AccountSync({ children }: PropsWithChildren): ReactNode {
   });
   useDeletionWatcher();
   useAccountSync();
+  useEntitlementWatcher();
 
   return <SignInPromptContext value={isSignInRequired}>{children}</SignInPromptContext>;
 }

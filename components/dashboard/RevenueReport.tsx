@@ -52,7 +52,12 @@ export function RevenueReport(): ReactNode {
                 }}
               />
             </View>
-            <Card accessible role="group" aria-label={`${t('dashboard.jobsCompleted')}, ${completedJobCount}`} className="flex-row items-center justify-between gap-3 px-4 py-3">
+            <Card
+              accessible
+              role="group"
+              aria-label={`${t('dashboard.jobsCompleted')}, ${completedJobCount}`}
+              className="flex-row items-center justify-between gap-3 px-4 py-3"
+            >
               <Text className="shrink">{t('dashboard.jobsCompleted')}</Text>
               <Text size="title" weight="bold" isNumeric>
                 {completedJobCount}

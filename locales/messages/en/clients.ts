@@ -26,7 +26,8 @@ export const clients = {
   },
   import: {
     action: 'Import from contacts',
-    denied: "Siteslip is not allowed to read your contacts. Allow it in your phone's settings, or type the client below.",
+    denied:
+      "Siteslip is not allowed to read your contacts. Allow it in your phone's settings, or type the client below.",
     unreadable:
       "That contact could not be read. Check contact access in your phone's settings, or type the client below.",
     openSettings: 'Open settings',
