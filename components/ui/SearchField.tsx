@@ -7,7 +7,6 @@ import { useLocalization } from '@/context/LocalizationContext';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InsideSheetContext } from './SheetHost';
-import { useColors } from './theme';
 
 const MAX_QUERY_LENGTH = 200;
 
@@ -19,7 +18,6 @@ interface SearchFieldProps {
 
 export function SearchField({ placeholder, value, onChangeText }: SearchFieldProps): ReactNode {
   const { t } = useLocalization();
-  const colors = useColors();
   const Input = useContext(InsideSheetContext) ? BottomSheetTextInput : TextInput;
   return (
     <View className="flex-row items-center gap-2 rounded-field bg-surface-muted pl-3.5">
@@ -28,7 +26,6 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
-        placeholderTextColor={colors.textMuted}
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_QUERY_LENGTH}
@@ -36,7 +33,7 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        className="min-h-12 min-w-0 flex-1 p-0 font-inter text-[16px] text-text outline-none"
+        className="min-h-12 min-w-0 flex-1 p-0 font-inter text-[16px] text-text outline-none placeholder:text-text-muted"
       />
       {value !== '' && (
         <IconButton

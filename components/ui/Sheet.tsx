@@ -61,7 +61,11 @@ function SheetOverlay({
       >
         <Pressable role="button" aria-label={t('common.close')} onPress={onClose} className="flex-1 bg-black/50" />
       </Animated.View>
-      <Animated.View exiting={SlideOutDown.duration(TRANSITION_MS)} style={styles.passThrough}>
+      <Animated.View
+        exiting={SlideOutDown.duration(TRANSITION_MS)}
+        pointerEvents="box-none"
+        style={StyleSheet.absoluteFill}
+      >
         <FooterContext value={footer}>
           <BottomSheet
             accessible={false}
@@ -110,7 +114,3 @@ export function Sheet(props: SheetProps): ReactNode {
     </Portal>
   );
 }
-
-const styles = StyleSheet.create({
-  passThrough: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-});

@@ -9,7 +9,7 @@ export function SheetHandle(): ReactNode {
 }
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
-  return <View style={style} className="pointer-events-none rounded-t-bar bg-background" />;
+  return <View style={style} className="pointer-events-none rounded-t-bar border-t border-border bg-background" />;
 }
 
 export const FooterContext = createContext<ReactNode>(null);

@@ -63,7 +63,6 @@ export function TextField({
             aria-label={label}
             accessibilityHint={error ?? hint}
             maxFontSizeMultiplier={2}
-            placeholderTextColor={colors.textMuted}
             cursorColor={colors.primary}
             textAlignVertical={inputProps.multiline ? 'top' : 'center'}
             inputAccessoryViewButtonLabel={NUMBER_PADS.includes(inputProps.keyboardType) ? returnKeyLabel : undefined}
@@ -75,7 +74,7 @@ export function TextField({
               setIsFocused(false);
               onBlur?.(event);
             }}
-            className="max-h-40 min-h-[22px] min-w-0 flex-1 p-0 font-inter text-[16px] text-text outline-none"
+            className="max-h-40 min-h-[22px] min-w-0 flex-1 p-0 font-inter text-[16px] text-text outline-none placeholder:text-text-muted"
             {...inputProps}
           />
           {suffix ? (

@@ -110,3 +110,16 @@ export function toProfileFormValues(profile: BusinessProfile, separator: Decimal
     estimateValidityDays: String(profile.estimateValidityDays),
   };
 }
+
+/** Moves the form to `country`. A value that is still the previous country's default takes the new default. */
+export function changeProfileCountry(values: ProfileFormValues, country: CountryCode): ProfileFormValues {
+  const previous = getCountryDefaults(values.country);
+  const next = getCountryDefaults(country);
+  return {
+    ...values,
+    country,
+    currency: values.currency === previous.currency ? next.currency : values.currency,
+    taxLabel: values.taxLabel === (previous.taxLabel ?? '') ? (next.taxLabel ?? '') : values.taxLabel,
+    defaultFormat: values.defaultFormat === previous.formatId ? next.formatId : values.defaultFormat,
+  };
+}

@@ -1,1 +1,30 @@
-export const settings = {};
+export const settings = {
+  profileSubtitle: 'Business profile · %{currency}',
+  sections: { documents: 'Documents', app: 'App', account: 'Account' },
+  signature: 'Signature & stamp',
+  language: {
+    title: 'Language',
+    system: 'Same as phone',
+    overrideTitle: 'Change your documents too?',
+    overrideBody: 'Your business profile sets the language of documents to %{language}.',
+    clearOverride: 'Use the app’s language',
+    keepOverride: 'Keep %{language}',
+  },
+  appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
+  numbering: {
+    title: 'Numbering',
+    estimate: 'Estimates',
+    invoice: 'Invoices',
+    estimatePrefix: 'Estimate prefix',
+    invoicePrefix: 'Invoice prefix',
+    estimateNextNumber: 'Next estimate number',
+    invoiceNextNumber: 'Next invoice number',
+    example: 'Next: %{number}',
+    notice: 'Documents that you already issued keep their numbers. A number that was used is skipped.',
+    saved: 'Saved. The next numbers are %{estimate} and %{invoice}.',
+  },
+  subscription: { title: 'Subscription', free: 'Free', until: 'Until %{date}' },
+  signOut: 'Sign out',
+  deleteAccount: 'Delete account',
+  version: 'Siteslip %{version}',
+};

@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from 'react';
+
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Tile } from '@/components/ui/Tile';
+import { useLocalization } from '@/context/LocalizationContext';
+import { useAssetUri } from '@/hooks/useAssetUri';
+import { useImageActions } from '@/hooks/useImageActions';
+
+import { BusinessBadge } from './BusinessBadge';
+
+/** A change of logo is stored at once, apart from the form's Save. */
+export function LogoCard(): ReactNode {
+  const { t } = useLocalization();
+  const logoUri = useAssetUri('logo');
+  const { pickImage, removeImage } = useImageActions('logo');
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  return (
+    <Card>
+      <Row
+        leading={logoUri ? <BusinessBadge name="" logoUri={logoUri} /> : <Tile icon="image-outline" />}
+        title={t(logoUri ? 'profile.logo.change' : 'profile.logo.add')}
+        subtitle={t('profile.logo.hint')}
+        isEmphasized
+        hasChevron
+        onPress={logoUri ? () => setIsMenuOpen(true) : pickImage}
+      />
+      {isMenuOpen && (
+        <ActionSheet
+          title={t('profile.logo.title')}
+          onClose={() => setIsMenuOpen(false)}
+          actions={[
+            { title: t('profile.logo.choose'), icon: 'image-outline', onPress: pickImage },
+            { title: t('profile.logo.remove'), icon: 'trash-outline', isDestructive: true, onPress: removeImage },
+          ]}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,24 @@
+import { useState, type ReactNode } from 'react';
+
+import { SignOutSheet } from '@/components/account/SignOutSheet';
+import { Row } from '@/components/ui/Row';
+import { useLocalization } from '@/context/LocalizationContext';
+import { useSession } from '@/context/SessionContext';
+
+export function SignOutRow(): ReactNode {
+  const { t } = useLocalization();
+  const { session } = useSession();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Row
+        icon="log-out-outline"
+        title={t('settings.signOut')}
+        subtitle={session?.email}
+        hasChevron
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <SignOutSheet onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
