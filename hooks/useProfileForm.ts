@@ -31,7 +31,7 @@ export interface ProfileForm extends UseFormReturn<ProfileFormValues, unknown, B
   /** Expands the field's section and focuses it. */
   revealField(field: ProfileField): void;
   /** Calls `onValid` with the parsed profile, or reveals the first invalid field. */
-  submitProfile(onValid: (profile: BusinessProfile) => Promise<unknown>): Promise<void>;
+  submitProfile(onValid: (profile: BusinessProfile) => Promise<unknown>): Promise<unknown>;
 }
 
 interface ProfileFormOptions {

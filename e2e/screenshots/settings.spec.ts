@@ -1,0 +1,65 @@
+import { createCredentials, createUniqueEmail } from '../support/accounts';
+import { describeInLanguages, test } from '../support/fixtures';
+
+describeInLanguages(() => {
+  test('first run', async ({ app, page, t }) => {
+    await app.open({ data: 'noProfile' });
+    await page.getByLabel(t('profile.fields.name')).waitFor();
+    await app.captureScreen('setup');
+  });
+
+  test('settings', async ({ app, page, t }) => {
+    await app.open({ data: 'sampleData', tier: 'pro', path: '/settings' });
+    await page.getByText(t('settings.sections.documents')).waitFor();
+    await app.captureScreen('settings');
+  });
+});
+
+test('first run states', async ({ app, page }) => {
+  await app.open({ data: 'noProfile', region: 'FR', language: 'en' });
+  await page.getByRole('button', { name: 'Save' }).tap();
+  await app.captureScreen('setup-error');
+  await page.getByRole('button', { name: /^Country/ }).tap();
+  await app.captureScreen('setup-country');
+  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: /^Currency/ }).tap();
+  await app.captureScreen('setup-currency');
+  await page.getByRole('searchbox').fill('zzz');
+  await app.captureScreen('setup-currency-no-match');
+});
+
+test('first run of an existing account', async ({ app, page }) => {
+  const email = createUniqueEmail();
+  await createCredentials(email);
+  await app.open({ data: 'noProfile', email });
+  await page.getByText('Welcome back').waitFor();
+  await app.captureScreen('setup-returning');
+});
+
+test('settings sheets', async ({ app, page }) => {
+  await app.open({ path: '/settings' });
+  await page.getByRole('button', { name: /Default format/ }).waitFor();
+  await app.captureScreen('settings-free');
+  for (const [rowName, screenName] of [
+    ['Default format', 'settings-format'],
+    ['Language', 'settings-language'],
+    ['Appearance', 'settings-appearance'],
+  ]) {
+    await page.getByRole('button', { name: rowName }).tap();
+    await app.captureScreen(screenName);
+    await page.keyboard.press('Escape');
+  }
+  await page.getByRole('button', { name: 'Numbering' }).tap();
+  await app.captureScreen('settings-numbering');
+});
+
+test('business profile', async ({ app, page }) => {
+  await app.open({ path: '/settings/profile' });
+  await page.getByLabel('Business name').waitFor();
+  await app.captureScreen('profile');
+  await page.getByLabel('How to pay').fill('Bank transfer to Example Bank\nRouting 000000000\nAccount 0000000');
+  await page.getByLabel('Footer').scrollIntoViewIfNeeded();
+  await app.captureScreen('profile-payment');
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await app.captureScreen('profile-discard');
+});
