@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Row } from '@/components/ui/Row';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useLocalization } from '@/context/LocalizationContext';
-import { getTimestampDate, toCalendarDate } from '@/domain/calendarDate';
+import { toCalendarDate } from '@/domain/calendarDate';
 import { useAllowance } from '@/hooks/useAllowance';
 import { useEntitlement } from '@/hooks/useEntitlement';
 
@@ -12,13 +12,13 @@ export function SubscriptionRow(): ReactNode {
   const { t, formatter } = useLocalization();
   const now = useAdapters().clock.getNow();
   const { isPro } = useAllowance();
-  const expiresAt = useEntitlement()?.expiresAt;
+  const { endDate } = useEntitlement();
 
   function describeStatus(): string {
     if (!isPro) return t('settings.subscription.free');
-    if (!expiresAt) return t('common.pro');
+    if (!endDate) return t('common.pro');
     return t('settings.subscription.until', {
-      date: formatter.formatShortDate(getTimestampDate(expiresAt, now), toCalendarDate(now)),
+      date: formatter.formatShortDate(endDate, toCalendarDate(now)),
     });
   }
 
