@@ -7,27 +7,35 @@ import { PAGE_WIDTH } from './layout/block';
 import { type Html, renderHtml } from './layout/html';
 import { renderPages } from './parts/pages';
 import { PRINTED_HEIGHT_RATIO, renderStylesheet } from './stylesheet';
-import type { Density, RenderContext } from './theme';
+import type { RenderContext, Spacing } from './theme';
 
 const CONTENT_SECURITY_POLICY = "default-src 'none'; img-src data:; font-src data:; style-src 'unsafe-inline'";
 /** Wide enough that no text falls below a WebView's minimum font size of 8 px. */
 const PREVIEW_VIEWPORT = 'width=900, maximum-scale=4';
+const MAX_ROOMY_LINE_COUNT = 30;
+const TIGHTEST_SPACING: Spacing = { density: 'tight', hasBlankRows: false };
+/** In order of preference. */
+const LOOSER_SPACINGS: Spacing[] = [
+  { density: 'roomy', hasBlankRows: true },
+  { density: 'tight', hasBlankRows: true },
+];
 
-function createContext(content: DocumentContent, density: Density): RenderContext {
-  const { theme } = FORMATS[content.formatId];
-  return { ...content, theme, density, width: PAGE_WIDTH - 2 * theme.margin, gap: theme.sectionGap[density] };
+function renderWithSpacing(content: DocumentContent, spacing: Spacing, pageHeight: number): Html[] {
+  const { theme, createSections } = FORMATS[content.formatId];
+  const width = PAGE_WIDTH - 2 * theme.margin;
+  const context: RenderContext = { ...content, ...spacing, theme, width, gap: theme.sectionGap[spacing.density] };
+  return renderPages(context, createSections(context), pageHeight);
 }
 
+/** Uses the loosest spacing that takes no more pages than the tightest. A long document is always tight. */
 function renderFewestPages(content: DocumentContent, pageHeight: number): Html[] {
-  function renderAtDensity(density: Density): Html[] {
-    const context = createContext(content, density);
-    return renderPages(context, FORMATS[content.formatId].createSections(context), pageHeight);
+  const tightestPages = renderWithSpacing(content, TIGHTEST_SPACING, pageHeight);
+  if (content.snapshot.lineItems.length > MAX_ROOMY_LINE_COUNT) return tightestPages;
+  for (const spacing of LOOSER_SPACINGS) {
+    const pages = renderWithSpacing(content, spacing, pageHeight);
+    if (pages.length <= tightestPages.length) return pages;
   }
-
-  const roomyPages = renderAtDensity('roomy');
-  if (roomyPages.length === 1) return roomyPages;
-  const tightPages = renderAtDensity('tight');
-  return tightPages.length < roomyPages.length ? tightPages : roomyPages;
+  return tightestPages;
 }
 
 /** Returns self-contained HTML that is both the preview and the source of the PDF. Print it with no margins. */

@@ -27,8 +27,8 @@ function getFontFamily({ language, snapshot }: PrintableDocument, theme: Theme):
 }
 
 /**
- * On a phone the preview is laid out in a wide viewport and scaled down, so the gutter is a share of the width there.
- * A frame that ignores the viewport is narrow, and gets the app's 16 px margin.
+ * The preview is laid out wide and scaled down, which keeps hairlines thin, to a gutter of about 16 px. A WebView does
+ * that by its viewport. A narrow frame, which ignores the viewport, does it by a transform.
  */
 export function renderStylesheet(document: PrintableDocument, theme: Theme, paperHeight: number): Html {
   return renderHtml`<style>${FONT_FACES}
@@ -36,7 +36,7 @@ export function renderStylesheet(document: PrintableDocument, theme: Theme, pape
 * { box-sizing: border-box; margin: 0; min-width: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
 html { color: ${COLORS.text}; font-family: ${getFontFamily(document, theme)}; text-rendering: geometricPrecision;
   -webkit-text-size-adjust: none; text-size-adjust: none }
-div { display: grid; align-content: start }
+img { display: block }
 p { white-space: pre-line; overflow-wrap: anywhere }
 .sheet { container-type: inline-size }
 .sheet + .sheet { break-before: page }
@@ -48,10 +48,12 @@ p { white-space: pre-line; overflow-wrap: anywhere }
   font-size: ${formatLength(76)}; text-transform: uppercase; color: ${COLORS.red}; opacity: 0.14; transform: rotate(-24deg) }
 @media screen {
   body { --gutter: 4.1vw; padding: calc(var(--gutter) / 4) var(--gutter) 0 }
-  .sheet { margin-bottom: var(--gutter); overflow: hidden; background: ${COLORS.white}; border-radius: 1.5vw;
-    box-shadow: 0 0.2vw 0.6vw rgb(0 0 0 / 10%), 0 1vw 3vw rgb(0 0 0 / 14%) }
+  .sheet { margin-bottom: var(--gutter); overflow: hidden; background: ${COLORS.white}; border-radius: 14px;
+    box-shadow: 0 2px 6px rgb(0 0 0 / 10%), 0 9px 27px rgb(0 0 0 / 14%) }
   .page { margin-bottom: ${formatLength(paperHeight * (1 - PRINTED_HEIGHT_RATIO))} }
 }
-@media screen and (max-width: 600px) { body { --gutter: 16px } }
+@media screen and (max-width: 600px) {
+  body { --gutter: 40px; position: absolute; width: 250%; transform: scale(0.4); transform-origin: 0 0 }
+}
 </style>`;
 }

@@ -58,12 +58,16 @@ export interface Theme {
   paymentBox: BoxStyle;
 }
 
-/** A document is roomy unless tight rows and gaps save a page. */
 export type Density = 'roomy' | 'tight';
 
-export interface RenderContext extends DocumentContent {
-  theme: Theme;
+export interface Spacing {
   density: Density;
+  /** Whether a format with a ruled grid fills it with blank rows. */
+  hasBlankRows: boolean;
+}
+
+export interface RenderContext extends DocumentContent, Spacing {
+  theme: Theme;
   /** The width between the page's margins. */
   width: number;
   /** The theme's section gap at this density. */

@@ -24,7 +24,7 @@ const TOTALS: TotalsStyle = {
 
 function createBanner(context: RenderContext): Layout {
   const { images, title, number, headline, deadline, paidDate } = context;
-  const logo = createPlatedImage(images.logo, { width: 170, height: 46, align: 'left' });
+  const logo = createPlatedImage(images.logo, { width: 170, height: 46 });
   const issuer = createIssuerBlock(context, { ...BANNER_TEXT, size: 12.5, isBold: true }, BANNER_TEXT);
   const summaryText: TextStyle = { ...BANNER_TEXT, align: 'right' };
   const summary = [

@@ -74,7 +74,7 @@ function renderBox(
   children: Block[],
   contentHeight: number,
   style: BoxStyle,
-  gridStyle: Record<string, string | undefined> = {},
+  flowStyle: Record<string, string | undefined> = {},
 ): Block {
   const css = formatStyle({
     padding: style.padding && getPadding(style).map(formatLength).join(' '),
@@ -86,7 +86,7 @@ function renderBox(
     'min-height': style.minHeight,
     background: style.tint,
     gap: style.gap,
-    ...gridStyle,
+    ...flowStyle,
   });
   const role = style.role ? renderHtml` role="${style.role}"` : '';
   const fillClass = style.fill ? renderHtml` class="filled"` : '';
@@ -106,7 +106,8 @@ function sumGaps(childCount: number, { gap = 0 }: BoxStyle): number {
 /** Stacks blocks that are already laid out at the box's inner width. */
 export function stackBlocks(blocks: Block[], style: BoxStyle): Block {
   const contentHeight = sumLengths(blocks.map((block) => block.height)) + sumGaps(blocks.length, style);
-  return renderBox(blocks, contentHeight, style);
+  // Block layout is several times faster than nested flex or grid layout, so only a stack with gaps uses the latter.
+  return renderBox(blocks, contentHeight, style, style.gap ? { display: 'flex', 'flex-direction': 'column' } : {});
 }
 
 /** Places `children` from top to bottom. A stack of empty children is empty. */
@@ -126,6 +127,7 @@ export function createRow(cells: Cell[], style: BoxStyle & { align?: 'start' | '
     const blocks = cells.map((cell) => cell.content(cell.width ?? sharedWidth));
     if (!blocks.some(hasContent)) return EMPTY_LAYOUT(width);
     return renderBox(blocks, Math.max(...blocks.map((block) => block.height)), style, {
+      display: 'grid',
       'grid-template-columns': cells.map((cell) => (cell.width ? formatLength(cell.width) : '1fr')).join(' '),
       'align-items': style.align,
     });

@@ -64,7 +64,10 @@ export function createStatusBadge({ isVoid, paidDate, labels }: RenderContext, s
   });
   return (width) => {
     const { html, height } = badge(width);
-    return { html: renderHtml`<div style="${formatStyle({ 'justify-items': side })}">${html}</div>`, height };
+    return {
+      html: renderHtml`<div style="${formatStyle({ display: 'flex', 'justify-content': side })}">${html}</div>`,
+      height,
+    };
   };
 }
 

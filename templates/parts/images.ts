@@ -8,7 +8,7 @@ export const SEAL_SIZE = 59;
 export interface ImageBox {
   width: number;
   height: number;
-  align: 'left' | 'center' | 'right';
+  align: 'left' | 'right';
 }
 
 /** Scales the image at `dataUri` to fit `box`, keeping its aspect ratio. */
@@ -20,14 +20,14 @@ export function createImage(dataUri: string | undefined, box: ImageBox): Layout 
       height: box.height,
       'object-fit': 'contain',
       'object-position': box.align,
-      'justify-self': box.align,
+      'margin-left': box.align === 'right' ? 'auto' : undefined,
     });
     return { html: renderHtml`<img alt="" src="${dataUri}" style="${css}">`, height: box.height };
   };
 }
 
 /** As `createImage`, on a white plate that keeps a dark or transparent image visible against a dark fill. */
-export function createPlatedImage(dataUri: string | undefined, box: ImageBox): Layout {
+export function createPlatedImage(dataUri: string | undefined, box: Omit<ImageBox, 'align'>): Layout {
   if (!dataUri) return EMPTY_LAYOUT;
   const css = formatStyle({
     'max-width': box.width,
@@ -36,7 +36,7 @@ export function createPlatedImage(dataUri: string | undefined, box: ImageBox): L
     'border-radius': 6,
     background: COLORS.white,
     'object-fit': 'contain',
-    'justify-self': box.align,
+    'align-self': 'start',
   });
   return () => ({ html: renderHtml`<img alt="" src="${dataUri}" style="${css}">`, height: box.height });
 }

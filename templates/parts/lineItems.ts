@@ -69,11 +69,11 @@ function createLineRows(context: RenderContext, line: DocumentLine, net: Decimal
 
 /** The table of line items, without its empty columns. While there is room, blank rows fill it to `minRowCount`. */
 export function createLineItemTable(context: RenderContext, minRowCount = 0): Section {
-  const { snapshot, labels, density } = context;
+  const { snapshot, labels, hasBlankRows } = context;
   const lineRows = snapshot.lineItems.flatMap((line, index) =>
     createLineRows(context, line, snapshot.totals.lineNets[index] ?? '0'),
   );
-  const blankRowCount = density === 'roomy' ? Math.max(0, minRowCount - lineRows.length) : 0;
+  const blankRowCount = hasBlankRows ? Math.max(0, minRowCount - lineRows.length) : 0;
   const rows = [...lineRows, ...Array<LineRow>(blankRowCount).fill({})];
   const columns = COLUMN_NAMES.filter(
     (name) => name === 'description' || name === 'amount' || rows.some((row) => row[name]),

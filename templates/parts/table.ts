@@ -6,10 +6,9 @@ import { estimateTextWidth } from '../layout/textMetrics';
 import type { RenderContext } from '../theme';
 
 export const CELL_SIDE_PADDING = 7;
-/** The padding, border and rounding allowance that a column adds to its text. */
-export const COLUMN_INSET = 2 * CELL_SIDE_PADDING + 2;
-/** The share of the width that the first column keeps. Beyond it, the other columns' text shrinks. */
-const MIN_FIRST_COLUMN_RATIO = 0.27;
+const NARROW_SIDE_PADDING = 3;
+/** The share of the width that the first column always keeps. */
+const MIN_FIRST_COLUMN_RATIO = 0.25;
 /** The share of the width that the other columns spread over when their text is short. */
 const PREFERRED_FIGURES_RATIO = 0.54;
 const MAX_COLUMN_SLACK = 20;
@@ -26,6 +25,17 @@ export interface TableColumn {
   maxTextWidth?: number;
 }
 
+interface ColumnSizes {
+  widths: number[];
+  sidePadding: number;
+  textScale: number;
+}
+
+/** Returns the padding, border and rounding allowance that a cell adds to the width of its text. */
+export function getCellInset(sidePadding = CELL_SIDE_PADDING): number {
+  return 2 * sidePadding + 2;
+}
+
 function measureColumn({ heading, cells, maxTextWidth = Infinity }: TableColumn, font: TextStyle): number {
   const widestCell = Math.max(0, ...cells.map((cell) => estimateTextWidth(cell, font)));
   return Math.max(
@@ -34,22 +44,25 @@ function measureColumn({ heading, cells, maxTextWidth = Infinity }: TableColumn,
   );
 }
 
-/** Returns the widths of `columns`, which follow the first column, and the factor by which their text is scaled. */
-function fitColumns(columns: TableColumn[], font: TextStyle, width: number): { widths: number[]; textScale: number } {
+/** Sizes `columns`, which follow the first column. Where they are too wide, their padding and then their text shrink. */
+function fitColumns(columns: TableColumn[], font: TextStyle, width: number): ColumnSizes {
   const textWidths = columns.map((column) => measureColumn(column, font));
   const textWidth = sumLengths(textWidths);
-  const insets = columns.length * COLUMN_INSET;
-  const textScale = Math.min(1, (width * (1 - MIN_FIRST_COLUMN_RATIO) - insets) / textWidth);
+  const maxWidth = width * (1 - MIN_FIRST_COLUMN_RATIO);
+  const sidePadding = textWidth + columns.length * getCellInset() <= maxWidth ? CELL_SIDE_PADDING : NARROW_SIDE_PADDING;
+  const insets = columns.length * getCellInset(sidePadding);
+  const textScale = Math.min(1, (maxWidth - insets) / textWidth);
   const unusedWidth = Math.max(0, width * PREFERRED_FIGURES_RATIO - textWidth - insets);
   const slack = Math.min(unusedWidth / columns.length, MAX_COLUMN_SLACK);
-  return { widths: textWidths.map((columnWidth) => columnWidth * textScale + COLUMN_INSET + slack), textScale };
+  const widths = textWidths.map((columnWidth) => columnWidth * textScale + getCellInset(sidePadding) + slack);
+  return { widths, sidePadding, textScale };
 }
 
 /** A table whose first column takes the width that the others leave. Its header repeats on every page. */
 export function createTable(context: RenderContext, columns: TableColumn[], width = context.width): Table {
   const { body, table } = context.theme;
   const verticalPadding = table.cellPadding[context.density];
-  const { widths, textScale } = fitColumns(columns.slice(1), body, width);
+  const { widths, sidePadding, textScale } = fitColumns(columns.slice(1), body, width);
 
   function createTableRow(texts: string[], text: TextStyle, rowBox: BoxStyle, role: BoxStyle['role']): Layout {
     const cells = columns.map((column, index) => {
@@ -59,7 +72,7 @@ export function createTable(context: RenderContext, columns: TableColumn[], widt
         [createText(texts[index] ?? '', { ...style, lineHeight: getLineHeight(body) / style.size })],
         {
           role,
-          padding: [verticalPadding, CELL_SIDE_PADDING],
+          padding: [verticalPadding, index === 0 ? CELL_SIDE_PADDING : sidePadding],
           minHeight: getLineHeight(body) + 2 * verticalPadding,
           borders: { left: index === 0 ? undefined : table.columnBorder },
         },

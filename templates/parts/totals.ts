@@ -8,7 +8,7 @@ import { createFittedText, createText, type TextStyle } from '../layout/text';
 import { estimateTextWidth } from '../layout/textMetrics';
 import type { RenderContext } from '../theme';
 import { createReducedRateNote, formatReduction, formatTableAmount } from './lineItems';
-import { CELL_SIDE_PADDING, COLUMN_INSET, createTable, type Table } from './table';
+import { CELL_SIDE_PADDING, createTable, getCellInset, type Table } from './table';
 
 /** With more rates, the tax per rate moves from the totals to a table that can continue over pages. */
 export const MAX_INLINE_RATE_COUNT = 4;
@@ -76,10 +76,10 @@ export function createTotals(
     ...getDepositFields(context),
   ].map((field) => ({ ...field, ...(field.isEmphasized ? style.emphasizedRow : style.row) }));
   const labelWidth =
-    Math.max(...rows.map((row) => estimateTextWidth(row.label, { ...row.text, ...row.labelText }))) + COLUMN_INSET;
+    Math.max(...rows.map((row) => estimateTextWidth(row.label, { ...row.text, ...row.labelText }))) + getCellInset();
   const valueWidth = Math.max(
     MIN_VALUE_WIDTH,
-    ...rows.map((row) => estimateTextWidth(row.value, row.text) + COLUMN_INSET),
+    ...rows.map((row) => estimateTextWidth(row.value, row.text) + getCellInset()),
   );
 
   function createTotalsRow(row: Field & TotalsRowStyle, width: number): Layout {
