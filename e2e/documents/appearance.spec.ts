@@ -84,6 +84,22 @@ test('the preview shows the PDF’s pages whole, within 16 px margins', async ({
   }
 });
 
+test.describe('in a phone’s WebView', () => {
+  test.use({ viewport: { width: 390, height: 600 }, isMobile: true });
+
+  test('the preview is scaled to the view’s width, within 16 px margins', async ({ page }) => {
+    await page.setContent(renderDocument(buildDocument()));
+
+    const { left, right } = await page.locator('.sheet').evaluate((sheet) => {
+      const box = sheet.getBoundingClientRect();
+      return { left: box.left * visualViewport!.scale, right: box.right * visualViewport!.scale };
+    });
+
+    expect(left).toBeCloseTo(16, 0);
+    expect(right).toBeCloseTo(374, 0);
+  });
+});
+
 test('a document loads no image from an address', async ({ page }) => {
   const requestedUrls: string[] = [];
   await page.route('**', (route) => {

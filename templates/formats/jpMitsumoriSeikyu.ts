@@ -1,11 +1,12 @@
 import type { Layout } from '../layout/block';
-import { type Border, type BoxStyle, createOutline, createRow, createStack } from '../layout/boxes';
+import { type Border, createOutline, createRow, createStack } from '../layout/boxes';
 import { createFittedText, createText } from '../layout/text';
 import { createTextSections } from '../parts/closing';
 import { createFieldList } from '../parts/fields';
 import {
   createAddressee,
   createGreeting,
+  createGrid,
   createPartiesRow,
   createSpacedTitle,
   createTopLine,
@@ -18,13 +19,12 @@ import { BODY_TEXT, COLORS, type DocumentFormat, GRID_BORDER, LIGHT_BORDER, type
 
 const MIN_ROW_COUNT = 8;
 const DOUBLE_BORDER: Border = { width: 2.5, color: COLORS.text, isDouble: true };
-const GRID_ROW: BoxStyle = { borders: { ...createOutline(GRID_BORDER), top: undefined } };
-const PANEL: BoxStyle = { padding: [7, 10, 9], borders: createOutline(GRID_BORDER) };
+const GRID = createGrid(GRID_BORDER);
 
 const TOTALS_ROW: TotalsRowStyle = {
   text: BODY_TEXT,
   padding: 4.5,
-  box: GRID_ROW,
+  box: GRID.table.rowBox,
   labelText: { align: 'center' },
   labelBox: { tint: COLORS.grey, borders: { right: GRID_BORDER } },
 };
@@ -66,12 +66,10 @@ export const JP_MITSUMORI_SEIKYU: DocumentFormat = {
     table: {
       headerText: { align: 'center' },
       headerBox: { tint: COLORS.grey, borders: createOutline(GRID_BORDER) },
-      rowBox: GRID_ROW,
-      cellPadding: { roomy: 4.5, tight: 2.75 },
-      columnBorder: GRID_BORDER,
+      ...GRID.table,
     },
-    notesBox: PANEL,
-    paymentBox: PANEL,
+    notesBox: GRID.panelBox,
+    paymentBox: GRID.panelBox,
   },
   createSections: (context) => [
     {

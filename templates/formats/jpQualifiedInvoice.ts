@@ -1,5 +1,5 @@
 import type { Layout } from '../layout/block';
-import { type Border, type BoxStyle, createOutline, createRow, createStack } from '../layout/boxes';
+import { type Border, createOutline, createRow, createStack } from '../layout/boxes';
 import type { Section } from '../layout/pagination';
 import { createFittedText, createText } from '../layout/text';
 import { createTextSections } from '../parts/closing';
@@ -7,6 +7,7 @@ import { formatField } from '../parts/fields';
 import {
   createAddressee,
   createGreeting,
+  createGrid,
   createPartiesRow,
   createSpacedTitle,
   createTopLine,
@@ -28,8 +29,7 @@ const MIN_ROW_COUNT = 6;
 const PALE_BLUE = '#edf2f8';
 const BORDER: Border = { width: 0.75, color: '#8499b0' };
 const NAVY_BORDER: Border = { width: 1.6, color: COLORS.navy };
-const GRID_ROW: BoxStyle = { borders: { ...createOutline(BORDER), top: undefined } };
-const PANEL: BoxStyle = { padding: [7, 10, 9], borders: createOutline(BORDER) };
+const GRID = createGrid(BORDER);
 const SUMMARY_GAP = 20;
 /** Wider totals leave too little room for the tax table beside them. */
 const MAX_ADJACENT_TOTALS_WIDTH = 240;
@@ -37,7 +37,7 @@ const MAX_ADJACENT_TOTALS_WIDTH = 240;
 const TOTALS_ROW: TotalsRowStyle = {
   text: BODY_TEXT,
   padding: 4.5,
-  box: GRID_ROW,
+  box: GRID.table.rowBox,
   labelText: { align: 'center', color: COLORS.white, isBold: true },
   labelBox: { fill: COLORS.navy },
 };
@@ -45,7 +45,11 @@ const TOTALS_ROW: TotalsRowStyle = {
 const TOTALS: TotalsStyle = {
   spaceBefore: 0,
   row: TOTALS_ROW,
-  emphasizedRow: { ...TOTALS_ROW, text: { ...BODY_TEXT, isBold: true }, box: { ...GRID_ROW, tint: PALE_BLUE } },
+  emphasizedRow: {
+    ...TOTALS_ROW,
+    text: { ...BODY_TEXT, isBold: true },
+    box: { ...GRID.table.rowBox, tint: PALE_BLUE },
+  },
 };
 
 function createTitleBar(context: RenderContext): Layout {
@@ -126,12 +130,10 @@ export const JP_QUALIFIED_INVOICE: DocumentFormat = {
     table: {
       headerText: { align: 'center', color: COLORS.white },
       headerBox: { fill: COLORS.navy, borders: createOutline({ ...BORDER, color: COLORS.navy }) },
-      rowBox: GRID_ROW,
-      cellPadding: { roomy: 4.5, tight: 2.75 },
-      columnBorder: BORDER,
+      ...GRID.table,
     },
-    notesBox: PANEL,
-    paymentBox: PANEL,
+    notesBox: GRID.panelBox,
+    paymentBox: GRID.panelBox,
   },
   createSections: (context) => [
     { items: [createStack([createTopLine(context), createTitleBar(context)], { gap: 8 })] },

@@ -1,13 +1,30 @@
 import type { Field } from '../content';
 import { EMPTY_LAYOUT, type Layout } from '../layout/block';
-import { type Border, createRow, createStack } from '../layout/boxes';
+import { type Border, type BoxStyle, createOutline, createRow, createStack } from '../layout/boxes';
 import { createFittedText, createText, joinText, type TextStyle } from '../layout/text';
-import type { RenderContext } from '../theme';
+import type { RenderContext, TableStyle } from '../theme';
 import { createStatusBadge, formatField } from './fields';
 import { createImage, renderSealOverlay, SEAL_SIZE } from './images';
 import { formatAddress, formatAddressee, formatClientDetails, formatIssuerAddress, formatTaxNumber } from './parties';
 
 const ISSUER_WIDTH = 208;
+
+interface Grid {
+  table: Pick<TableStyle, 'rowBox' | 'cellPadding' | 'columnBorder'>;
+  panelBox: BoxStyle;
+}
+
+/** The styles of a form whose cells and panels are all ruled with `border`. */
+export function createGrid(border: Border): Grid {
+  return {
+    table: {
+      rowBox: { borders: { left: border, right: border, bottom: border } },
+      cellPadding: { roomy: 4.5, tight: 2.75 },
+      columnBorder: border,
+    },
+    panelBox: { padding: [7, 10, 9], borders: createOutline(border) },
+  };
+}
 
 /** A title of a few Chinese, Japanese or Korean characters is spaced widely, as on printed forms. */
 export function createSpacedTitle({ language }: RenderContext, title: string, style: TextStyle): Layout {
