@@ -15,6 +15,8 @@ export function useEntitlementWatcher(): void {
   const entitlement = useDatabaseQuery(['storedEntitlement'], getEntitlement);
   const { data: problem, dataUpdatedAt, refetch } = useEntitlementCheck();
 
+  useEffect(() => void refetch(), [refetch]);
+
   useAccountEvents(({ type }) => {
     if (type === 'signedInAgain') void refetch();
   });

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useAccount } from '@/context/AccountContext';
@@ -13,16 +13,15 @@ interface Products {
 /** The store's plans and prices. A failed load is repeated when the phone reconnects. */
 export function useProducts(): Products {
   const account = useAccount();
-  const { data, isFetching, refetch } = useQuery({
-    queryKey: ['products'],
-    queryFn: () => loadProducts(account),
-    staleTime: 'static',
-  });
+  // As a query it would be invalidated by every write, which would then wait for the store.
+  const { data, mutate: requestProducts } = useMutation({ mutationFn: () => loadProducts(account) });
   const hasProblem = Boolean(data?.problem);
 
-  useEffect(() => {
-    if (hasProblem) return account.adapters.network.subscribe(() => void refetch());
-  }, [account, hasProblem, refetch]);
+  useEffect(() => requestProducts(), [requestProducts]);
 
-  return { productList: isFetching ? null : (data ?? null), reloadProducts: () => void refetch() };
+  useEffect(() => {
+    if (hasProblem) return account.adapters.network.subscribe(() => requestProducts());
+  }, [account, hasProblem, requestProducts]);
+
+  return { productList: data ?? null, reloadProducts: () => requestProducts() };
 }

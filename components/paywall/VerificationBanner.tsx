@@ -14,7 +14,7 @@ const ICONS = { offline: 'cloud-offline', signInRequired: 'key', unavailable: 't
 export function VerificationBanner({ className }: { className?: string }): ReactNode {
   const { t } = useLocalization();
   const { hasUnconfirmedPurchase, isRenewalDue } = useEntitlement();
-  const { data: checkProblem = null } = useEntitlementCheck();
+  const { data: checkProblem } = useEntitlementCheck();
   const blockingProblem = isReceiptRefusal(checkProblem) ? null : checkProblem;
   if (!hasUnconfirmedPurchase && !(isRenewalDue && blockingProblem)) return null;
 
