@@ -25,6 +25,10 @@ function showToast(type: 'info' | 'error', text: string, action?: ToastAction): 
   AccessibilityInfo.announceForAccessibility(text);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function useToast(): Toasts {
   const { t } = useLocalization();
   return useMemo(

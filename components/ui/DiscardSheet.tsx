@@ -4,12 +4,19 @@ import { useLocalization } from '@/context/LocalizationContext';
 
 import { ConfirmSheet } from './ConfirmSheet';
 
+interface DiscardSheetProps {
+  /** Replaces the question about leaving the screen. */
+  title?: string;
+  onDiscard(): void;
+  onKeepEditing(): void;
+}
+
 /** Asks before unsaved text is thrown away. */
-export function DiscardSheet({ onDiscard, onKeepEditing }: { onDiscard(): void; onKeepEditing(): void }): ReactNode {
+export function DiscardSheet({ title, onDiscard, onKeepEditing }: DiscardSheetProps): ReactNode {
   const { t } = useLocalization();
   return (
     <ConfirmSheet
-      title={t('common.discardTitle')}
+      title={title ?? t('common.discardTitle')}
       body={t('common.discardBody')}
       confirmLabel={t('common.discard')}
       cancelLabel={t('common.keepEditing')}

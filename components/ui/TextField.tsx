@@ -5,6 +5,7 @@ import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
 import { useLocalization } from '@/context/LocalizationContext';
 
 import { FieldMessage, getFieldClassName } from './FieldFrame';
+import { Icon, type IconName } from './Icon';
 import { InsideSheetContext } from './SheetHost';
 import { Text } from './Text';
 import { useColors } from './theme';
@@ -17,6 +18,8 @@ export interface TextFieldProps extends TextInputProps {
   isMessageHidden?: boolean;
   /** A unit or symbol after the text, such as `%`. */
   suffix?: string;
+  /** Draws the field as a row of a `RowGroup`, with this icon and no frame of its own. */
+  rowIcon?: IconName;
   ref?: Ref<TextInput>;
 }
 
@@ -29,6 +32,7 @@ export function TextField({
   hint,
   isMessageHidden,
   suffix,
+  rowIcon,
   className,
   ref,
   onFocus,
@@ -43,6 +47,7 @@ export function TextField({
   const Input = (useContext(InsideSheetContext) ? BottomSheetTextInput : TextInput) as typeof TextInput;
   // iOS number pads have no return key; this label adds one above the pad.
   const returnKeyLabel = inputProps.returnKeyType === 'next' ? t('common.next') : t('common.done');
+  const frameClassName = getFieldClassName({ hasError: Boolean(error), isFocused });
 
   useImperativeHandle(ref, () => inputRef.current as TextInput);
 
@@ -52,8 +57,10 @@ export function TextField({
         accessible={false}
         tabIndex={-1}
         onPress={() => inputRef.current?.focus()}
-        className={`px-3.5 py-2 ${getFieldClassName({ hasError: Boolean(error), isFocused })}`}
+        className={rowIcon ? 'min-h-14 py-2 pl-[50px] pr-3' : `px-3.5 py-2 ${frameClassName}`}
       >
+        {rowIcon && (
+<View className="absolute left-4 top-4"><Icon name={rowIcon} color={error ? 'danger' : 'primary'} /></View>)}
         <Text aria-hidden size="caption" color={error ? 'danger' : 'textMuted'}>
           {label}
         </Text>
@@ -84,7 +91,7 @@ export function TextField({
           ) : null}
         </View>
       </Pressable>
-      {!isMessageHidden && <FieldMessage error={error} hint={hint} />}
+      {!isMessageHidden && <FieldMessage error={error} hint={hint} isInRow={Boolean(rowIcon)} />}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { isTotalTooLarge } from '../money';
 import type { CurrencyCode, DecimalString } from '../primitives';
 import { calculateTotals } from '../totals';
 import { createIssueMessage } from '../validationIssue';
-import { type ClientInput, clientSchema } from './client';
+import { type ClientFormValues, type ClientInput, clientSchema } from './client';
 import { createDepositField, findDepositIssue } from './deposit';
 import {
   createOptionalIntegerField,
@@ -84,6 +84,19 @@ export function toJobClient(client: (ClientInput & { id: string }) | null): JobC
     clientPhone: client?.phone ?? null,
     clientAddress: client?.address ?? null,
     clientTaxNumber: client?.taxNumber ?? null,
+  };
+}
+
+/** Returns the client that was typed into a job, for saving to the client list. */
+export function getTypedClient(values: JobFormValues): ClientFormValues {
+  return {
+    name: values.clientName,
+    company: values.clientCompany,
+    email: values.clientEmail,
+    phone: values.clientPhone,
+    address: values.clientAddress,
+    taxNumber: values.clientTaxNumber,
+    notes: '',
   };
 }
 

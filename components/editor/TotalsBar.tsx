@@ -1,0 +1,51 @@
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { FieldMessage } from '@/components/ui/FieldFrame';
+import { Text } from '@/components/ui/Text';
+import { useLocalization } from '@/context/LocalizationContext';
+import { isTotalTooLarge } from '@/domain/money';
+import type { CurrencyCode } from '@/domain/primitives';
+import { calculateTotals, type PricedLine } from '@/domain/totals';
+
+interface TotalsBarProps {
+  lines: readonly PricedLine[];
+  currency: CurrencyCode;
+  onPreview(): void;
+}
+
+/** The live totals, beside the editor's primary action. */
+export function TotalsBar({ lines, currency, onPreview }: TotalsBarProps): ReactNode {
+  const { t, formatter } = useLocalization();
+  const { subtotal, taxGroups, tax, total } = useMemo(() => calculateTotals(lines, currency), [currency, lines]);
+  const onlyRate = taxGroups.length === 1 ? taxGroups[0]?.taxRate : undefined;
+  const taxAmount = formatter.formatMoney(tax, currency);
+
+  if (isTotalTooLarge(total, currency)) return <FieldMessage error={t('validation.totalTooLarge')} />;
+  return (
+    <>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text size="detail" color="textMuted" isNumeric>
+          {t('editor.totals.subtotal', { amount: formatter.formatMoney(subtotal, currency) })}
+        </Text>
+        <Text size="detail" color="textMuted" isNumeric>
+          {onlyRate
+            ? t('editor.totals.taxAtRate', { rate: formatter.formatPercent(onlyRate), amount: taxAmount })
+            : t('editor.totals.tax', { amount: taxAmount })}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
+        <View accessible className="grow">
+          <Text size="detail" color="textMuted">
+            {t('editor.totals.total')}
+          </Text>
+          <Text size="title" weight="bold" isNumeric>
+            {formatter.formatMoney(total, currency)}
+          </Text>
+        </View>
+        <Button label={t('editor.preview')} className="grow basis-32" onPress={onPreview} />
+      </View>
+    </>
+  );
+}
