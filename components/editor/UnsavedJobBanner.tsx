@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { useLocalization } from '@/context/LocalizationContext';
+import { openJobEditor } from '@/hooks/navigation';
 import { useEditorDrafts } from '@/hooks/useEditorDrafts';
 
 /** Offers the input that the editor held when the app was killed: that of `jobId`, or else the latest. */
@@ -18,7 +19,7 @@ export function UnsavedJobBanner({ jobId }: { jobId?: string }): ReactNode {
       text={title ? t('editor.recovery.offer', { title }) : t('editor.recovery.offerUntitled')}
       action={{
         label: t('editor.recovery.resume'),
-        onPress: () => router.navigate(draft.jobId === null ? '/jobs/new' : `/jobs/${draft.jobId}/edit`),
+        onPress: () => (draft.jobId === null ? router.navigate('/jobs/new') : openJobEditor(draft.jobId)),
       }}
     />
   );

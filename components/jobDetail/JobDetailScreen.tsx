@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { NotFoundScreen } from '@/components/app/NotFoundScreen';
+import { UnsavedJobBanner } from '@/components/editor/UnsavedJobBanner';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Banner } from '@/components/ui/Banner';
 import type { ButtonProps } from '@/components/ui/Button';
@@ -94,6 +95,7 @@ function JobDetailContent({ detail, onDeleting }: { detail: JobDetail; onDeletin
         }
       >
         <SummaryCard detail={detail} />
+        <UnsavedJobBanner jobId={job.id} />
         {detail.hasUnsentChanges && (
           <Banner
             tone="warning"

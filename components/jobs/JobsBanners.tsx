@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SignInAgainBanner } from '@/components/account/SignInAgainBanner';
+import { UnsavedJobBanner } from '@/components/editor/UnsavedJobBanner';
 
 /** The notices above the Jobs list, most urgent first. Each renders nothing while it has nothing to say. */
 export function JobsBanners(): ReactNode {
   return (
     <View className="gap-2">
+      <UnsavedJobBanner />
       <SignInAgainBanner />
     </View>
   );

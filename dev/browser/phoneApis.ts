@@ -14,9 +14,27 @@ function installBackButton(): void {
   addEventListener('keydown', ({ key }) => key === 'Escape' && listeners.some((listener) => listener()), true);
 }
 
+/** As on a phone, a multiline field grows with its text, and its Next key moves on. Shift-Enter adds a line. */
+function installMultilineFields(): void {
+  document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+  addEventListener(
+    'keydown',
+    (event) => {
+      const field = event.target as HTMLElement;
+      const isNextKey = event.key === 'Enter' && !event.shiftKey && !event.isComposing;
+      if (!isNextKey || !field.matches('textarea[enterkeyhint=next]')) return;
+      event.preventDefault();
+      const fields = Array.from(document.querySelectorAll<HTMLElement>('input, textarea'));
+      fields[fields.indexOf(field) + 1]?.focus();
+    },
+    true,
+  );
+}
+
 /** Adds the React Native APIs that the app uses and react-native-web lacks. */
 export function installPhoneApis(): void {
   installBackButton();
+  installMultilineFields();
   // BottomSheetTextInput calls this method on blur; react-native-web has only the deprecated name.
   TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField as never;
 }
