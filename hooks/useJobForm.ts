@@ -17,7 +17,14 @@ export const CLIENT_DETAIL_FIELDS = [
 const PAYMENT_FIELDS = ['depositAmount', 'paymentTermsDays', 'taxNote'] as const;
 
 /** From the top of the screen down. */
-const TEXT_FIELDS = ['title', 'clientName', ...CLIENT_DETAIL_FIELDS, 'siteAddress', 'notes', ...PAYMENT_FIELDS] as const;
+const TEXT_FIELDS = [
+  'title',
+  'clientName',
+  ...CLIENT_DETAIL_FIELDS,
+  'siteAddress',
+  'notes',
+  ...PAYMENT_FIELDS,
+] as const;
 
 type TextFieldName = (typeof TEXT_FIELDS)[number];
 

@@ -9,6 +9,7 @@ import { useLocalization } from '@/context/LocalizationContext';
 import { useAllowance } from '@/hooks/useAllowance';
 import { useJobClient } from '@/hooks/useJobClient';
 import { CLIENT_DETAIL_FIELDS, type JobFormState } from '@/hooks/useJobForm';
+import { joinDetails } from '@/locales/formatting';
 
 import { ActionRow } from './ActionRow';
 import { ClientDetailFields } from './ClientDetailFields';
@@ -25,7 +26,7 @@ export function ClientCard({ formState }: { formState: JobFormState }): ReactNod
   const [isPicking, setIsPicking] = useState(false);
   const [clientId, name] = useWatch({ control, name: ['clientId', 'clientName'] });
   const details = useWatch({ control, name: CLIENT_DETAIL_FIELDS });
-  const summary = isExpanded ? '' : details.filter(Boolean).slice(0, 2).join(' · ');
+  const summary = isExpanded ? '' : joinDetails(details.filter(Boolean).slice(0, 2));
   const hasDetails = isExpanded || summary !== '';
 
   return (
@@ -65,7 +66,11 @@ export function ClientCard({ formState }: { formState: JobFormState }): ReactNod
           <TypedClientActions name={name} onPick={pickClient} onSave={saveTypedClient} />
         )}
         {!hasDetails && (
-          <ActionRow icon="mail-outline" label={t('editor.client.addDetails')} onPress={() => revealField('clientEmail')} />
+          <ActionRow
+            icon="mail-outline"
+            label={t('editor.client.addDetails')}
+            onPress={() => revealField('clientEmail')}
+          />
         )}
         <FormField
           control={control}

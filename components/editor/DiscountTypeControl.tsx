@@ -15,7 +15,11 @@ export function DiscountTypeControl({ form, currency }: { form: LineItemForm; cu
       label={t('editor.item.discountType')}
       options={[
         { value: 'percent', label: '%', accessibilityLabel: t('editor.item.percent') },
-        { value: 'amount', label: formatter.formatCurrencySymbol(currency), accessibilityLabel: t('editor.item.amount') },
+        {
+          value: 'amount',
+          label: formatter.formatCurrencySymbol(currency),
+          accessibilityLabel: t('editor.item.amount'),
+        },
       ]}
       value={field.value}
       onChange={field.onChange}

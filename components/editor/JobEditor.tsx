@@ -55,8 +55,12 @@ export function JobEditor({ source }: { source: EditorSource }): ReactNode {
         <FormField control={control} name="notes" label={t('editor.notes')} multiline />
         <PaymentSection formState={formState} currency={currency} hasPrices={lineList.lines.length > 0} />
       </ScrollBody>
-      {lineEditor.openLine && <LineItemSheet editor={lineEditor} index={lineEditor.openLine.index} currency={currency} />}
-      {leaveGuard.isAsking && <DiscardSheet onDiscard={editor.discardAndLeave} onKeepEditing={leaveGuard.cancelLeave} />}
+      {lineEditor.openLine && (
+        <LineItemSheet editor={lineEditor} index={lineEditor.openLine.index} currency={currency} />
+      )}
+      {leaveGuard.isAsking && (
+        <DiscardSheet onDiscard={editor.discardAndLeave} onKeepEditing={leaveGuard.cancelLeave} />
+      )}
     </Screen>
   );
 }

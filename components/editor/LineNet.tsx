@@ -8,7 +8,13 @@ import type { LineItemForm } from '@/hooks/useLineItemEditor';
 import { usePricedLine } from '@/hooks/usePricedLine';
 
 /** The open line's net, as its numbers are typed. */
-export function LineNet({ control, currency }: { control: LineItemForm['control']; currency: CurrencyCode }): ReactNode {
+export function LineNet({
+  control,
+  currency,
+}: {
+  control: LineItemForm['control'];
+  currency: CurrencyCode;
+}): ReactNode {
   const { formatter } = useLocalization();
   const line = usePricedLine(control);
   if (!line) return null;

@@ -2,12 +2,11 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
+import { LineItemSummary } from '@/components/jobs/LineItemSummary';
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
 import { useLocalization } from '@/context/LocalizationContext';
 import type { LineItemInput } from '@/domain/forms/lineItem';
 import type { CurrencyCode } from '@/domain/primitives';
-import { calculateLineNet } from '@/domain/totals';
 
 /** The line's fields are separate props, so that a row renders again only when its own line changes. */
 interface SortableLineItemProps extends LineItemInput {
@@ -28,7 +27,7 @@ export const SortableLineItem = memo(function SortableLineItem({
   onRemove,
   ...line
 }: SortableLineItemProps): ReactNode {
-  const { t, formatter } = useLocalization();
+  const { t } = useLocalization();
   const screenReaderActions = [
     ...(index === 0 ? [] : [{ name: 'moveUp', label: t('editor.items.moveUp'), run: () => onMove(index, index - 1) }]),
     ...(isLast ? [] : [{ name: 'moveDown', label: t('editor.items.moveDown'), run: () => onMove(index, index + 1) }]),
@@ -49,19 +48,9 @@ export const SortableLineItem = memo(function SortableLineItem({
           screenReaderActions.find(({ name }) => name === nativeEvent.actionName)?.run()
         }
         onPress={() => onOpen(index)}
-        className="min-h-16 flex-1 flex-row items-center gap-3 py-3 pr-4 active:opacity-60"
+        className="min-h-16 flex-1 flex-row items-center py-3 pr-4 active:opacity-60"
       >
-        <View className="flex-1">
-          <Text weight="semibold" numberOfLines={3}>
-            {line.description}
-          </Text>
-          <Text size="detail" color="textMuted">
-            {line.quantity} {line.unit} × {formatter.formatMoney(line.unitPrice, currency)}
-          </Text>
-        </View>
-        <Text weight="semibold" isNumeric className="max-w-[50%] text-right">
-          {formatter.formatMoney(calculateLineNet(line, currency), currency)}
-        </Text>
+        <LineItemSummary line={line} currency={currency} maxLineCount={3} />
       </Pressable>
     </View>
   );

@@ -9,7 +9,15 @@ export function getFieldClassName({ hasError, isFocused }: { hasError: boolean; 
 }
 
 /** The error under a field, or else its hint. */
-export function FieldMessage({ error, hint, isInRow }: { error?: string; hint?: string; isInRow?: boolean }): ReactNode {
+export function FieldMessage({
+  error,
+  hint,
+  isInRow,
+}: {
+  error?: string;
+  hint?: string;
+  isInRow?: boolean;
+}): ReactNode {
   if (!error && !hint) return null;
   return (
     <View className={isInRow ? '-mt-1.5 pb-2.5 pl-[50px] pr-3' : 'px-1 pt-1.5'}>

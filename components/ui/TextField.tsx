@@ -60,7 +60,10 @@ export function TextField({
         className={rowIcon ? 'min-h-14 py-2 pl-[50px] pr-3' : `px-3.5 py-2 ${frameClassName}`}
       >
         {rowIcon && (
-<View className="absolute left-4 top-4"><Icon name={rowIcon} color={error ? 'danger' : 'primary'} /></View>)}
+          <View className="absolute left-4 top-4">
+            <Icon name={rowIcon} color={error ? 'danger' : 'primary'} />
+          </View>
+        )}
         <Text aria-hidden size="caption" color={error ? 'danger' : 'textMuted'}>
           {label}
         </Text>

@@ -7,7 +7,10 @@ async function fillLine({ page, t }, texts) {
 }
 
 function tapButton({ page, t }, key) {
-  return page.getByRole('button', { name: t(key), exact: true }).last().tap();
+  return page
+    .getByRole('button', { name: t(key), exact: true })
+    .last()
+    .tap();
 }
 
 function fillField({ page, t }, key, text) {
@@ -60,7 +63,11 @@ test('line item errors, actions and undo', async ({ app, page }) => {
   await fillLine(app, { quantity: '2.7505', unitPrice: '-20' });
   await tapButton(app, 'common.done');
   await app.captureScreen('editor-item-errors');
-  await fillLine(app, { description: 'Remove the old tap, fit a new one and test for leaks', quantity: '1', unitPrice: '95' });
+  await fillLine(app, {
+    description: 'Remove the old tap, fit a new one and test for leaks',
+    quantity: '1',
+    unitPrice: '95',
+  });
   await tapButton(app, 'editor.item.addAnother');
   await fillLine(app, { description: 'Washers', unitPrice: '4', discount: '20' });
   await page.getByRole('radio', { name: 'Amount' }).tap();

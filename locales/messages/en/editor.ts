@@ -30,7 +30,6 @@ export const editor = {
     moveDown: 'Move down',
     remove: 'Remove',
     removed: 'Removed “%{description}”.',
-    percentOff: '%{discount} off',
   },
   item: {
     title: 'Item %{number}',
@@ -43,7 +42,8 @@ export const editor = {
     discountType: 'Discount type',
     percent: 'Percentage',
     amount: 'Amount',
-    discountTooLarge: 'This discount is more than the item costs, so the item comes to zero. The rest is not taken off.',
+    discountTooLarge:
+      'This discount is more than the item costs, so the item comes to zero. The rest is not taken off.',
     taxRate: 'Tax',
     fieldError: '%{field}: %{message}',
     addAnother: 'Add another',
