@@ -69,11 +69,6 @@ module.exports = defineConfig([
     files: ['*.js', 'dev/*.js', 'plugins/*.js', 'scripts/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
-  {
-    // These rules guard the variables that Metro inlines, and this code runs in Node.
-    files: ['dev/printing/**', 'dev/scripts/**', 'scripts/**', ...TEST_FILES],
-    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
-  },
   { files: ['jest.setup.js'], languageOptions: { globals: { jest: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
@@ -96,6 +91,15 @@ module.exports = defineConfig([
           ],
         },
       ],
+    },
+  },
+  {
+    // These rules guard what Metro bundles, and this code runs in Node.
+    files: ['dev/printing/**', 'dev/scripts/**', 'scripts/**', ...TEST_FILES],
+    rules: {
+      'expo/no-env-var-destructuring': 'off',
+      'expo/no-dynamic-env-var': 'off',
+      'no-restricted-properties': 'off',
     },
   },
 ]);

@@ -12,7 +12,7 @@ import type { Simulation } from './simulation';
 import { createFakeReceipt } from './standIns/billing';
 import { DEFAULT_NOW, type Credentials, type StartingState } from './startingState';
 
-/** Runs `runQueries` on a connection of its own to the database of `session`. A mounted app does not notice its writes. */
+/** Runs `runQueries` on the database of `session`. A mounted app does not notice its writes. */
 export async function accessDatabase<Result>(
   adapters: Adapters,
   session: Pick<Session, 'accountId'>,

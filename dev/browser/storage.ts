@@ -6,8 +6,9 @@ import sqliteWasm from 'sql.js/dist/sql-wasm-browser.wasm';
 import type { SqliteFiles } from '@/adapters/storage';
 
 import type { Simulation } from '../simulation';
-import { createSqlJsClient, exportSqlJsDatabase } from '../sqlJsClient';
-import { limitToDiskSpace, type RecordStore } from '../standIns/storage';
+import { exportSqlJsDatabase } from '../sqlJsClient';
+import { createSqliteFiles } from '../standIns/sqlite';
+import type { RecordStore } from '../standIns/storage';
 
 let pendingSaves: Promise<unknown> = Promise.resolve();
 
@@ -28,31 +29,25 @@ export function createIndexedDbRecordStore<Value>(name: string): RecordStore<Val
 
 /** sql.js databases that are written to `records` after each change. */
 export function createBrowserSqliteFiles(records: RecordStore<Uint8Array>, simulation: Simulation): SqliteFiles {
-  return {
-    async openClient(accountId) {
-      const { Database } = await initSqlJs({ locateFile: () => Asset.fromModule(sqliteWasm).uri });
-      const sqlite = new Database(await records.get(accountId));
-      let hasUnsavedChanges = false;
-
-      function saveChanges(): void {
-        if (!hasUnsavedChanges) return;
-        hasUnsavedChanges = false;
-        pendingSaves = Promise.all([pendingSaves, records.set(accountId, exportSqlJsDatabase(sqlite))]);
-      }
-
-      // Transactions are synchronous, so a microtask always runs outside them.
-      const client = createSqlJsClient(sqlite, () => {
-        hasUnsavedChanges = true;
-        queueMicrotask(saveChanges);
-      });
-      return {
-        ...limitToDiskSpace(client, simulation),
-        closeSync() {
-          saveChanges();
-          client.closeSync();
-        },
-      };
+  const unsavedAccountIds = new Set<string>();
+  return createSqliteFiles(
+    {
+      async loadDatabase(accountId) {
+        const { Database } = await initSqlJs({ locateFile: () => Asset.fromModule(sqliteWasm).uri });
+        return new Database(await records.get(accountId));
+      },
+      onWrite(accountId, sqlite) {
+        if (unsavedAccountIds.has(accountId)) return;
+        unsavedAccountIds.add(accountId);
+        // Transactions are synchronous, so a microtask always runs outside them.
+        const save = Promise.resolve().then(() => {
+          unsavedAccountIds.delete(accountId);
+          return records.set(accountId, exportSqlJsDatabase(sqlite));
+        });
+        pendingSaves = Promise.all([pendingSaves, save]);
+      },
+      onDelete: (accountId) => records.delete(accountId),
     },
-    deleteDatabase: (accountId) => records.delete(accountId),
-  };
+    simulation,
+  );
 }

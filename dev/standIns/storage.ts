@@ -1,4 +1,4 @@
-import type { KeyValueStore, SqliteClient, TokenStore } from '@/adapters/storage';
+import type { KeyValueStore, TokenStore } from '@/adapters/storage';
 
 import type { Simulation } from '../simulation';
 
@@ -11,7 +11,6 @@ export interface RecordStore<Value> {
 }
 
 const TOKEN_KEY = 'token';
-const WRITE_STATEMENT = /^\s*(insert|update|delete|replace|alter|drop|create(?! table if not exists))\b/i;
 
 export function assertDiskHasSpace(simulation: Simulation): void {
   if (simulation.getSettings().isDiskFull) throw new Error('database or disk is full');
@@ -36,16 +35,5 @@ export function createTokenStore(records: RecordStore<string>, simulation: Simul
     },
     writeToken: (token) => records.set(TOKEN_KEY, token),
     deleteToken: () => records.delete(TOKEN_KEY),
-  };
-}
-
-/** Makes the write statements of `client` fail while the simulated disk is full. */
-export function limitToDiskSpace(client: SqliteClient, simulation: Simulation): SqliteClient {
-  return {
-    ...client,
-    prepareSync(sql) {
-      if (WRITE_STATEMENT.test(sql)) assertDiskHasSpace(simulation);
-      return client.prepareSync(sql);
-    },
   };
 }
