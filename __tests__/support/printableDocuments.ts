@@ -5,6 +5,7 @@ import type {
   InvoiceSnapshot,
   PrintableDocument,
 } from '@/domain/document';
+import { LIMITS } from '@/domain/forms/fields';
 import { calculateTotals } from '@/domain/totals';
 
 type SnapshotFields = Omit<EstimateSnapshot, 'kind' | 'totals' | 'issuer' | 'client'> &
@@ -115,28 +116,37 @@ export function buildDocument(overrides: DocumentOverrides = {}): PrintableDocum
 export function buildLargestOverrides(text: string, lineCount: number): DocumentOverrides {
   const fill = (length: number) => [...text.repeat(length)].slice(0, length).join('');
   const fillLine = (length: number) => fill(length).replace(/\n/g, ' ');
-  const contact = { email: `${'m'.repeat(60)}@example.com`, phone: '0'.repeat(40), taxNumber: fillLine(40) };
+  const contact = {
+    email: `${'m'.repeat(LIMITS.email - 12)}@example.com`,
+    phone: '0'.repeat(LIMITS.phone),
+    taxNumber: fillLine(LIMITS.taxNumber),
+  };
   return {
-    documentNumber: `${'W'.repeat(20)}10000`,
-    estimateNumber: `${'M'.repeat(20)}10000`,
-    replacedNumber: `${'W'.repeat(20)}9999`,
-    title: fillLine(80),
-    siteAddress: fill(300),
-    notes: fill(2000),
-    taxNote: fill(2000),
+    documentNumber: `${'W'.repeat(LIMITS.prefix)}10000`,
+    estimateNumber: `${'M'.repeat(LIMITS.prefix)}10000`,
+    replacedNumber: `${'W'.repeat(LIMITS.prefix)}9999`,
+    title: fillLine(LIMITS.title),
+    siteAddress: fill(LIMITS.address),
+    notes: fill(LIMITS.longText),
+    taxNote: fill(LIMITS.longText),
     deposit: { amount: '1000000000000.00', balanceDue: '8000000000000.00' },
     issuer: {
       ...contact,
-      name: fillLine(120),
-      addressLines: fill(300).split('\n'),
-      taxLabel: fillLine(20),
-      paymentInstructions: fill(2000),
-      legalFooter: fill(2000),
+      name: fillLine(LIMITS.name),
+      addressLines: fill(LIMITS.address).split('\n'),
+      taxLabel: fillLine(LIMITS.taxLabel),
+      paymentInstructions: fill(LIMITS.longText),
+      legalFooter: fill(LIMITS.longText),
     },
-    client: { ...contact, name: fillLine(120), company: fillLine(119), address: fill(300) },
+    client: {
+      ...contact,
+      name: fillLine(LIMITS.name),
+      company: fillLine(LIMITS.name - 1),
+      address: fill(LIMITS.address),
+    },
     lineItems: buildLines(lineCount, (index) => ({
-      description: fill(200),
-      unit: fillLine(20),
+      description: fill(LIMITS.description),
+      unit: fillLine(LIMITS.unit),
       taxRate: `${index}.1255`,
       ...(index === 0 && { unitPrice: '9900000000000', discountType: 'amount', discountValue: '900000000000.99' }),
       ...(index === 1 && { quantity: '999999999.999', unitPrice: '0.4375' }),
