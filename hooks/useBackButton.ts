@@ -1,13 +1,14 @@
 import { useEffect } from 'react';
 import { BackHandler } from 'react-native';
 
-/** Runs `onBack` in place of Android's back action while the component is mounted. */
-export function useBackButton(onBack: () => void): void {
+/** Runs `onBack` in place of Android's back action while the component is mounted and `isEnabled`. */
+export function useBackButton(onBack: () => void, isEnabled = true): void {
   useEffect(() => {
+    if (!isEnabled) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onBack();
       return true;
     });
     return () => subscription.remove();
-  }, [onBack]);
+  }, [isEnabled, onBack]);
 }

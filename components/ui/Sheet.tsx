@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
-import { useContext, useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useContext, useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocalization } from '@/context/LocalizationContext';
 import { useBackButton } from '@/hooks/useBackButton';
 
-import { InsideSheetContext, RegisterSheetContext } from './SheetHost';
+import { InsideSheetContext, OpenSheetIdsContext, RegisterSheetContext } from './SheetHost';
 import { FooterContext, SheetBackground, SheetFooter, SheetHandle } from './SheetParts';
 import { Text } from './Text';
 
@@ -47,13 +47,24 @@ function SheetOverlay({
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const registerSheet = useContext(RegisterSheetContext);
+  const sheetId = useId();
+  // Only the top sheet answers the back button and is read by screen readers.
+  const isCovered = useContext(OpenSheetIdsContext).slice(0, -1).includes(sheetId);
 
-  useEffect(registerSheet, [registerSheet]);
+  useEffect(() => registerSheet(sheetId), [registerSheet, sheetId]);
   useEffect(() => Keyboard.dismiss(), []);
-  useBackButton(onClose);
+  useBackButton(onClose, !isCovered);
 
   return (
-    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <View
+      role="dialog"
+      aria-modal={!isCovered}
+      aria-hidden={isCovered}
+      collapsable={false}
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
       <Animated.View
         entering={FadeIn.duration(TRANSITION_MS)}
         exiting={FadeOut.duration(TRANSITION_MS)}
@@ -83,7 +94,8 @@ function SheetOverlay({
             onChange={(index) => index === 0 && onOpened?.()}
             onClose={onClose}
           >
-            <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
+            {/* Without a footer, the adjustment would add the library's placeholder height of -999. */}
+            <BottomSheetScrollView enableFooterMarginAdjustment={Boolean(footer)} keyboardShouldPersistTaps="handled">
               <View className="gap-3 px-4" style={{ paddingBottom: footer ? 0 : Math.max(insets.bottom, 16) }}>
                 <View className="flex-row items-center justify-between gap-3">
                   <Text role="heading" size="title" weight="bold" className="shrink">

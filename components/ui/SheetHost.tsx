@@ -5,24 +5,29 @@ import { View } from 'react-native';
 /** True for the content of a sheet. */
 export const InsideSheetContext = createContext(false);
 
-/** Counts a sheet as open, and returns the function that counts it as closed. */
-export const RegisterSheetContext = createContext<() => () => void>(() => () => undefined);
+/** Records a sheet as open, and returns the function that records it as closed. */
+export const RegisterSheetContext = createContext<(sheetId: string) => () => void>(() => () => undefined);
+
+/** The open sheets, lowest first. */
+export const OpenSheetIdsContext = createContext<string[]>([]);
 
 /** Draws sheets above `children`, which screen readers skip while one is open. */
 export function SheetHost({ children }: PropsWithChildren): ReactNode {
-  const [openSheetCount, setOpenSheetCount] = useState(0);
-  const registerSheet = useCallback(() => {
-    setOpenSheetCount((count) => count + 1);
-    return () => setOpenSheetCount((count) => count - 1);
+  const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
+  const registerSheet = useCallback((sheetId: string) => {
+    setOpenSheetIds((ids) => [...ids, sheetId]);
+    return () => setOpenSheetIds((ids) => ids.filter((id) => id !== sheetId));
   }, []);
 
   return (
     <RegisterSheetContext value={registerSheet}>
-      <PortalProvider>
-        <View aria-hidden={openSheetCount > 0} collapsable={false} className="flex-1">
-          {children}
-        </View>
-      </PortalProvider>
+      <OpenSheetIdsContext value={openSheetIds}>
+        <PortalProvider>
+          <View aria-hidden={openSheetIds.length > 0} collapsable={false} className="flex-1">
+            {children}
+          </View>
+        </PortalProvider>
+      </OpenSheetIdsContext>
     </RegisterSheetContext>
   );
 }
