@@ -121,7 +121,9 @@ export function createFormatter(language: Language, country: CountryCode | null)
   };
 }
 
+export const DETAIL_SEPARATOR = ' · ';
+
 /** Joins independent details, such as `Harlow Bakery · Mar 4`, leaving out the empty ones. */
 export function joinDetails(details: readonly (string | null | false)[]): string {
-  return details.filter(Boolean).join(' · ');
+  return details.filter(Boolean).join(DETAIL_SEPARATOR);
 }

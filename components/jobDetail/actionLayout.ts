@@ -12,7 +12,7 @@ export const ACTION_APPEARANCES: Record<DetailAction, { labelKey: MessageKey; ic
     viewInvoice: { labelKey: 'job.actions.viewInvoice', icon: 'receipt-outline' },
     edit: { labelKey: 'common.edit', icon: 'create-outline' },
     start: { labelKey: 'job.actions.start', icon: 'play-circle-outline' },
-    complete: { labelKey: 'job.actions.complete', icon: 'checkmark-circle' },
+    complete: { labelKey: 'job.actions.complete', icon: 'checkmark-circle-outline' },
     markPaid: { labelKey: 'job.actions.markPaid', icon: 'cash-outline' },
     duplicate: { labelKey: 'job.actions.duplicate', icon: 'copy-outline' },
     reopen: { labelKey: 'job.actions.reopen', icon: 'arrow-undo-outline' },

@@ -9,7 +9,7 @@ import { getClientLabel, getJobBadge, type JobBadge } from '@/domain/job';
 import { openJob } from '@/hooks/navigation';
 import { useHasUnsentChanges } from '@/hooks/useJobList';
 import { useToday } from '@/hooks/useToday';
-import { joinDetails } from '@/locales/formatting';
+import { DETAIL_SEPARATOR } from '@/locales/formatting';
 
 import { JobStatusBadge } from './JobStatusBadge';
 
@@ -25,6 +25,7 @@ export function JobRow({ job }: { job: JobSummary }): ReactNode {
   const { formatter } = useLocalization();
   const today = useToday();
   const hasUnsentChanges = useHasUnsentChanges(job);
+  const clientLabel = getClientLabel(job);
   return (
     <Pressable
       role="button"
@@ -35,9 +36,16 @@ export function JobRow({ job }: { job: JobSummary }): ReactNode {
         <Text weight="semibold" numberOfLines={2}>
           {job.title}
         </Text>
-        <Text size="detail" color="textMuted" numberOfLines={2}>
-          {joinDetails([getClientLabel(job), formatter.formatShortDate(job.statusDate, today)])}
-        </Text>
+        {/* A long name is cut short, and the date stays whole. */}
+        <View className="flex-row">
+          <Text size="detail" color="textMuted" numberOfLines={1} className="shrink">
+            {clientLabel}
+          </Text>
+          <Text size="detail" color="textMuted" className="max-w-full shrink-0">
+            {clientLabel && DETAIL_SEPARATOR}
+            {formatter.formatShortDate(job.statusDate, today)}
+          </Text>
+        </View>
       </View>
       <View className="ml-auto max-w-full items-end gap-0.5">
         <Text weight="semibold" isNumeric>

@@ -13,7 +13,7 @@ import type { DocumentActions } from '@/hooks/useDocumentActions';
 import { formatTerms } from './formatTerms';
 import { TermsSheet } from './TermsSheet';
 
-const FIELD_LAYOUT = { icon: null, className: 'min-w-24 grow' };
+const FIELD_LAYOUT = { icon: null, className: 'min-w-[86px] grow' };
 
 interface InvoiceDateFieldsProps {
   invoice: InvoiceSnapshot;

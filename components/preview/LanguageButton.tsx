@@ -8,15 +8,21 @@ import type { Language } from '@/domain/languages';
 interface LanguageButtonProps {
   /** Null follows the business profile and the app. */
   value: Language | null;
+  isDisabled: boolean;
   onSelect(language: Language | null): void;
 }
 
-export function LanguageButton(pickerProps: LanguageButtonProps): ReactNode {
+export function LanguageButton({ isDisabled, ...pickerProps }: LanguageButtonProps): ReactNode {
   const { t } = useLocalization();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton icon="language" label={t('preview.language.title')} onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon="language"
+        isDisabled={isDisabled}
+        label={t('preview.language.title')}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <LanguagePickerSheet
           title={t('preview.language.title')}

@@ -41,10 +41,24 @@ function PreviewContent({ target, preview }: { target: DocumentTarget; preview: 
     <Screen>
       <Header
         title={getDocumentTitle(t, snapshot)}
-        action={canChangeStyle && <LanguageButton value={preview.chosenLanguage} onSelect={actions.setLanguage} />}
+        action={
+          canChangeStyle && (
+            <LanguageButton
+              value={preview.chosenLanguage}
+              isDisabled={actions.isSharing}
+              onSelect={actions.setLanguage}
+            />
+          )
+        }
       />
       {/* With large text these controls scroll, and leave the document part of the screen. */}
-      <ScrollView className="max-h-[45%] shrink-0 grow-0" contentContainerClassName="px-4" alwaysBounceVertical={false}>
+      <ScrollView
+        className="max-h-[45%] shrink-0 grow-0"
+        contentContainerClassName="px-4"
+        alwaysBounceVertical={false}
+        // A change made while the PDF is printing would not be in it.
+        pointerEvents={actions.isSharing ? 'none' : 'auto'}
+      >
         {canChangeStyle && (
           <FormatChips
             preview={preview}

@@ -49,8 +49,8 @@ export const preview = {
   question: {
     title: 'Did you send it?',
     body: {
-      estimate: 'If estimate %{number} for “%{jobTitle}” went to your client, it is marked as sent.',
-      invoice: 'If invoice %{number} for “%{jobTitle}” went to your client, it is marked as sent.',
+      estimate: 'Choose Sent if estimate %{number} for “%{jobTitle}” went to your client.',
+      invoice: 'Choose Sent if invoice %{number} for “%{jobTitle}” went to your client.',
     },
     sent: 'Sent',
     notSent: 'Not sent',
