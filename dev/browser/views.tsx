@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import type { HtmlViewProps } from '@/adapters/documents';
 import type { DatePickerProps } from '@/adapters/pickers';
 
-export function BrowserHtmlView({ html, accessibilityLabel }: HtmlViewProps): ReactNode {
+export function BrowserHtmlView({ html, accessibilityLabel, onError }: HtmlViewProps): ReactNode {
   return (
     <iframe
+      // A frame never fails by itself. Dispatch an `error` event on it to simulate a crashed WebView.
+      ref={(frame) => void (frame && (frame.onerror = onError))}
       title={accessibilityLabel}
       srcDoc={html}
       // Scripts stay off. The shared origin lets tests read the document.
