@@ -12,7 +12,7 @@ export function getBranding(database: Database): Branding {
   return database.select(brandingColumns).from(branding).get() ?? DEFAULT_BRANDING;
 }
 
-function updateBranding(database: Database, changes: Partial<Branding>): void {
+export function updateBranding(database: Database, changes: Partial<Branding>): void {
   database
     .insert(branding)
     .values({ ...DEFAULT_BRANDING, ...changes, id: SINGLETON_ID })

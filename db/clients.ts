@@ -39,6 +39,11 @@ export interface ClientListPage {
 
 const { searchText: searchColumn, ...clientColumns } = getTableColumns(clients);
 
+/** Returns every client, in no particular order. */
+export function listAllClients(database: Database): Client[] {
+  return database.select(clientColumns).from(clients).all();
+}
+
 export function toClientRow(client: Client): typeof clients.$inferSelect {
   const phoneDigits = client.phone?.replace(/\D/g, '') ?? null;
   const fields = [client.name, client.company, client.email, client.phone, phoneDigits, client.address];

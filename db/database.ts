@@ -4,18 +4,32 @@ import { drizzle, type ExpoSQLiteDatabase } from 'drizzle-orm/expo-sqlite/driver
 import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
 
 import type { SqliteClient } from '@/adapters/storage';
+import { NewerDatabaseError } from '@/domain/storageFault';
 import migrations from '@/drizzle/migrations';
 
 import { createFinalizingClient } from './finalizingClient';
 
 export type Database = ExpoSQLiteDatabase;
 
-/** Applies pending migrations. The caller owns `client` and closes it. */
+function assertKnownSchema(database: Database): void {
+  const [appliedAt] = database.values<[number]>(sql`select max(created_at) from __drizzle_migrations`).flat();
+  const latestKnownAt = Math.max(...migrations.journal.entries.map(({ when }) => when));
+  if (Number(appliedAt) > latestKnownAt) throw new NewerDatabaseError(Number(appliedAt), latestKnownAt);
+}
+
+/**
+ * Applies pending migrations, all or none. Rejects with `NewerDatabaseError` for a later release's database.
+ * The caller owns `client` and closes it.
+ */
 export async function openDatabase(client: SqliteClient): Promise<Database> {
-  const database = drizzle(createFinalizingClient(client), { casing: 'snake_case' });
+  let firstError: unknown;
+  const finalizingClient = createFinalizingClient(client, (error) => (firstError ??= error));
+  const database = drizzle(finalizingClient, { casing: 'snake_case' });
   // With foreign keys on, a migration that rebuilds a table would cascade-delete its child rows.
   client.execSync('PRAGMA foreign_keys = OFF');
-  await migrate(database, migrations);
+  // The migrator replaces a full-disk error with the error of its own rollback.
+  await migrate(database, migrations).catch((error: unknown) => Promise.reject(firstError ?? error));
+  assertKnownSchema(database);
   client.execSync('PRAGMA foreign_keys = ON');
   return database;
 }

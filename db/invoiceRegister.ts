@@ -1,27 +1,35 @@
-import { between, eq } from 'drizzle-orm';
+import { and, between, count, eq, type SQL } from 'drizzle-orm';
 
 import { toTimestamp } from '@/domain/calendarDate';
 import type { InvoiceSnapshot } from '@/domain/document';
+import type { RegisterEntry } from '@/domain/invoiceRegister';
 import type { DateRange } from '@/domain/period';
 
 import type { Database } from './database';
 import { invoiceRegister } from './schema';
 
-export type RegisterEntry = typeof invoiceRegister.$inferSelect;
+function matchIssueDate(range?: DateRange): SQL | undefined {
+  return range && between(invoiceRegister.issueDate, range.startDate, range.endDate);
+}
 
 /** Returns the invoices issued in `range`, or all of them, by issue date. Void ones are included. */
 export function listRegisterEntries(database: Database, range?: DateRange): RegisterEntry[] {
   return database
     .select()
     .from(invoiceRegister)
-    .where(range && between(invoiceRegister.issueDate, range.startDate, range.endDate))
-    .orderBy(invoiceRegister.issueDate, invoiceRegister.invoiceNumber)
+    .where(matchIssueDate(range))
+    .orderBy(invoiceRegister.issueDate, invoiceRegister.invoiceNumber, invoiceRegister.duplicateIndex)
     .all();
+}
+
+export function countRegisterEntries(database: Database, range?: DateRange): number {
+  return database.select({ entryCount: count() }).from(invoiceRegister).where(matchIssueDate(range)).get()?.entryCount ?? 0;
 }
 
 export function toRegisterEntry(invoice: InvoiceSnapshot, now: Date): RegisterEntry {
   return {
     invoiceNumber: invoice.documentNumber,
+    duplicateIndex: 0,
     status: 'issued',
     title: invoice.title,
     issueDate: invoice.issueDate,
@@ -51,6 +59,6 @@ export function updateRegisterEntry(
   transaction
     .update(invoiceRegister)
     .set({ ...changes, updatedAt: toTimestamp(now) })
-    .where(eq(invoiceRegister.invoiceNumber, invoiceNumber))
+    .where(and(eq(invoiceRegister.invoiceNumber, invoiceNumber), eq(invoiceRegister.duplicateIndex, 0)))
     .run();
 }

@@ -9,6 +9,7 @@ import {
   invoiceDatesSchema,
   toInvoiceDatesFormValues,
 } from '@/domain/forms/invoice';
+import type { RegisterEntry } from '@/domain/invoiceRegister';
 import { type Job, NO_INVOICE } from '@/domain/job';
 import { type Language, resolveDocumentLanguage } from '@/domain/languages';
 import type { CalendarDate } from '@/domain/primitives';
@@ -85,28 +86,37 @@ export function completeJob(
   });
 }
 
+function writeInvoiceDates(
+  transaction: Database,
+  jobId: string,
+  dates: Pick<InvoiceSnapshot, 'issueDate' | 'supplyDate' | 'dueDate'>,
+  now: Date,
+): void {
+  const job = requireJob(transaction, jobId, 'editInvoice');
+  const invoice = requireCurrentInvoice(transaction, jobId);
+  const snapshot = { ...invoice.snapshot, ...dates };
+  updateDocument(transaction, invoice.id, { snapshot });
+  updateRegisterEntry(transaction, invoice.documentNumber, dates, now);
+  updateJob(transaction, job, getJobInvoiceDates(snapshot), now);
+}
+
 /** Sets the dates and terms of an unpaid invoice. The due date follows the issue date and the terms. */
 export function updateInvoiceDates(database: Database, jobId: string, input: InvoiceDates, now: Date): void {
   const { issueDate, supplyDate, paymentTermsDays } = parseInput(invoiceDatesSchema, toInvoiceDatesFormValues(input));
   const dates = { issueDate, supplyDate, dueDate: addCalendarDays(issueDate, paymentTermsDays) };
-  runTransaction(database, (transaction) => {
-    const job = requireJob(transaction, jobId, 'editInvoice');
-    const invoice = requireCurrentInvoice(transaction, jobId);
-    const snapshot = { ...invoice.snapshot, ...dates };
-    updateDocument(transaction, invoice.id, { snapshot });
-    updateRegisterEntry(transaction, invoice.documentNumber, dates, now);
-    updateJob(transaction, job, getJobInvoiceDates(snapshot), now);
-  });
+  runTransaction(database, (transaction) => writeInvoiceDates(transaction, jobId, dates, now));
+}
+
+function writePayment(transaction: Database, jobId: string, paidDate: CalendarDate, now: Date): void {
+  const job = requireJob(transaction, jobId, 'markPaid');
+  const invoice = requireCurrentInvoice(transaction, jobId);
+  updateRegisterEntry(transaction, invoice.documentNumber, { status: 'paid', paidDate }, now);
+  updateJob(transaction, job, { status: 'paid', statusDate: paidDate, paidDate }, now);
 }
 
 export function markJobPaid(database: Database, jobId: string, date: CalendarDate, now: Date): void {
   const { paidDate } = parseInput(createPaidDateSchema(toCalendarDate(now)), { paidDate: date });
-  runTransaction(database, (transaction) => {
-    const job = requireJob(transaction, jobId, 'markPaid');
-    const invoice = requireCurrentInvoice(transaction, jobId);
-    updateRegisterEntry(transaction, invoice.documentNumber, { status: 'paid', paidDate }, now);
-    updateJob(transaction, job, { status: 'paid', statusDate: paidDate, paidDate }, now);
-  });
+  runTransaction(database, (transaction) => writePayment(transaction, jobId, paidDate, now));
 }
 
 /** Voids the invoice and returns the job to `in_progress`, even past the free limit. */
@@ -124,4 +134,12 @@ export function reopenJob(database: Database, jobId: string, now: Date): void {
       now,
     );
   });
+}
+
+/** Brings a restored job with an unpaid invoice up to `entry`, which holds that invoice's later dates and status. */
+export function applyRegisterEntry(transaction: Database, jobId: string, entry: RegisterEntry, now: Date): void {
+  const { issueDate, supplyDate, dueDate, paidDate } = entry;
+  writeInvoiceDates(transaction, jobId, { issueDate, supplyDate, dueDate }, now);
+  if (paidDate) writePayment(transaction, jobId, paidDate, now);
+  else if (entry.status === 'void') reopenJob(transaction, jobId, now);
 }

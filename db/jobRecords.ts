@@ -17,13 +17,16 @@ const {
   searchText: _searchColumn,
   ...jobColumns
 } = getTableColumns(jobs);
+const { description, quantity, unit, unitPrice, discountType, discountValue, taxRate } = lineItems;
+const lineColumns = { description, quantity, unit, unitPrice, discountType, discountValue, taxRate };
+
+export { jobColumns, lineColumns };
 
 export function getJob(database: Database, jobId: string): Job | null {
   const row = database.select(jobColumns).from(jobs).where(eq(jobs.id, jobId)).get();
   if (!row) return null;
-  const { description, quantity, unit, unitPrice, discountType, discountValue, taxRate } = lineItems;
   const lines = database
-    .select({ description, quantity, unit, unitPrice, discountType, discountValue, taxRate })
+    .select(lineColumns)
     .from(lineItems)
     .where(eq(lineItems.jobId, jobId))
     .orderBy(lineItems.position)

@@ -50,18 +50,24 @@ export function refreshUnsharedInvoices(transaction: Database): void {
   }
 }
 
+/** Stores `businessProfile` as it is, whatever the entitlement allows. */
+export function writeProfile(transaction: Database, businessProfile: BusinessProfile, now: Date): void {
+  const values = { ...businessProfile, updatedAt: toTimestamp(now) };
+  transaction
+    .insert(profile)
+    .values({ ...values, id: SINGLETON_ID })
+    .onConflictDoUpdate({ target: idColumn, set: values })
+    .run();
+}
+
 /** A default format that has become restricted may be kept, but not newly chosen. */
 export function saveProfile(database: Database, input: BusinessProfile, now: Date): void {
-  const values = { ...parseInput(profileSchema, toProfileFormValues(input, '.')), updatedAt: toTimestamp(now) };
+  const values = parseInput(profileSchema, toProfileFormValues(input, '.'));
   runTransaction(database, (transaction) => {
     if (values.defaultFormat !== getProfile(transaction)?.defaultFormat) {
       assertFormatAllowed(values.defaultFormat, getStoredAllowance(transaction, now), values.taxNumber);
     }
-    transaction
-      .insert(profile)
-      .values({ ...values, id: SINGLETON_ID })
-      .onConflictDoUpdate({ target: idColumn, set: values })
-      .run();
+    writeProfile(transaction, values, now);
     refreshUnsharedInvoices(transaction);
   });
 }

@@ -1,8 +1,9 @@
-import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import type { DocumentKind, DocumentSnapshot } from '@/domain/document';
 import type { EditorDraft } from '@/domain/editorDraft';
 import type { FormatId } from '@/domain/formats';
+import type { RegisterStatus } from '@/domain/invoiceRegister';
 import type { JobStatus } from '@/domain/jobStatus';
 import type { Language } from '@/domain/languages';
 import type { DiscountType, TaxGroup } from '@/domain/totals';
@@ -188,12 +189,14 @@ export const documents = sqliteTable(
   ],
 );
 
-/** Every invoice ever issued. Rows are never deleted, and the primary key keeps a number from being issued twice. */
+/** Every invoice ever issued. No invoice ever leaves it, and the primary key keeps a number from being issued twice. */
 export const invoiceRegister = sqliteTable(
   'invoice_register',
   {
-    invoiceNumber: text().primaryKey(),
-    status: text().$type<'issued' | 'paid' | 'void'>().notNull(),
+    invoiceNumber: text().notNull(),
+    /** 0, unless a restore brought a different invoice with the same number. A job's invoice always has 0. */
+    duplicateIndex: integer().notNull().default(0),
+    status: text().$type<RegisterStatus>().notNull(),
     title: text().notNull(),
     issueDate: text().notNull(),
     supplyDate: text().notNull(),
@@ -212,6 +215,7 @@ export const invoiceRegister = sqliteTable(
     updatedAt: text().notNull(),
   },
   (table) => [
+    primaryKey({ columns: [table.invoiceNumber, table.duplicateIndex] }),
     index('invoice_register_by_issue_date').on(table.issueDate, table.invoiceNumber),
     index('invoice_register_by_creation').on(table.createdAt),
   ],

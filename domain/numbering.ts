@@ -22,3 +22,15 @@ export function skipIssuedNumbers(counter: Counter, isIssued: (documentNumber: s
   while (isIssued(formatDocumentNumber({ prefix: counter.prefix, nextNumber }))) nextNumber += 1;
   return { prefix: counter.prefix, nextNumber };
 }
+
+/**
+ * Returns the numbering after a restore. No counter is lowered, and a prefix that was chosen on this phone stays,
+ * because it may be what keeps two phones' numbers apart.
+ */
+export function mergeNumbering(local: Numbering, restored: Numbering): Numbering {
+  const mergeCounters = (kind: DocumentKind): Counter => ({
+    prefix: local[kind].prefix === DEFAULT_NUMBERING[kind].prefix ? restored[kind].prefix : local[kind].prefix,
+    nextNumber: Math.max(local[kind].nextNumber, restored[kind].nextNumber),
+  });
+  return { estimate: mergeCounters('estimate'), invoice: mergeCounters('invoice') };
+}

@@ -55,11 +55,11 @@ export function removeAsset(account: Account, kind: AssetKind): Promise<void> {
   return changeAsset(account, kind, null);
 }
 
-/** Queues every kind as the database now has it. Call it right after a restore commits. */
-export async function queueAllAssets(account: Account): Promise<void> {
+/** Queues each of `kinds` as the database now has it. Call it right after a restore commits. */
+export async function queueAllAssets(account: Account, kinds: readonly AssetKind[] = ASSET_KINDS): Promise<void> {
   await lockAssetQueue(account, (queue) => {
     const branding = getBranding(account.database);
-    for (const kind of ASSET_KINDS) queue.changes[kind] = createQueuedChange(branding[`${kind}Path`] !== null);
+    for (const kind of kinds) queue.changes[kind] = createQueuedChange(branding[`${kind}Path`] !== null);
     return saveAssetQueue(account, queue);
   });
   account.events.emit({ type: 'assetQueued', kinds: ASSET_KINDS });

@@ -1,0 +1,65 @@
+import { count, getTableColumns, inArray } from 'drizzle-orm';
+
+import type { BackupJob, BackupRecords } from '@/domain/backup/schema';
+
+import { getBranding } from './branding';
+import { listAllClients } from './clients';
+import type { Database } from './database';
+import { countRegisterEntries, listRegisterEntries } from './invoiceRegister';
+import { jobColumns, lineColumns } from './jobRecords';
+import { getNumbering } from './numbering';
+import { requireProfile } from './profile';
+import { clients, documents, estimateRegister, jobs, lineItems } from './schema';
+
+export interface RecordCounts {
+  jobCount: number;
+  invoiceCount: number;
+  clientCount: number;
+}
+
+const { jobId: _jobIdColumn, pdfPath: _pdfPathColumn, ...documentColumns } = getTableColumns(documents);
+
+export function countRecords(database: Database): RecordCounts {
+  const countRows = (table: typeof jobs | typeof clients): number =>
+    database.select({ rowCount: count() }).from(table).get()?.rowCount ?? 0;
+  return { jobCount: countRows(jobs), invoiceCount: countRegisterEntries(database), clientCount: countRows(clients) };
+}
+
+export function readBackupRecords(database: Database): BackupRecords {
+  const { signOnEstimate, signOnInvoice, sealOnEstimate, sealOnInvoice } = getBranding(database);
+  const estimateRows = database.select().from(estimateRegister).all();
+  return {
+    profile: requireProfile(database),
+    brandingToggles: { signOnEstimate, signOnInvoice, sealOnEstimate, sealOnInvoice },
+    numbering: getNumbering(database),
+    estimateNumbers: estimateRows.map(({ estimateNumber }) => estimateNumber),
+    invoiceRegister: listRegisterEntries(database),
+    clients: listAllClients(database),
+  };
+}
+
+/** Least recently changed first. A restore inserts in this order, which keeps the latest prices first in suggestions. */
+export function listJobIds(database: Database): string[] {
+  const rows = database.select({ id: jobs.id }).from(jobs).orderBy(jobs.updatedAt).all();
+  return rows.map(({ id }) => id);
+}
+
+/** Returns the jobs with their lines and documents, in the order of `jobIds`. */
+export function readBackupJobs(database: Database, jobIds: string[]): BackupJob[] {
+  const jobRows = database.select(jobColumns).from(jobs).where(inArray(jobs.id, jobIds)).all();
+  const jobsById = new Map<string, BackupJob>(jobRows.map((row) => [row.id, { ...row, lineItems: [], documents: [] }]));
+  const lineRows = database
+    .select({ jobId: lineItems.jobId, ...lineColumns })
+    .from(lineItems)
+    .where(inArray(lineItems.jobId, jobIds))
+    .orderBy(lineItems.jobId, lineItems.position)
+    .all();
+  for (const { jobId, ...line } of lineRows) jobsById.get(jobId)?.lineItems.push(line);
+  const documentRows = database
+    .select({ jobId: documents.jobId, ...documentColumns })
+    .from(documents)
+    .where(inArray(documents.jobId, jobIds))
+    .all();
+  for (const { jobId, ...document } of documentRows) jobsById.get(jobId)?.documents.push(document);
+  return jobIds.flatMap((jobId) => jobsById.get(jobId) ?? []);
+}

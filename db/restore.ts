@@ -1,0 +1,140 @@
+import { isNotNull } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import { ASSET_KINDS } from '@/domain/assets';
+import type { Backup, BackupJob } from '@/domain/backup/schema';
+import { splitIntoBatches } from '@/domain/batches';
+import type { Branding } from '@/domain/branding';
+import { mergeRegisters } from '@/domain/invoiceRegister';
+import { mergeNumbering, type Numbering } from '@/domain/numbering';
+
+import { countRecords, type RecordCounts } from './backup';
+import { getBackupStatus, recordBackup } from './backupState';
+import { getBranding, updateBranding } from './branding';
+import { toClientRow } from './clients';
+import { type Database, runTransaction } from './database';
+import { listRegisterEntries } from './invoiceRegister';
+import { applyRegisterEntry } from './invoices';
+import { toJobRow, toLineItemRows } from './jobRecords';
+import { getNumbering, saveNumbering } from './numbering';
+import { getProfile, writeProfile } from './profile';
+import { clients, documents, estimateRegister, invoiceRegister, jobs, lineItems } from './schema';
+
+/** An insert whose SQL is built and not yet run. Building is the slow part, so it can precede the transaction. */
+export interface PreparedInsert {
+  run(): unknown;
+}
+
+export interface RestoreSummary {
+  restoredCounts: RecordCounts;
+  /** Null on first run, when there is nothing to replace. */
+  replacedCounts: RecordCounts | null;
+  localOnlyInvoiceCount: number;
+  sharedNumberCount: number;
+  updatedInvoiceCount: number;
+  /** The next numbers to propose. */
+  numbering: Numbering;
+}
+
+export interface RestorePlan {
+  backup: Backup;
+  /** From `prepareJobInserts`, for all of the backup's jobs. */
+  jobInserts: PreparedInsert[];
+  /** The images to replace or remove. Their files are already written. */
+  imagePaths: Partial<Branding>;
+  /** The next numbers that the user confirmed. */
+  numbering: Numbering;
+  /** True when the user holds the file outside the app, so that it counts as the last backup. */
+  isSavedElsewhere: boolean;
+}
+
+function prepareInserts<Table extends SQLiteTable>(
+  database: Database,
+  table: Table,
+  rows: Table['$inferInsert'][],
+): PreparedInsert[] {
+  return splitIntoBatches(rows).map((batch) => database.insert(table).values(batch).prepare());
+}
+
+export function insertRows<Table extends SQLiteTable>(database: Database, table: Table, rows: Table['$inferInsert'][]): void {
+  for (const insert of prepareInserts(database, table, rows)) insert.run();
+}
+
+export function prepareJobInserts(database: Database, backupJobs: BackupJob[]): PreparedInsert[] {
+  const jobRows = backupJobs.map(({ documents: jobDocuments, ...job }) => {
+    const documentNumbers = jobDocuments.map(({ documentNumber }) => documentNumber);
+    return toJobRow(job, documentNumbers);
+  });
+  const documentRows = backupJobs.flatMap((job) => job.documents.map((document) => ({ ...document, jobId: job.id })));
+  return [
+    ...prepareInserts(database, jobs, jobRows),
+    ...prepareInserts(database, lineItems, backupJobs.flatMap(toLineItemRows)),
+    ...prepareInserts(database, documents, documentRows),
+  ];
+}
+
+/** Returns what restoring `backup` would bring, replace and keep. It writes nothing. */
+export function summarizeRestore(database: Database, backup: Backup): RestoreSummary {
+  const merge = mergeRegisters(listRegisterEntries(database), backup.invoiceRegister);
+  return {
+    restoredCounts: {
+      jobCount: backup.jobs.length,
+      invoiceCount: backup.invoiceRegister.length,
+      clientCount: backup.clients.length,
+    },
+    replacedCounts: getProfile(database) && countRecords(database),
+    localOnlyInvoiceCount: merge.localOnlyCount,
+    sharedNumberCount: merge.sharedNumberCount,
+    updatedInvoiceCount: merge.updatedEntries.length,
+    numbering: mergeNumbering(getNumbering(database), backup.numbering),
+  };
+}
+
+function listFilePaths(database: Database): string[] {
+  const branding = getBranding(database);
+  const rows = database.select({ pdfPath: documents.pdfPath }).from(documents).where(isNotNull(documents.pdfPath)).all();
+  return [...ASSET_KINDS.map((kind) => branding[`${kind}Path`]), ...rows.map(({ pdfPath }) => pdfPath)].filter(
+    (path) => path !== null,
+  );
+}
+
+/** Call this after the backup's jobs are inserted, because it updates those whose invoice has changed since. */
+function writeMergedRegisters(transaction: Database, backup: Backup, now: Date): void {
+  for (const batch of splitIntoBatches(backup.estimateNumbers)) {
+    const rows = batch.map((estimateNumber) => ({ estimateNumber }));
+    transaction.insert(estimateRegister).values(rows).onConflictDoNothing().run();
+  }
+  const { entries, updatedEntries } = mergeRegisters(listRegisterEntries(transaction), backup.invoiceRegister);
+  transaction.delete(invoiceRegister).run();
+  insertRows(transaction, invoiceRegister, entries);
+
+  const jobIdsByNumber = new Map(backup.jobs.map((job) => [job.invoiceNumber, job.id]));
+  for (const entry of updatedEntries) {
+    const jobId = jobIdsByNumber.get(entry.invoiceNumber);
+    if (jobId && entry.duplicateIndex === 0) applyRegisterEntry(transaction, jobId, entry, now);
+  }
+}
+
+function recordRestoredBackup(transaction: Database, backup: Backup, now: Date): void {
+  const isLatest = backup.createdAt > (getBackupStatus(transaction, now).lastBackupAt ?? '');
+  if (isLatest) recordBackup(transaction, new Date(Math.min(Date.parse(backup.createdAt), now.getTime())));
+}
+
+/** Replaces the account's records in one transaction. Returns the files that are no longer used, for the caller to delete. */
+export function commitRestore(database: Database, plan: RestorePlan, now: Date): { unusedPaths: string[] } {
+  const { backup } = plan;
+  return runTransaction(database, (transaction) => {
+    const previousPaths = listFilePaths(transaction);
+    transaction.delete(jobs).run();
+    transaction.delete(clients).run();
+    writeProfile(transaction, backup.profile, now);
+    updateBranding(transaction, { ...backup.brandingToggles, ...plan.imagePaths });
+    insertRows(transaction, clients, backup.clients.map(toClientRow));
+    for (const insert of plan.jobInserts) insert.run();
+    writeMergedRegisters(transaction, backup, now);
+    saveNumbering(transaction, plan.numbering);
+    if (plan.isSavedElsewhere) recordRestoredBackup(transaction, backup, now);
+    const usedPaths = listFilePaths(transaction);
+    return { unusedPaths: previousPaths.filter((path) => !usedPaths.includes(path)) };
+  });
+}

@@ -1,0 +1,80 @@
+import type { CalendarDate, CurrencyCode, DecimalString, Timestamp } from './primitives';
+import type { TaxGroup } from './totals';
+
+/** In order of precedence when two copies of an invoice disagree: a later status is never undone by an earlier one. */
+export const REGISTER_STATUSES = ['issued', 'void', 'paid'] as const;
+
+export type RegisterStatus = (typeof REGISTER_STATUSES)[number];
+
+export interface RegisterEntry {
+  invoiceNumber: string;
+  /** 0, unless a restore brought a different invoice with the same number. */
+  duplicateIndex: number;
+  status: RegisterStatus;
+  title: string;
+  issueDate: CalendarDate;
+  supplyDate: CalendarDate;
+  dueDate: CalendarDate;
+  paidDate: CalendarDate | null;
+  clientName: string;
+  clientCompany: string | null;
+  clientTaxNumber: string | null;
+  currency: CurrencyCode;
+  taxGroups: TaxGroup[];
+  subtotal: DecimalString;
+  tax: DecimalString;
+  total: DecimalString;
+  depositAmount: DecimalString | null;
+  createdAt: Timestamp;
+  updatedAt: Timestamp;
+}
+
+export interface RegisterMerge {
+  /** Every invoice of both sides, once. */
+  entries: RegisterEntry[];
+  /** The restored invoices that were paid, voided or redated on this phone, in that later state. */
+  updatedEntries: RegisterEntry[];
+  /** The invoices that only this phone has. */
+  localOnlyCount: number;
+  /** Those of them whose number the restored side uses for a different invoice. */
+  sharedNumberCount: number;
+}
+
+/** Two entries are the same invoice when they agree on the fields that never change after issue. */
+function getInvoiceIdentity(entry: RegisterEntry): string {
+  const { invoiceNumber, createdAt, title, clientName, currency, total } = entry;
+  return JSON.stringify([invoiceNumber, createdAt, title, clientName, currency, total]);
+}
+
+function isLaterState(entry: RegisterEntry, other: RegisterEntry): boolean {
+  if (entry.status === other.status) return entry.status === 'issued' && entry.updatedAt > other.updatedAt;
+  return REGISTER_STATUSES.indexOf(entry.status) > REGISTER_STATUSES.indexOf(other.status);
+}
+
+/** The restored entries keep their `duplicateIndex`, because the restored jobs refer to them. */
+export function mergeRegisters(local: readonly RegisterEntry[], restored: readonly RegisterEntry[]): RegisterMerge {
+  const unmatchedLocal = new Map(local.map((entry) => [getInvoiceIdentity(entry), entry]));
+  const nextIndexByNumber = new Map<string, number>();
+  const updatedEntries: RegisterEntry[] = [];
+
+  const entries = restored.map((restoredEntry) => {
+    const { invoiceNumber, duplicateIndex } = restoredEntry;
+    nextIndexByNumber.set(invoiceNumber, Math.max(nextIndexByNumber.get(invoiceNumber) ?? 0, duplicateIndex + 1));
+    const identity = getInvoiceIdentity(restoredEntry);
+    const localEntry = unmatchedLocal.get(identity);
+    unmatchedLocal.delete(identity);
+    if (!localEntry || !isLaterState(localEntry, restoredEntry)) return restoredEntry;
+    const updatedEntry = { ...localEntry, duplicateIndex };
+    updatedEntries.push(updatedEntry);
+    return updatedEntry;
+  });
+
+  const localOnly = [...unmatchedLocal.values()];
+  const sharedNumberCount = localOnly.filter(({ invoiceNumber }) => nextIndexByNumber.has(invoiceNumber)).length;
+  for (const entry of localOnly) {
+    const duplicateIndex = nextIndexByNumber.get(entry.invoiceNumber) ?? 0;
+    nextIndexByNumber.set(entry.invoiceNumber, duplicateIndex + 1);
+    entries.push({ ...entry, duplicateIndex });
+  }
+  return { entries, updatedEntries, localOnlyCount: localOnly.length, sharedNumberCount };
+}

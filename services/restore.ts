@@ -1,0 +1,81 @@
+import type { PickedFile } from '@/adapters/pickers';
+import { getProfile } from '@/db/profile';
+import { commitRestore, type PreparedInsert, prepareJobInserts, type RestorePlan } from '@/db/restore';
+import { ASSET_KINDS } from '@/domain/assets';
+import { assertBackupSize, BackupError } from '@/domain/backup/backupError';
+import { parseBackup } from '@/domain/backup/file';
+import type { Backup } from '@/domain/backup/schema';
+import { type ProgressListener, runInBatches, scaleProgress, yieldToEventLoop } from '@/domain/batches';
+
+import type { Account } from './account';
+import { queueAllAssets, writeAssetFile } from './assets';
+import { deleteOldestCopies, type ReplacedCopy, writeReplacedCopy } from './replacedCopies';
+
+export type RestoreRequest = Pick<RestorePlan, 'backup' | 'numbering' | 'isSavedElsewhere'>;
+
+async function loadBackup(reading: Promise<string>, onProgress?: ProgressListener): Promise<Backup> {
+  const text = await reading.catch((cause: unknown) => Promise.reject(new BackupError('unreadable', '', { cause })));
+  await yieldToEventLoop();
+  return parseBackup(text, onProgress);
+}
+
+/** Rejects with `BackupError`. An oversized file is not read. */
+export async function readBackupFile(file: PickedFile, onProgress?: ProgressListener): Promise<Backup> {
+  assertBackupSize(file.byteCount);
+  return loadBackup(file.readText(), onProgress);
+}
+
+/** Rejects with `BackupError`. */
+export function readReplacedCopy(account: Account, copy: ReplacedCopy, onProgress?: ProgressListener): Promise<Backup> {
+  return loadBackup(account.adapters.files.readText(copy.path), onProgress);
+}
+
+/** A leftover file only takes space, so a failure is ignored. */
+async function deleteFiles({ adapters: { files } }: Account, paths: string[]): Promise<void> {
+  await Promise.allSettled(paths.map((path) => files.deleteFile(path)));
+}
+
+/**
+ * Replaces the account's data with `request.backup`. Everything before the one transaction only adds files,
+ * so a failure or a crash at any point leaves either the old data or the new, whole.
+ */
+export async function restoreBackup(
+  account: Account,
+  request: RestoreRequest,
+  now: Date,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const { database } = account;
+  const { images, jobs } = request.backup;
+  const isFirstRun = getProfile(database) === null;
+  // First run keeps no copy, so it removes no image: one that the backup lacks may exist only on the server.
+  const replacedKinds = ASSET_KINDS.filter((kind) => images[kind] || !isFirstRun);
+  const writtenPaths: string[] = [];
+  let unusedPaths: string[];
+
+  try {
+    if (!isFirstRun) writtenPaths.push(await writeReplacedCopy(account, now, scaleProgress(onProgress, 0, 0.4)));
+    const imagePaths: RestorePlan['imagePaths'] = {};
+    for (const kind of replacedKinds) {
+      const path = images[kind] ? await writeAssetFile(account, kind, images[kind]) : null;
+      if (path) writtenPaths.push(path);
+      imagePaths[`${kind}Path`] = path;
+    }
+    const jobInserts: PreparedInsert[] = [];
+    const onPrepareProgress = scaleProgress(onProgress, isFirstRun ? 0 : 0.4, 0.8);
+    await runInBatches(jobs, (batch) => jobInserts.push(...prepareJobInserts(database, batch)), onPrepareProgress);
+    await yieldToEventLoop();
+    ({ unusedPaths } = commitRestore(database, { ...request, jobInserts, imagePaths }, now));
+  } catch (error) {
+    await deleteFiles(account, writtenPaths);
+    throw error;
+  }
+
+  onProgress?.(1);
+  // The data is restored, so none of these may report the restore as failed.
+  await Promise.allSettled([
+    queueAllAssets(account, replacedKinds),
+    deleteFiles(account, unusedPaths),
+    deleteOldestCopies(account),
+  ]);
+}
