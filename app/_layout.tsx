@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { AppProviders } from '@/components/app/AppProviders';
 import { RootNavigator } from '@/components/app/RootNavigator';
 
+export { RootErrorBoundary as ErrorBoundary } from '@/components/app/RootErrorBoundary';
+
 export default function RootLayout(): ReactNode {
   return (
     <AppProviders>

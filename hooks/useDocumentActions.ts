@@ -21,7 +21,7 @@ export interface DocumentActions {
 
 export function useDocumentActions(target: DocumentTarget): DocumentActions {
   const { t, language: appLanguage } = useLocalization();
-  const { showError, showFailure } = useToast();
+  const { showError } = useToast();
   const runAction = useAccountAction();
   const sharing = useExclusiveAction();
 
@@ -29,7 +29,7 @@ export function useDocumentActions(target: DocumentTarget): DocumentActions {
     isSharing: sharing.isRunning,
     share: () =>
       sharing.runAction((account, now) => shareDocument(account, target, appLanguage, now), {
-        onError: (error) => (error instanceof ShareError ? showFailure(t(`preview.${error.code}`)) : showError(error)),
+        onError: (error) => showError(error, error instanceof ShareError ? t(`preview.${error.code}`) : undefined),
       }),
     setFormat: (formatId) => runAction(({ database }, now) => setDocumentFormat(database, target, formatId, now)),
     setLanguage: (language) =>

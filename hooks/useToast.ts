@@ -4,6 +4,7 @@ import Toast from 'react-native-toast-message';
 
 import { useLocalization } from '@/context/LocalizationContext';
 import { RuleError } from '@/domain/ruleError';
+import { isDiskFullError } from '@/domain/storageFault';
 
 const VISIBILITY_MS = 4000;
 const ACTION_VISIBILITY_MS = 8000;
@@ -16,8 +17,8 @@ export interface ToastAction {
 interface Toasts {
   showMessage(text: string, action?: ToastAction): void;
   showFailure(text: string, action?: ToastAction): void;
-  /** Shows why a write failed: the rule that refused it, or a general message. */
-  showError(error: unknown): void;
+  /** Shows why a write failed: the rule that refused it, a full disk, or else `fallbackText` or a general message. */
+  showError(error: unknown, fallbackText?: string): void;
 }
 
 function showToast(type: 'info' | 'error', text: string, action?: ToastAction): void {
@@ -35,11 +36,10 @@ export function useToast(): Toasts {
     () => ({
       showMessage: (text, action) => showToast('info', text, action),
       showFailure: (text, action) => showToast('error', text, action),
-      showError: (error) =>
-        showToast(
-          'error',
-          error instanceof RuleError ? t(`errors.${error.code}`, error.values) : t('common.saveFailed'),
-        ),
+      showError(error, fallbackText = t('common.saveFailed')) {
+        if (error instanceof RuleError) showToast('error', t(`errors.${error.code}`, error.values));
+        else showToast('error', isDiskFullError(error) ? t('storage.diskFull') : fallbackText);
+      },
     }),
     [t],
   );

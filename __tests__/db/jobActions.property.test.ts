@@ -1,18 +1,13 @@
 import fc from 'fast-check';
 
 import { listRegisterEntries } from '@/db/invoiceRegister';
-import { completeJob, markJobPaid, reopenJob, updateInvoiceDates } from '@/db/invoices';
 import { listJobs } from '@/db/jobList';
 import { getJob } from '@/db/jobRecords';
-import { cancelJob, deleteJob, duplicateJob, saveJob, startJob } from '@/db/jobs';
-import { saveNumbering } from '@/db/numbering';
-import { updateProfile } from '@/db/profile';
 import { documents, jobs } from '@/db/schema';
-import { answerShareQuestion, getPendingShareQuestion, prepareShare, recordShare } from '@/db/sharing';
-import { runTransaction } from '@/db/database';
 import { calculateTotals } from '@/domain/totals';
 
-import { addJob, buildJob, buildLine, NOW, openAccount } from '../support/factories';
+import { addJob, openAccount } from '../support/factories';
+import { JOB_ACTIONS } from '../support/jobActions';
 
 // Restated from the product's rules, so that the test does not depend on the table that it checks.
 const ALLOWED_MOVES = {
@@ -24,48 +19,8 @@ const ALLOWED_MOVES = {
   cancelled: [],
 };
 
-function buildLines(variant) {
-  return Array.from({ length: variant % 4 }, (_, index) =>
-    buildLine({ quantity: `${index + 1}.125`, unitPrice: `${variant}.33`, taxRate: index ? '8.875' : '20' }),
-  );
-}
-
-// A share is two actions with a PDF between them; the transaction makes it one step of the sequence.
-function shareDocument(database, target) {
-  runTransaction(database, () => recordShare(database, prepareShare(database, target, 'en', NOW), null, NOW));
-}
-
-const ACTIONS = {
-  create: (database, _jobId, variant) => addJob(database, { lineItems: buildLines(variant) }),
-  edit: (database, jobId, variant) => saveJob(database, jobId, buildJob({ lineItems: buildLines(variant) }), NOW),
-  duplicate: (database, jobId) => duplicateJob(database, jobId, NOW),
-  start: (database, jobId) => startJob(database, jobId, NOW),
-  cancel: (database, jobId) => cancelJob(database, jobId, NOW),
-  delete: (database, jobId) => deleteJob(database, jobId, NOW),
-  complete: (database, jobId) => completeJob(database, jobId, 'en', NOW),
-  pay: (database, jobId) => markJobPaid(database, jobId, '2027-03-05', NOW),
-  reopen: (database, jobId) => reopenJob(database, jobId, NOW),
-  shareEstimate: (database, jobId) => shareDocument(database, { jobId, kind: 'estimate' }),
-  shareInvoice: (database, jobId) => shareDocument(database, { jobId, kind: 'invoice' }),
-  answer: (database, _jobId, variant) =>
-    answerShareQuestion(database, getPendingShareQuestion(database)?.documentId ?? '', variant % 3 > 0, NOW),
-  editDates: (database, jobId, variant) =>
-    updateInvoiceDates(
-      database,
-      jobId,
-      { issueDate: '2027-03-01', supplyDate: '2027-02-27', paymentTermsDays: variant },
-      NOW,
-    ),
-  editProfile: (database, _jobId, variant) => updateProfile(database, { name: `Business ${variant}` }, NOW),
-  lowerCounters: (database) =>
-    saveNumbering(database, {
-      estimate: { prefix: 'EST-', nextNumber: 1 },
-      invoice: { prefix: 'INV-', nextNumber: 1 },
-    }),
-};
-
 const stepArbitrary = fc.record({
-  action: fc.constantFrom(...Object.keys(ACTIONS), 'complete', 'complete', 'answer'),
+  action: fc.constantFrom(...Object.keys(JOB_ACTIONS), 'complete', 'complete', 'answer'),
   jobIndex: fc.nat(20),
   variant: fc.nat(90),
   failingWrite: fc.oneof(
@@ -148,7 +103,7 @@ test('random job actions with failing writes keep numbers, invoices, statuses an
       const tables = dumpTables();
       failWriteAt(failingWrite);
       try {
-        ACTIONS[action](database, before.jobs[jobIndex % before.jobs.length]?.id ?? 'missing', variant);
+        JOB_ACTIONS[action](database, before.jobs[jobIndex % before.jobs.length]?.id ?? 'missing', variant);
       } catch (error) {
         if (error.name !== 'RuleError' && error.message !== 'disk I/O error') throw error;
         expect(dumpTables()).toEqual(tables);
@@ -166,5 +121,5 @@ test('random job actions with failing writes keep numbers, invoices, statuses an
 
   const sequences = fc.array(stepArbitrary, { minLength: 40, maxLength: 60 });
   await fc.assert(fc.asyncProperty(sequences, runSequence), { seed: 20270305, numRuns: 20 });
-  expect(succeededActions).toEqual(new Set(Object.keys(ACTIONS)));
+  expect(succeededActions).toEqual(new Set(Object.keys(JOB_ACTIONS)));
 });

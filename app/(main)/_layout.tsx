@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ShareQuestionSheet } from '@/components/preview/ShareQuestionSheet';
 
-export { RenderErrorScreen as ErrorBoundary } from '@/components/app/RenderErrorScreen';
+export { MainErrorBoundary as ErrorBoundary } from '@/components/app/MainErrorBoundary';
 
 // A screen that is opened by a link has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };

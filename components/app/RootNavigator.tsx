@@ -38,7 +38,7 @@ function AccountStack(): ReactNode {
 function AccountNavigator({ accountId }: { accountId: string }): ReactNode {
   const opened = useOpenedAccount(accountId);
   if (opened.status === 'opening') return null;
-  if (opened.status === 'failed') return <StorageErrorScreen onRetry={opened.retry} />;
+  if (opened.status === 'failed') return <StorageErrorScreen error={opened.error} onRetry={opened.retry} />;
   return (
     <AccountProvider account={opened.account}>
       <AccountSync>

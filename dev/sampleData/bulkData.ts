@@ -1,12 +1,13 @@
 import { addDays } from 'date-fns/addDays';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { type Client, toClientRow } from '@/db/clients';
 import { type Database, runTransaction } from '@/db/database';
 import { toRegisterEntry } from '@/db/invoiceRegister';
 import { toJobRow, toLineItemRows } from '@/db/jobRecords';
 import { saveNumbering } from '@/db/numbering';
+import { insertRows } from '@/db/restore';
 import { clients, documents, invoiceRegister, jobs, lineItems } from '@/db/schema';
+import { splitIntoBatches } from '@/domain/batches';
 import { toTimestamp } from '@/domain/calendarDate';
 import { createEmptyJob } from '@/domain/forms/job';
 import { createDraftJob, type Job } from '@/domain/job';
@@ -25,7 +26,6 @@ export interface BulkDataOptions {
 }
 
 const HISTORY_DAY_COUNT = 5 * 365;
-const BATCH_SIZE = 100;
 const STATUS_MIX: JobStatus[] = ['draft', 'in_progress', 'cancelled', 'completed', ...Array(16).fill('paid')];
 
 type PickItem = <Item>(items: readonly Item[]) => Item;
@@ -37,14 +37,6 @@ function createPicker(seed: number): PickItem {
     state = (state * 48_271) % 2_147_483_647;
     return items[state % items.length] as Item;
   };
-}
-
-function insertRows<Table extends SQLiteTable>(database: Database, table: Table, rows: Table['$inferInsert'][]): void {
-  if (rows.length > 0) database.insert(table).values(rows).run();
-}
-
-function insertInBatches<Item>(items: Item[], insertBatch: (batch: Item[]) => void): void {
-  for (let index = 0; index < items.length; index += BATCH_SIZE) insertBatch(items.slice(index, index + BATCH_SIZE));
 }
 
 function generateJob(index: number, date: Date, client: Client, pickItem: PickItem): Job {
@@ -109,8 +101,8 @@ export function generateBulkData(database: Database, options: BulkDataOptions): 
 
   runTransaction(database, (transaction) => {
     loadSampleProfile(transaction, now);
-    insertInBatches(generatedClients, (batch) => insertRows(transaction, clients, batch.map(toClientRow)));
-    insertInBatches(generatedJobs, (batch) => insertJobs(transaction, batch, allocateNumber));
+    insertRows(transaction, clients, generatedClients.map(toClientRow));
+    for (const batch of splitIntoBatches(generatedJobs)) insertJobs(transaction, batch, allocateNumber);
     saveNumbering(transaction, { ...DEFAULT_NUMBERING, invoice: counter });
   });
 }

@@ -1,0 +1,107 @@
+import { readFileSync } from 'node:fs';
+
+import initSqlJs from 'sql.js';
+
+import { openDatabase } from '@/db/database';
+import { listEditorDrafts } from '@/db/editorDrafts';
+import { listRegisterEntries } from '@/db/invoiceRegister';
+import { markJobPaid } from '@/db/invoices';
+import { listJobs } from '@/db/jobList';
+import { getNextDocumentNumber } from '@/db/numbering';
+import { getDocumentPreview } from '@/db/preview';
+import { documents } from '@/db/schema';
+import { createSqlJsClient } from '@/dev/sqlJsClient';
+import { JOB_STATUSES } from '@/domain/jobStatus';
+import { getStorageFault } from '@/domain/storageFault';
+import { renderDocument } from '@/templates/renderDocument';
+
+import { backUpPhone, openPhone, restoreText } from '../support/backups';
+import { NOW } from '../support/factories';
+
+const BACKUP_TEXT = readFileSync('__tests__/fixtures/backup-v1.json', 'utf8');
+
+async function loadFirstSchema() {
+  const sqlite = new (await initSqlJs()).Database();
+  sqlite.exec(readFileSync('__tests__/fixtures/database-v1.sql', 'utf8'));
+  return sqlite;
+}
+
+function dumpRows(sqlite) {
+  const [{ values }] = sqlite.exec("select name from sqlite_master where type = 'table' and name not like '%migrations'");
+  return Object.fromEntries(
+    values.map(([table]) => {
+      const [{ columns, values: rows }] = sqlite.exec(`select * from ${table} order by rowid`);
+      return [table, rows.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])))];
+    }),
+  );
+}
+
+const getOpenFault = (sqlite) => openDatabase(createSqlJsClient(sqlite)).then(() => null, getStorageFault);
+
+describe('a database of the first schema', () => {
+  test('keeps every value of every table', async () => {
+    const sqlite = await loadFirstSchema();
+    const expectedRows = dumpRows(sqlite);
+    await openDatabase(createSqlJsClient(sqlite));
+    expect(dumpRows(sqlite)).toMatchObject(expectedRows);
+    expect(sqlite.exec('PRAGMA foreign_key_check')).toEqual([]);
+  });
+
+  test('offers its unsaved drafts again', async () => {
+    const database = await openDatabase(createSqlJsClient(await loadFirstSchema()));
+    expect(listEditorDrafts(database).map(({ values }) => values.title)).toEqual(['Unsaved job']);
+  });
+
+  test.each([
+    ['diskFull', 'PRAGMA max_page_count = 1'],
+    ['unknown', 'create index __new_invoice_register on jobs (title)'],
+    ['newerDatabase', "insert into __drizzle_migrations (hash, created_at) values ('', 9999999999999)"],
+  ])('is unchanged when opening fails as %s', async (expectedFault, faultStatement) => {
+    const sqlite = await loadFirstSchema();
+    sqlite.exec(faultStatement);
+    const expectedRows = dumpRows(sqlite);
+    expect(await getOpenFault(sqlite)).toBe(expectedFault);
+    expect(dumpRows(sqlite)).toEqual(expectedRows);
+  });
+});
+
+async function restoreFirstFormat() {
+  const account = await openPhone({ hasProfile: false });
+  await restoreText(account, BACKUP_TEXT);
+  return account;
+}
+
+test('a backup of the first format keeps every value', async () => {
+  const { version: _version, createdAt: _createdAt, ...expectedContent } = JSON.parse(BACKUP_TEXT);
+  expect(JSON.parse(await backUpPhone(await restoreFirstFormat()))).toMatchObject(expectedContent);
+});
+
+describe.each([
+  ['schema', async () => openDatabase(createSqlJsClient(await loadFirstSchema()))],
+  ['backup format', async () => (await restoreFirstFormat()).database],
+])('the data of the first %s', (_name, loadDatabase) => {
+  test('lists a job in every status', async () => {
+    expect(listJobs(await loadDatabase()).groups.map(({ status }) => status)).toEqual(JOB_STATUSES);
+  });
+
+  test('renders every document', async () => {
+    const database = await loadDatabase();
+    const rows = database.select().from(documents).all();
+    expect(rows).toHaveLength(7);
+    for (const { id: documentId, jobId, kind, documentNumber } of rows) {
+      const preview = getDocumentPreview(database, { jobId, kind, documentId }, 'en', NOW);
+      expect(renderDocument({ ...preview, images: {} })).toContain(documentNumber);
+    }
+  });
+
+  test('continues the numbering', async () => {
+    expect(getNextDocumentNumber(await loadDatabase(), 'invoice')).toBe('F2027-0045');
+  });
+
+  test('records a payment in the list and the register', async () => {
+    const database = await loadDatabase();
+    markJobPaid(database, listJobs(database).jobs.find(({ status }) => status === 'completed').id, '2027-03-05', NOW);
+    expect(listJobs(database).groups).toContainEqual(expect.objectContaining({ status: 'paid', jobCount: 2 }));
+    expect(listRegisterEntries(database).filter(({ status }) => status === 'paid')).toHaveLength(2);
+  });
+});

@@ -1,0 +1,91 @@
+import fc from 'fast-check';
+
+import { listJobIds } from '@/db/backup';
+import { setBrandingToggle } from '@/db/branding';
+import { deleteClient, listAllClients, saveClient } from '@/db/clients';
+import { listRegisterEntries } from '@/db/invoiceRegister';
+import { listJobs } from '@/db/jobList';
+import { getNumbering, saveNumbering } from '@/db/numbering';
+import { ASSET_KINDS } from '@/domain/assets';
+import { saveAsset } from '@/services/assets';
+
+import { backUpPhone, createPngBase64, openPhone, readBranding, readTables, restoreText } from '../support/backups';
+import { addCompletedJob, addJob, buildClient, buildLine, getRefusalCode, NOW } from '../support/factories';
+import { JOB_ACTIONS } from '../support/jobActions';
+
+const CURRENCIES = ['USD', 'JPY', 'KWD'];
+
+const ACTIONS = {
+  ...JOB_ACTIONS,
+  addClientJob(database, _jobId, variant, text) {
+    const clientId = saveClient(database, null, buildClient({ name: `${variant} ${text}`, notes: text }), NOW);
+    const lineItems = [buildLine({ description: `Line ${text}`, discountType: 'percent', discountValue: '12.5' })];
+    const currency = CURRENCIES[variant % CURRENCIES.length];
+    addJob(database, { clientId, notes: text, currency, lineItems, depositAmount: '10', paymentTermsDays: variant });
+  },
+  deleteClient: (database) => deleteClient(database, listAllClients(database)[0]?.id ?? ''),
+  toggleSeal: (database, _jobId, variant) => setBrandingToggle(database, 'sealOnInvoice', variant % 2 === 0),
+  changePrefix: (database, _jobId, variant) =>
+    saveNumbering(database, { ...getNumbering(database), invoice: { prefix: `${variant}/`, nextNumber: variant + 1 } }),
+};
+
+const stepsArbitrary = fc.array(
+  fc.record({
+    action: fc.constantFrom(...Object.keys(ACTIONS), 'complete', 'complete', 'addClientJob'),
+    jobIndex: fc.nat(20),
+    variant: fc.nat(90),
+    text: fc.string({ unit: 'grapheme', maxLength: 12 }),
+  }),
+  { minLength: 20, maxLength: 40 },
+);
+
+const imagesArbitrary = fc.dictionary(fc.constantFrom(...ASSET_KINDS), fc.uint8Array().map(createPngBase64));
+
+function applySteps({ database }, steps) {
+  for (const { action, jobIndex, variant, text } of steps) {
+    const jobIds = listJobIds(database);
+    getRefusalCode(() => ACTIONS[action](database, jobIds[jobIndex % jobIds.length] ?? 'missing', variant, text));
+  }
+}
+
+async function readState(account) {
+  const { database } = account;
+  const { groups } = listJobs(database);
+  return { ...readTables(database), groups, numbering: getNumbering(database), branding: await readBranding(account) };
+}
+
+function listInvoices({ database }) {
+  return listRegisterEntries(database).map((entry) => `${entry.invoiceNumber} ${entry.currency} ${entry.total}`);
+}
+
+test('a backup restored into an empty app gives the same jobs, documents, images and counters', async () => {
+  const property = fc.asyncProperty(stepsArbitrary, imagesArbitrary, async (steps, images) => {
+    const source = await openPhone();
+    applySteps(source, steps);
+    for (const [kind, base64] of Object.entries(images)) await saveAsset(source, kind, base64);
+    const target = await openPhone({ hasProfile: false });
+    await restoreText(target, await backUpPhone(source));
+    expect(await readState(target)).toEqual(await readState(source));
+  });
+  await fc.assert(property, { seed: 20270307, numRuns: 25 });
+});
+
+test('restoring into diverged data loses no invoice, repeats no number and leaves data that backs up again', async () => {
+  const property = fc.asyncProperty(stepsArbitrary, stepsArbitrary, stepsArbitrary, async (common, first, second) => {
+    const [source, target] = [await openPhone(), await openPhone()];
+    applySteps(source, common);
+    await restoreText(target, await backUpPhone(source));
+    applySteps(source, first);
+    applySteps(target, second);
+    const expectedInvoices = new Set([...listInvoices(source), ...listInvoices(target)]);
+    const issuedNumbers = [source, target].flatMap(({ database }) => listRegisterEntries(database).map((entry) => entry.invoiceNumber));
+
+    await restoreText(target, await backUpPhone(source));
+
+    expect(new Set(listInvoices(target))).toEqual(expectedInvoices);
+    const jobId = addCompletedJob(target.database);
+    expect(issuedNumbers).not.toContain(readTables(target.database).jobs.find(({ id }) => id === jobId).invoice_number);
+    await expect(backUpPhone(target)).resolves.toContain(jobId);
+  });
+  await fc.assert(property, { seed: 20270308, numRuns: 20 });
+});

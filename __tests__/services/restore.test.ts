@@ -1,0 +1,206 @@
+import { getBackupStatus } from '@/db/backupState';
+import { saveClient } from '@/db/clients';
+import { getEntitlement } from '@/db/entitlement';
+import { listRegisterEntries } from '@/db/invoiceRegister';
+import { markJobPaid, reopenJob, updateInvoiceDates } from '@/db/invoices';
+import { getJob } from '@/db/jobRecords';
+import { getNumbering, saveNumbering } from '@/db/numbering';
+import { createTestAdapters } from '@/dev/testAdapters';
+import { DEFAULT_NUMBERING } from '@/domain/numbering';
+import { lockAssetQueue } from '@/services/assetQueue';
+import { saveAsset } from '@/services/assets';
+import { listReplacedCopies, MAX_REPLACED_COPY_COUNT } from '@/services/replacedCopies';
+
+import { backUpPhone, createPngBase64, openPhone, readBranding, readTables, restoreText } from '../support/backups';
+import { addCompletedJob, addJob, buildClient, createInstant, NOW, sendEstimate } from '../support/factories';
+
+const LATER = createInstant('2027-03-20T15:00:00Z');
+
+const listInvoices = ({ database }) =>
+  listRegisterEntries(database).map(({ invoiceNumber, title, status }) => `${invoiceNumber} ${title} ${status}`);
+
+async function fillPhone(account, title) {
+  const clientId = saveClient(account.database, null, buildClient({ name: title }), NOW);
+  sendEstimate(account.database, addJob(account.database, { title, clientId }));
+  await saveAsset(account, 'logo', createPngBase64(title));
+  return addCompletedJob(account.database, { title });
+}
+
+async function createBackup(title) {
+  const source = await openPhone();
+  await fillPhone(source, title);
+  return backUpPhone(source);
+}
+
+describe('an interrupted restore', () => {
+  /** Counts the writes to SQLite and to files. The write numbered `failingWrite` throws, and after a crash so does the cleanup. */
+  function createFailingAdapters(fault) {
+    const adapters = createTestAdapters();
+    const { files, sqlite } = adapters;
+    const countWrite = () => {
+      if (++fault.writeCount === fault.failingWrite) throw new Error('disk I/O error');
+    };
+    const wrapWrite = (write) => async (path, content) => (countWrite(), write(path, content));
+    const deleteFile = (path) => (fault.isCrash ? Promise.reject(new Error('killed')) : files.deleteFile(path));
+    async function openClient(accountId) {
+      const client = await sqlite.openClient(accountId);
+      const prepareSync = (source) => (/^(insert|update|delete)/i.test(source) && countWrite(), client.prepareSync(source));
+      return { ...client, prepareSync };
+    }
+    return {
+      ...adapters,
+      files: { ...files, writeText: wrapWrite(files.writeText), writeBase64: wrapWrite(files.writeBase64), deleteFile },
+      sqlite: { ...sqlite, openClient },
+    };
+  }
+
+  const readState = async (account) => ({
+    ...readTables(account.database),
+    branding: await readBranding(account),
+    numbering: getNumbering(account.database),
+    backupStatus: getBackupStatus(account.database, NOW),
+    queue: await lockAssetQueue(account, (queue) => queue),
+  });
+
+  test.each([false, true])('leaves the old data whole at each write (crash: %s)', async (isCrash) => {
+    const fault = { writeCount: 0, failingWrite: 0, isCrash };
+    const account = await openPhone({ adapters: createFailingAdapters(fault) });
+    const jobId = await fillPhone(account, 'Old');
+    const text = await backUpPhone(account);
+    markJobPaid(account.database, jobId, '2027-03-05', LATER);
+    await fillPhone(account, 'New');
+    const expectedState = await readState(account);
+
+    for (fault.failingWrite = 1; ; fault.failingWrite += 1) {
+      fault.writeCount = 0;
+      const error = await restoreText(account, text).then(() => null, (reason) => reason);
+      if (!error) break;
+      expect(error.message).toBe('disk I/O error');
+      expect(await readState(account)).toEqual(expectedState);
+    }
+    expect(fault.writeCount).toBeGreaterThan(15);
+    expect(readTables(account.database).jobs.map(({ title }) => title)).toEqual(['Old', 'Old']);
+  });
+
+  test('leaves no files behind', async () => {
+    const fault = { writeCount: 0, failingWrite: 0 };
+    const account = await openPhone({ adapters: createFailingAdapters(fault) });
+    fault.failingWrite = fault.writeCount + 5;
+    await expect(restoreText(account, await createBackup('Backup'))).rejects.toThrow('disk I/O error');
+    expect(await account.adapters.files.listDirectory(`${account.directory}/images`)).toEqual([]);
+    expect(await listReplacedCopies(account)).toEqual([]);
+  });
+});
+
+describe('an older backup', () => {
+  let account, jobId, text;
+
+  beforeEach(async () => {
+    account = await openPhone();
+    jobId = await fillPhone(account, 'First');
+    text = await backUpPhone(account);
+  });
+
+  test('keeps later invoices in the register', async () => {
+    await fillPhone(account, 'Second');
+    expect(await restoreText(account, text)).toMatchObject({ localOnlyInvoiceCount: 1, sharedNumberCount: 0 });
+    expect(listInvoices(account)).toEqual(['INV-0001 First issued', 'INV-0002 Second issued']);
+  });
+
+  test('issues no number twice, even when the counters are set back', async () => {
+    await fillPhone(account, 'Second');
+    await restoreText(account, text);
+    saveNumbering(account.database, DEFAULT_NUMBERING);
+    const newJobId = addJob(account.database);
+    sendEstimate(account.database, newJobId);
+    expect(getJob(account.database, newJobId).estimateNumber).toBe('EST-0003');
+    expect(getJob(account.database, addCompletedJob(account.database)).invoiceNumber).toBe('INV-0003');
+  });
+
+  test("lowers no counter and keeps this phone's prefix", async () => {
+    const numbering = { estimate: { prefix: 'EST-', nextNumber: 40 }, invoice: { prefix: 'B-', nextNumber: 70 } };
+    saveNumbering(account.database, numbering);
+    await restoreText(account, text);
+    expect(getNumbering(account.database)).toEqual(numbering);
+  });
+
+  test('keeps a later payment', async () => {
+    markJobPaid(account.database, jobId, '2027-03-19', LATER);
+    await restoreText(account, text);
+    expect(getJob(account.database, jobId)).toMatchObject({ status: 'paid', paidDate: '2027-03-19' });
+  });
+
+  test('keeps later dates', async () => {
+    const dates = { issueDate: '2027-03-10', supplyDate: '2027-03-01', paymentTermsDays: 5 };
+    updateInvoiceDates(account.database, jobId, dates, LATER);
+    await restoreText(account, text);
+    expect(getJob(account.database, jobId).dueDate).toBe('2027-03-15');
+  });
+
+  test('does not revive a voided invoice', async () => {
+    reopenJob(account.database, jobId, LATER);
+    await restoreText(account, text);
+    expect(getJob(account.database, jobId)).toMatchObject({ status: 'in_progress', invoiceNumber: null });
+    expect(listInvoices(account)).toEqual(['INV-0001 First void']);
+  });
+});
+
+describe('a backup that uses the same number for another invoice', () => {
+  let account, text;
+
+  beforeEach(async () => {
+    account = await openPhone();
+    await fillPhone(account, 'Local');
+    text = await createBackup('Restored');
+  });
+
+  test('keeps both in the register, however often it is restored', async () => {
+    expect(await restoreText(account, text)).toMatchObject({ sharedNumberCount: 1 });
+    await restoreText(account, text);
+    expect(listInvoices(account)).toEqual(['INV-0001 Restored issued', 'INV-0001 Local issued']);
+  });
+
+  test("applies a later payment only to the job's own invoice", async () => {
+    await restoreText(account, text);
+    const { id } = readTables(account.database).jobs.find(({ status }) => status === 'completed');
+    markJobPaid(account.database, id, '2027-03-05', NOW);
+    expect(listInvoices(account)).toEqual(['INV-0001 Restored paid', 'INV-0001 Local issued']);
+  });
+
+  test('can be undone from the copy of the replaced data', async () => {
+    const { invoice_register: _register, ...expectedTables } = readTables(account.database);
+    const expectedBranding = await readBranding(account);
+    await restoreText(account, text);
+    const [copy] = await listReplacedCopies(account);
+    await restoreText(account, await account.adapters.files.readText(copy.path));
+    expect(readTables(account.database)).toMatchObject(expectedTables);
+    expect(await readBranding(account)).toEqual(expectedBranding);
+  });
+});
+
+test('only the latest copies of replaced data are kept', async () => {
+  const account = await openPhone();
+  const text = await backUpPhone(account);
+  for (let index = 0; index <= MAX_REPLACED_COPY_COUNT; index += 1) await restoreText(account, text);
+  expect((await listReplacedCopies(account)).map(({ sequenceNumber }) => sequenceNumber)).toEqual([6, 5, 4, 3, 2]);
+});
+
+test('the replaced image files are deleted', async () => {
+  const account = await openPhone();
+  await fillPhone(account, 'Local');
+  await restoreText(account, await createBackup('Restored'));
+  expect(await account.adapters.files.listDirectory(`${account.directory}/images`)).toHaveLength(1);
+});
+
+test('first run queues the restored images for upload, and removes none from the server', async () => {
+  const account = await openPhone({ hasProfile: false });
+  await restoreText(account, await createBackup('Restored'));
+  const { changes } = await lockAssetQueue(account, (queue) => queue);
+  expect(changes).toEqual({ logo: { changeId: expect.any(String), operation: 'upload' } });
+});
+
+test("a subscriber's backup grants no entitlement", async () => {
+  const account = await openPhone({ hasProfile: false });
+  await restoreText(account, await createBackup('Restored'));
+  expect(getEntitlement(account.database)).toBeNull();
+});
