@@ -23,7 +23,9 @@ export function listRegisterEntries(database: Database, range?: DateRange): Regi
 }
 
 export function countRegisterEntries(database: Database, range?: DateRange): number {
-  return database.select({ entryCount: count() }).from(invoiceRegister).where(matchIssueDate(range)).get()?.entryCount ?? 0;
+  return (
+    database.select({ entryCount: count() }).from(invoiceRegister).where(matchIssueDate(range)).get()?.entryCount ?? 0
+  );
 }
 
 export function toRegisterEntry(invoice: InvoiceSnapshot, now: Date): RegisterEntry {

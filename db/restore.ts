@@ -1,7 +1,5 @@
-import { isNotNull } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import { ASSET_KINDS } from '@/domain/assets';
 import type { Backup, BackupJob } from '@/domain/backup/schema';
 import { splitIntoBatches } from '@/domain/batches';
 import type { Branding } from '@/domain/branding';
@@ -10,7 +8,7 @@ import { mergeNumbering, type Numbering } from '@/domain/numbering';
 
 import { countRecords, type RecordCounts } from './backup';
 import { getBackupStatus, recordBackup } from './backupState';
-import { getBranding, updateBranding } from './branding';
+import { updateBranding } from './branding';
 import { toClientRow } from './clients';
 import { type Database, runTransaction } from './database';
 import { listRegisterEntries } from './invoiceRegister';
@@ -56,7 +54,11 @@ function prepareInserts<Table extends SQLiteTable>(
   return splitIntoBatches(rows).map((batch) => database.insert(table).values(batch).prepare());
 }
 
-export function insertRows<Table extends SQLiteTable>(database: Database, table: Table, rows: Table['$inferInsert'][]): void {
+export function insertRows<Table extends SQLiteTable>(
+  database: Database,
+  table: Table,
+  rows: Table['$inferInsert'][],
+): void {
   for (const insert of prepareInserts(database, table, rows)) insert.run();
 }
 
@@ -90,14 +92,6 @@ export function summarizeRestore(database: Database, backup: Backup): RestoreSum
   };
 }
 
-function listFilePaths(database: Database): string[] {
-  const branding = getBranding(database);
-  const rows = database.select({ pdfPath: documents.pdfPath }).from(documents).where(isNotNull(documents.pdfPath)).all();
-  return [...ASSET_KINDS.map((kind) => branding[`${kind}Path`]), ...rows.map(({ pdfPath }) => pdfPath)].filter(
-    (path) => path !== null,
-  );
-}
-
 /** Call this after the backup's jobs are inserted, because it updates those whose invoice has changed since. */
 function writeMergedRegisters(transaction: Database, backup: Backup, now: Date): void {
   for (const batch of splitIntoBatches(backup.estimateNumbers)) {
@@ -120,11 +114,10 @@ function recordRestoredBackup(transaction: Database, backup: Backup, now: Date):
   if (isLatest) recordBackup(transaction, new Date(Math.min(Date.parse(backup.createdAt), now.getTime())));
 }
 
-/** Replaces the account's records in one transaction. Returns the files that are no longer used, for the caller to delete. */
-export function commitRestore(database: Database, plan: RestorePlan, now: Date): { unusedPaths: string[] } {
+/** Replaces the account's records in one transaction. The caller deletes the replaced files. */
+export function commitRestore(database: Database, plan: RestorePlan, now: Date): void {
   const { backup } = plan;
-  return runTransaction(database, (transaction) => {
-    const previousPaths = listFilePaths(transaction);
+  runTransaction(database, (transaction) => {
     transaction.delete(jobs).run();
     transaction.delete(clients).run();
     writeProfile(transaction, backup.profile, now);
@@ -134,7 +127,5 @@ export function commitRestore(database: Database, plan: RestorePlan, now: Date):
     writeMergedRegisters(transaction, backup, now);
     saveNumbering(transaction, plan.numbering);
     if (plan.isSavedElsewhere) recordRestoredBackup(transaction, backup, now);
-    const usedPaths = listFilePaths(transaction);
-    return { unusedPaths: previousPaths.filter((path) => !usedPaths.includes(path)) };
   });
 }

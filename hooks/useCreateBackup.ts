@@ -27,7 +27,10 @@ export function useCreateBackup(): BackupCreation {
 
   function showBackupError(error: unknown): void {
     const isTooLarge = error instanceof BackupError && error.code === 'tooLarge';
-    showError(error, isTooLarge ? t('backup.create.tooLarge', { limit: MAX_BACKUP_MEBIBYTES }) : t('backup.create.failed'));
+    showError(
+      error,
+      isTooLarge ? t('backup.create.tooLarge', { limit: MAX_BACKUP_MEBIBYTES }) : t('backup.create.failed'),
+    );
   }
 
   return {
@@ -35,7 +38,10 @@ export function useCreateBackup(): BackupCreation {
     isAsking: sharedBackupCreatedAt !== null,
     async createBackup() {
       const file = await runLongAction(
-        async (account, now, onProgress) => ({ createdAt: now, request: await writeBackupFile(account, t, now, onProgress) }),
+        async (account, now, onProgress) => ({
+          createdAt: now,
+          request: await writeBackupFile(account, t, now, onProgress),
+        }),
         showBackupError,
       );
       if (file && (await shareFile(file.request))) setSharedBackupCreatedAt(file.createdAt);

@@ -1,7 +1,7 @@
 import type { ShareRequest } from '@/adapters/documents';
 import { listJobIds, readBackupJobs, readBackupRecords } from '@/db/backup';
 import { getBranding } from '@/db/branding';
-import { ASSET_KINDS } from '@/domain/assets';
+import { ASSET_KINDS, getImageMimeType } from '@/domain/assets';
 import { assertBackupSize } from '@/domain/backup/backupError';
 import { parseBackup, serializeBackup, serializeJob } from '@/domain/backup/file';
 import type { Backup } from '@/domain/backup/schema';
@@ -13,12 +13,13 @@ import type { Translate } from '@/locales/translator';
 import type { Account } from './account';
 import { writeExportedFile } from './exportedFiles';
 
-/** An image whose file is missing is left out. */
+/** An image whose file is missing or is not an image is left out. */
 async function readImages({ database, adapters: { files } }: Account): Promise<Backup['images']> {
   const images: Backup['images'] = {};
   for (const kind of ASSET_KINDS) {
     const path = getBranding(database)[`${kind}Path`];
-    if (path && (await files.hasFile(path))) images[kind] = await files.readBase64(path);
+    const base64 = path && (await files.hasFile(path)) ? await files.readBase64(path) : '';
+    if (getImageMimeType(base64)) images[kind] = base64;
   }
   return images;
 }

@@ -1,13 +1,7 @@
 import type { FileStore } from '@/adapters/storage';
-import { ASSET_KINDS, type AssetKind } from '@/domain/assets';
+import { ASSET_KINDS, type AssetKind, getImageMimeType } from '@/domain/assets';
 import type { ImagePaths } from '@/domain/branding';
 import type { PrintableDocument } from '@/domain/document';
-
-/** How the base64 of each accepted image type begins. */
-const BASE64_SIGNATURES = [
-  { prefix: 'iVBORw0KGg', mimeType: 'image/png' },
-  { prefix: '/9j/', mimeType: 'image/jpeg' },
-];
 
 export interface DocumentImages {
   images: PrintableDocument['images'];
@@ -17,8 +11,8 @@ export interface DocumentImages {
 
 async function readDataUri(files: FileStore, path: string): Promise<string | null> {
   const base64 = await files.readBase64(path).catch(() => '');
-  const signature = BASE64_SIGNATURES.find(({ prefix }) => base64.startsWith(prefix));
-  return signature ? `data:${signature.mimeType};base64,${base64}` : null;
+  const mimeType = getImageMimeType(base64);
+  return mimeType && `data:${mimeType};base64,${base64}`;
 }
 
 /** Never rejects: a document prints without an image that cannot be read. */

@@ -50,18 +50,20 @@ function createColumns(taxRates: DecimalString[], t: Translate, { decimalSeparat
   return [
     { header: t('backup.csv.columns.invoiceNumber'), getCell: (entry) => entry.invoiceNumber },
     { header: t('backup.csv.columns.status'), getCell: (entry) => t(`backup.csv.statuses.${entry.status}`) },
-    ...textFields.map((field): Column => ({ header: t(`backup.csv.columns.${field}`), getCell: (entry) => entry[field] })),
+    ...textFields.map((field): Column => ({
+      header: t(`backup.csv.columns.${field}`),
+      getCell: (entry) => entry[field],
+    })),
     ...taxRates.flatMap((rate) =>
-      (['net', 'tax'] as const).map(
-        (field): Column => ({
-          header: t(`backup.csv.rateColumns.${field}`, { rate: formatNumber(rate) }),
-          getCell: ({ taxGroups }) => formatNumber(taxGroups.find(({ taxRate }) => taxRate === rate)?.[field]),
-        }),
-      ),
+      (['net', 'tax'] as const).map((field): Column => ({
+        header: t(`backup.csv.rateColumns.${field}`, { rate: formatNumber(rate) }),
+        getCell: ({ taxGroups }) => formatNumber(taxGroups.find(({ taxRate }) => taxRate === rate)?.[field]),
+      })),
     ),
-    ...(['subtotal', 'tax', 'total', 'depositAmount'] as const).map(
-      (field): Column => ({ header: t(`backup.csv.columns.${field}`), getCell: (entry) => formatNumber(entry[field]) }),
-    ),
+    ...(['subtotal', 'tax', 'total', 'depositAmount'] as const).map((field): Column => ({
+      header: t(`backup.csv.columns.${field}`),
+      getCell: (entry) => formatNumber(entry[field]),
+    })),
   ];
 }
 

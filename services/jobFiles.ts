@@ -4,8 +4,12 @@ import { deleteJob } from '@/db/jobs';
 
 import type { Account } from './account';
 
+function getPdfDirectory(account: Account): string {
+  return `${account.directory}/jobs`;
+}
+
 function getJobDirectory(account: Account, jobId: string): string {
-  return `${account.directory}/jobs/${jobId}`;
+  return `${getPdfDirectory(account)}/${jobId}`;
 }
 
 /** A file is shared under its name on disk, so each PDF gets a directory of its own and can keep a readable name. */
@@ -21,6 +25,11 @@ function deleteUnusedDirectory(account: Account, path: string): Promise<void> {
 /** Deletes the PDF at a path from `createPdfPath`. Never rejects. */
 export function deletePdf(account: Account, pdfPath: string): Promise<void> {
   return deleteUnusedDirectory(account, pdfPath.slice(0, pdfPath.lastIndexOf('/')));
+}
+
+/** Never rejects. */
+export function deleteAllPdfs(account: Account): Promise<void> {
+  return deleteUnusedDirectory(account, getPdfDirectory(account));
 }
 
 export async function deleteJobWithFiles(account: Account, jobId: string, now: Date): Promise<void> {

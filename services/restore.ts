@@ -1,4 +1,5 @@
 import type { PickedFile } from '@/adapters/pickers';
+import { getBranding } from '@/db/branding';
 import { getProfile } from '@/db/profile';
 import { commitRestore, type PreparedInsert, prepareJobInserts, type RestorePlan } from '@/db/restore';
 import { ASSET_KINDS } from '@/domain/assets';
@@ -9,6 +10,7 @@ import { type ProgressListener, runInBatches, scaleProgress, yieldToEventLoop } 
 
 import type { Account } from './account';
 import { queueAllAssets, writeAssetFile } from './assets';
+import { deleteAllPdfs } from './jobFiles';
 import { deleteOldestCopies, type ReplacedCopy, writeReplacedCopy } from './replacedCopies';
 
 export type RestoreRequest = Pick<RestorePlan, 'backup' | 'numbering' | 'isSavedElsewhere'>;
@@ -51,7 +53,7 @@ export async function restoreBackup(
   // First run keeps no copy, so it removes no image: one that the backup lacks may exist only on the server.
   const replacedKinds = ASSET_KINDS.filter((kind) => images[kind] || !isFirstRun);
   const writtenPaths: string[] = [];
-  let unusedPaths: string[];
+  let replacedPaths: string[];
 
   try {
     if (!isFirstRun) writtenPaths.push(await writeReplacedCopy(account, now, scaleProgress(onProgress, 0, 0.4)));
@@ -65,7 +67,8 @@ export async function restoreBackup(
     const onPrepareProgress = scaleProgress(onProgress, isFirstRun ? 0 : 0.4, 0.8);
     await runInBatches(jobs, (batch) => jobInserts.push(...prepareJobInserts(database, batch)), onPrepareProgress);
     await yieldToEventLoop();
-    ({ unusedPaths } = commitRestore(database, { ...request, jobInserts, imagePaths }, now));
+    replacedPaths = replacedKinds.flatMap((kind) => getBranding(database)[`${kind}Path`] ?? []);
+    commitRestore(database, { ...request, jobInserts, imagePaths }, now);
   } catch (error) {
     await deleteFiles(account, writtenPaths);
     throw error;
@@ -75,7 +78,8 @@ export async function restoreBackup(
   // The data is restored, so none of these may report the restore as failed.
   await Promise.allSettled([
     queueAllAssets(account, replacedKinds),
-    deleteFiles(account, unusedPaths),
+    deleteFiles(account, replacedPaths),
+    deleteAllPdfs(account),
     deleteOldestCopies(account),
   ]);
 }

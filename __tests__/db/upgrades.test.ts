@@ -27,7 +27,9 @@ async function loadFirstSchema() {
 }
 
 function dumpRows(sqlite) {
-  const [{ values }] = sqlite.exec("select name from sqlite_master where type = 'table' and name not like '%migrations'");
+  const [{ values }] = sqlite.exec(
+    "select name from sqlite_master where type = 'table' and name not like '%migrations'",
+  );
   return Object.fromEntries(
     values.map(([table]) => {
       const [{ columns, values: rows }] = sqlite.exec(`select * from ${table} order by rowid`);

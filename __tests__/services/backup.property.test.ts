@@ -78,7 +78,9 @@ test('restoring into diverged data loses no invoice, repeats no number and leave
     applySteps(source, first);
     applySteps(target, second);
     const expectedInvoices = new Set([...listInvoices(source), ...listInvoices(target)]);
-    const issuedNumbers = [source, target].flatMap(({ database }) => listRegisterEntries(database).map((entry) => entry.invoiceNumber));
+    const issuedNumbers = [source, target].flatMap(({ database }) =>
+      listRegisterEntries(database).map((entry) => entry.invoiceNumber),
+    );
 
     await restoreText(target, await backUpPhone(source));
 

@@ -40,7 +40,10 @@ test('a Swiss export has semicolons and decimal points', async () => {
 });
 
 test('each tax rate has its own net and tax columns', async () => {
-  const lineItems = [buildLine({ quantity: '3', unitPrice: '105', taxRate: '10' }), buildLine({ unitPrice: '540', taxRate: '8' })];
+  const lineItems = [
+    buildLine({ quantity: '3', unitPrice: '105', taxRate: '10' }),
+    buildLine({ unitPrice: '540', taxRate: '8' }),
+  ];
   addCompletedJob(account.database, { currency: 'JPY', lineItems });
   addCompletedJob(account.database, { lineItems: [buildLine({ taxRate: '8.875' })] });
   expect(await exportRows()).toMatchObject([
@@ -59,7 +62,10 @@ test("the period's paid, unpaid and deleted invoices are listed, and no others",
   expect(rows).toEqual(['INV-0002 Paid', 'INV-0003 Void', 'INV-0004 Unpaid']);
 });
 
-test.each(['=1+1', '+33 Bakery', '-2+3', '@SUM(A1)', '＝1+1', '=1\n+1'])('the name %j stays text', async (clientName) => {
-  addCompletedJob(account.database, { clientName });
-  expect((await exportRows())[0].Client).toBe(`'${clientName}`);
-});
+test.each(['=1+1', '+33 Bakery', '-2+3', '@SUM(A1)', '＝1+1', '=1\n+1'])(
+  'the name %j stays text',
+  async (clientName) => {
+    addCompletedJob(account.database, { clientName });
+    expect((await exportRows())[0].Client).toBe(`'${clientName}`);
+  },
+);

@@ -44,7 +44,10 @@ describe('an interrupted restore', () => {
     const deleteFile = (path) => (fault.isCrash ? Promise.reject(new Error('killed')) : files.deleteFile(path));
     async function openClient(accountId) {
       const client = await sqlite.openClient(accountId);
-      const prepareSync = (source) => (/^(insert|update|delete)/i.test(source) && countWrite(), client.prepareSync(source));
+      const prepareSync = (source) => (
+        /^(insert|update|delete)/i.test(source) && countWrite(),
+        client.prepareSync(source)
+      );
       return { ...client, prepareSync };
     }
     return {
@@ -73,7 +76,10 @@ describe('an interrupted restore', () => {
 
     for (fault.failingWrite = 1; ; fault.failingWrite += 1) {
       fault.writeCount = 0;
-      const error = await restoreText(account, text).then(() => null, (reason) => reason);
+      const error = await restoreText(account, text).then(
+        () => null,
+        (reason) => reason,
+      );
       if (!error) break;
       expect(error.message).toBe('disk I/O error');
       expect(await readState(account)).toEqual(expectedState);

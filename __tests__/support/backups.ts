@@ -54,7 +54,10 @@ export function readTables(database) {
         Object.fromEntries(
           Object.entries(row)
             .filter(([column]) => !omittedColumns.includes(column))
-            .map(([column, value]) => [column, ['snapshot', 'tax_groups'].includes(column) ? JSON.parse(value) : value]),
+            .map(([column, value]) => [
+              column,
+              ['snapshot', 'tax_groups'].includes(column) ? JSON.parse(value) : value,
+            ]),
         ),
       );
       return [table, rows];

@@ -47,4 +47,3 @@ export const JOB_ACTIONS = {
       invoice: { prefix: 'INV-', nextNumber: 1 },
     }),
 };
-

@@ -13,7 +13,11 @@ export function RenderErrorScreen({ retry, children }: PropsWithChildren<ErrorBo
   return (
     <Screen>
       <ScrollBody>
-        <EmptyState icon="construct-outline" title={t('storage.renderError.title')} body={t('storage.renderError.body')}>
+        <EmptyState
+          icon="construct-outline"
+          title={t('storage.renderError.title')}
+          body={t('storage.renderError.body')}
+        >
           <Button label={t('common.tryAgain')} onPress={() => void retry()} />
           {children}
         </EmptyState>

@@ -34,7 +34,9 @@ export function RestoreCard(): ReactNode {
           <Row
             key={copy.path}
             leading={<Tile icon="arrow-undo" />}
-            title={t('backup.copies.title', { date: formatter.formatDate(getTimestampDate(copy.replacedAt, clock.getNow())) })}
+            title={t('backup.copies.title', {
+              date: formatter.formatDate(getTimestampDate(copy.replacedAt, clock.getNow())),
+            })}
             subtitle={t('backup.copies.jobs', { count: copy.jobCount })}
             hasChevron
             onPress={() => void restore.openCopy(copy)}

@@ -12,7 +12,13 @@ import type { Restore, RestoreCandidate } from '@/hooks/useRestore';
 import { ProgressBar } from './ProgressBar';
 
 /** The last step. The numbers are confirmed first, so that they are committed together with the restored data. */
-export function RestoreNumbersSheet({ candidate, restore }: { candidate: RestoreCandidate; restore: Restore }): ReactNode {
+export function RestoreNumbersSheet({
+  candidate,
+  restore,
+}: {
+  candidate: RestoreCandidate;
+  restore: Restore;
+}): ReactNode {
   const { t, formatter } = useLocalization();
   const form = useNumberingForm(toNumberingFormValues(candidate.summary.numbering));
   const { progress, isRunning } = restore;
@@ -29,11 +35,15 @@ export function RestoreNumbersSheet({ candidate, restore }: { candidate: Restore
             isBusy={isRunning}
             onPress={form.handleSubmit((numbering) => restore.confirmRestore(candidate, numbering))}
           />
-          {progress === null && <Button label={t('common.cancel')} variant="secondary" onPress={restore.cancelRestore} />}
+          {progress === null && (
+            <Button label={t('common.cancel')} variant="secondary" onPress={restore.cancelRestore} />
+          )}
         </>
       }
     >
-      <Text color="textMuted">{t('backup.restore.numbersBody', { date: formatter.formatDate(candidate.backupDate) })}</Text>
+      <Text color="textMuted">
+        {t('backup.restore.numbersBody', { date: formatter.formatDate(candidate.backupDate) })}
+      </Text>
       <NumberingFields form={form} />
     </Sheet>
   );

@@ -34,7 +34,8 @@ export function RestoreReviewSheet({ candidate, onContinue, onCancel }: RestoreR
       onCancel={onCancel}
     >
       {notices.map(
-        ({ key, tone, count }) => count > 0 && <Banner key={key} tone={tone} text={t(`backup.restore.${key}`, { count })} />,
+        ({ key, tone, count }) =>
+          count > 0 && <Banner key={key} tone={tone} text={t(`backup.restore.${key}`, { count })} />,
       )}
       <RowGroup>
         <Row
@@ -44,7 +45,9 @@ export function RestoreReviewSheet({ candidate, onContinue, onCancel }: RestoreR
           isEmphasized
         />
         <RecordCountRow label={t('backup.restore.inBackup')} counts={summary.restoredCounts} />
-        {summary.replacedCounts && <RecordCountRow label={t('backup.restore.onPhone')} counts={summary.replacedCounts} />}
+        {summary.replacedCounts && (
+          <RecordCountRow label={t('backup.restore.onPhone')} counts={summary.replacedCounts} />
+        )}
       </RowGroup>
     </ConfirmSheet>
   );

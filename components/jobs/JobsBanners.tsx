@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SignInAgainBanner } from '@/components/account/SignInAgainBanner';
+import { BackupReminder } from '@/components/backup/BackupReminder';
 import { UnsavedJobBanner } from '@/components/editor/UnsavedJobBanner';
 
 /** The notices above the Jobs list, most urgent first. Each renders nothing while it has nothing to say. */
@@ -10,6 +11,7 @@ export function JobsBanners(): ReactNode {
     <View className="gap-2">
       <UnsavedJobBanner />
       <SignInAgainBanner />
+      <BackupReminder />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { RestoreCard } from '@/components/backup/RestoreCard';
 import { Button } from '@/components/ui/Button';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useAdapters } from '@/context/AdaptersContext';
@@ -30,6 +31,7 @@ export function FirstProfileStep(): ReactNode {
     >
       <SetupHeading title={t('profile.setup.title')} body={t('profile.setup.body')} />
       <ProfileFields form={form} isFirstRun />
+      <RestoreCard />
     </ScrollBody>
   );
 }

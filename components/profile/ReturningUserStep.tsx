@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { RestoreCard } from '@/components/backup/RestoreCard';
 import { NumberingFields } from '@/components/settings/NumberingFields';
 import { Button } from '@/components/ui/Button';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -29,6 +30,7 @@ export function ReturningUserStep({ onDone }: { onDone(): void }): ReactNode {
   return (
     <ScrollBody footer={<Button label={t('profile.returning.continue')} onPress={submitNumbering} />}>
       <SetupHeading title={t('profile.returning.title')} body={t('profile.returning.body')} />
+      <RestoreCard />
       <Text role="heading" weight="semibold" className="-mb-2 mt-2">
         {t('profile.returning.numberingTitle')}
       </Text>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
+import { BackupRow } from '@/components/backup/BackupRow';
 import { BusinessBadge } from '@/components/profile/BusinessBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Card, RowGroup } from '@/components/ui/Card';
@@ -70,6 +71,7 @@ export function SettingsScreen(): ReactNode {
           <RowGroup>
             <LanguageRow />
             <AppearanceRow />
+            <BackupRow />
           </RowGroup>
         </Section>
         <Section title={t('settings.sections.account')}>

@@ -52,7 +52,10 @@ export function createJobChecker(records: BackupRecords): (job: BackupJob) => st
   const { clients, invoiceRegister } = records;
   const registerKeys = invoiceRegister.map((entry) => `${entry.duplicateIndex} ${entry.invoiceNumber}`);
   collectUnique(registerKeys, 'invoiceRegister');
-  const clientIds = collectUnique(clients.map(({ id }) => id), 'clients');
+  const clientIds = collectUnique(
+    clients.map(({ id }) => id),
+    'clients',
+  );
   const estimateNumbers = collectUnique(records.estimateNumbers, 'estimateNumbers');
   const entriesByNumber = new Map<string | null, RegisterEntry>(
     invoiceRegister.filter((entry) => entry.duplicateIndex === 0).map((entry) => [entry.invoiceNumber, entry]),

@@ -21,7 +21,10 @@ export function serializeJob(job: BackupJob): string {
 }
 
 /** Returns the file's text, with one job a line. It is ASCII, so its length is its size in bytes. */
-export function serializeBackup(content: Omit<Backup, 'format' | 'version' | 'jobs'>, serializedJobs: string[]): string {
+export function serializeBackup(
+  content: Omit<Backup, 'format' | 'version' | 'jobs'>,
+  serializedJobs: string[],
+): string {
   const header = stringifyAsAscii({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...content });
   return `${header.slice(0, -1)},"jobs":[\n${serializedJobs.join(',\n')}\n]}\n`;
 }

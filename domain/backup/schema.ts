@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { ASSET_KINDS } from '../assets';
+import { ASSET_KINDS, getImageMimeType } from '../assets';
 import { DOCUMENT_KINDS, type DocumentSnapshot } from '../document';
 import { FORMAT_IDS } from '../formats';
 import { calendarDateField, currencyField, LIMITS } from '../forms/fields';
@@ -19,8 +19,6 @@ export const BACKUP_VERSION = 1;
 
 const MAX_TEXT_LENGTH = 10_000;
 const MAX_IMAGE_BASE64_LENGTH = 7 * 1024 * 1024;
-/** The PNG and JPEG signatures, in base64. */
-const IMAGE_SIGNATURE = /^(iVBORw0KGg|\/9j\/)/;
 
 const text = z.string().max(MAX_TEXT_LENGTH);
 const optionalText = text.nullable();
@@ -198,7 +196,7 @@ export const backupSchema = z.object({
     sealOnEstimate: z.boolean(),
     sealOnInvoice: z.boolean(),
   }),
-  images: z.partialRecord(z.enum(ASSET_KINDS), z.base64().max(MAX_IMAGE_BASE64_LENGTH).regex(IMAGE_SIGNATURE)),
+  images: z.partialRecord(z.enum(ASSET_KINDS), z.base64().max(MAX_IMAGE_BASE64_LENGTH).refine(getImageMimeType)),
   numbering: z.object({ estimate: counterSchema, invoice: counterSchema }),
   estimateNumbers: z.array(text),
   invoiceRegister: z.array(registerEntrySchema),

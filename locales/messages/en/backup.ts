@@ -4,7 +4,6 @@ export const backup = {
     never: 'None yet',
     last: 'Last backup',
     body: 'Your jobs and invoices live only on this phone. Keep a backup somewhere else, such as your cloud drive or email.',
-    
   },
   counts: { jobCount: 'Jobs', invoiceCount: 'Invoices', clientCount: 'Clients' },
   create: {
@@ -12,7 +11,8 @@ export const backup = {
     progress: 'Making your backup',
     fileName: 'Siteslip backup %{date}',
     questionTitle: 'Did you save the backup?',
-    questionBody: 'It protects you only if it is stored away from this phone. Keep it private: it holds your clients’ details.',
+    questionBody:
+      'It protects you only if it is stored away from this phone. Keep it private: it holds your clients’ details.',
     saved: 'Yes, I saved it',
     notSaved: 'Not saved',
     recorded: 'Backup saved.',
@@ -31,14 +31,17 @@ export const backup = {
     inBackup: 'In the backup',
     onPhone: 'On this phone',
     brings: 'This brings your business profile, images, clients and jobs to this phone.',
-    replaces: 'This replaces the business profile, images, clients and jobs on this phone. A copy of them is kept under Backup & export.',
+    replaces:
+      'This replaces the business profile, images, clients and jobs on this phone. A copy of them is kept under Backup & export.',
     localOnly: {
       one: '%{count} invoice on this phone is not in the backup. It stays in the CSV export, but its job is replaced, so do not bill that work twice.',
-      other: '%{count} invoices on this phone are not in the backup. They stay in the CSV export, but their jobs are replaced, so do not bill that work twice.',
+      other:
+        '%{count} invoices on this phone are not in the backup. They stay in the CSV export, but their jobs are replaced, so do not bill that work twice.',
     },
     sharedNumbers: {
       one: '%{count} number belongs to one invoice here and another in the backup. The CSV export will list both.',
-      other: '%{count} numbers each belong to one invoice here and another in the backup. The CSV export will list both.',
+      other:
+        '%{count} numbers each belong to one invoice here and another in the backup. The CSV export will list both.',
     },
     updated: {
       one: '%{count} invoice was paid, voided or redated after the backup. It keeps that change.',
@@ -46,7 +49,8 @@ export const backup = {
     },
     continue: 'Continue',
     numbersTitle: 'Confirm your next numbers',
-    numbersBody: 'If you sent estimates or invoices from another phone after %{date}, raise these numbers past the last ones you used.',
+    numbersBody:
+      'If you sent estimates or invoices from another phone after %{date}, raise these numbers past the last ones you used.',
     confirm: 'Restore',
     progress: 'Restoring',
     done: 'Backup restored.',
@@ -61,10 +65,13 @@ export const backup = {
     title: 'This file cannot be restored',
     unchanged: 'Nothing on this phone was changed.',
     chooseAnother: 'Choose another file',
-    tooLarge: 'It is larger than %{limit} MB, the most that a Siteslip backup can be. Choose the file that Siteslip saved.',
-    unreadable: 'It could not be read as text. Choose the file that Siteslip saved, and download it to this phone first.',
+    tooLarge:
+      'It is larger than %{limit} MB, the most that a Siteslip backup can be. Choose the file that Siteslip saved.',
+    unreadable:
+      'It could not be read as text. Choose the file that Siteslip saved, and download it to this phone first.',
     empty: 'It is empty. Download the backup again.',
-    foreign: 'It is not a Siteslip backup, or it was zipped or saved in another text encoding. Choose the .json file that Siteslip saved.',
+    foreign:
+      'It is not a Siteslip backup, or it was zipped or saved in another text encoding. Choose the .json file that Siteslip saved.',
     truncated: 'The backup is cut short or broken. Download it again, or choose an earlier one.',
     newerVersion: 'It was made by a newer version of Siteslip. Update the app, then try again.',
     damaged: 'The backup was changed or damaged, at “%{location}”. Choose an unedited copy or an earlier backup.',

@@ -17,6 +17,7 @@ export const storage = {
       title: 'Your jobs could not be opened',
       body: 'Try again, or restart your phone. If that does not help, install the latest update of Siteslip.',
     },
-    keepApp: 'Nothing has been deleted. Do not uninstall Siteslip or clear its data, because that would erase your jobs.',
+    keepApp:
+      'Nothing has been deleted. Do not uninstall Siteslip or clear its data, because that would erase your jobs.',
   },
 };
