@@ -52,7 +52,7 @@ describe('a render error', () => {
       path: (jobId) => `/jobs/${jobId}/estimate`,
     });
     await screen.findByText(RENDER_ERROR_TITLE);
-    await pressButton('Try again');
+    await pressButton('Go to Jobs');
     expect(await screen.findByRole('tab', { name: /Jobs/ })).toBeOnTheScreen();
   });
 
