@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/Card';
+import { FieldMessage } from '@/components/ui/FieldFrame';
 import { FormField } from '@/components/ui/FormField';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLocalization } from '@/context/LocalizationContext';
@@ -32,34 +33,40 @@ export function ClientCard({ formState }: { formState: JobFormState }): ReactNod
   return (
     <>
       <RowGroup>
-        <View className="flex-row items-start">
-          <FormField
-            control={control}
-            name="clientName"
-            label={t('editor.client.name')}
-            rowIcon="person-outline"
-            hint={summary}
-            autoCapitalize="words"
-            autoCorrect={false}
-            className="flex-1"
-            // Another name is another client.
-            onChangeText={() => clientId !== null && form.setValue('clientId', null, { shouldDirty: true })}
-            onNext={() => form.setFocus(isExpanded ? 'clientEmail' : 'siteAddress')}
-          />
-          <View className="flex-row pr-1 pt-1">
-            {canUseClients && (
-              <IconButton icon="people-outline" label={t('editor.client.choose')} onPress={() => setIsPicking(true)} />
-            )}
-            {hasDetails && (
-              <IconButton
-                icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-                size={18}
-                color="textMuted"
-                label={t(isExpanded ? 'editor.client.hideDetails' : 'editor.client.showDetails')}
-                onPress={() => setIsClientExpanded(!isExpanded)}
-              />
-            )}
+        <View>
+          <View className="flex-row items-start">
+            <FormField
+              control={control}
+              name="clientName"
+              label={t('editor.client.name')}
+              rowIcon="person-outline"
+              autoCapitalize="words"
+              autoCorrect={false}
+              className="flex-1"
+              // Another name is another client.
+              onChangeText={() => clientId !== null && form.setValue('clientId', null, { shouldDirty: true })}
+              onNext={() => form.setFocus(isExpanded ? 'clientEmail' : 'siteAddress')}
+            />
+            <View className="flex-row pr-1 pt-1">
+              {canUseClients && (
+                <IconButton
+                  icon="people-outline"
+                  label={t('editor.client.choose')}
+                  onPress={() => setIsPicking(true)}
+                />
+              )}
+              {hasDetails && (
+                <IconButton
+                  icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+                  size={18}
+                  color="textMuted"
+                  label={t(isExpanded ? 'editor.client.hideDetails' : 'editor.client.showDetails')}
+                  onPress={() => setIsClientExpanded(!isExpanded)}
+                />
+              )}
+            </View>
           </View>
+          <FieldMessage hint={summary} isInRow />
         </View>
         {isExpanded && <ClientDetailFields form={form} />}
         {canUseClients && clientId === null && name.trim() !== '' && (

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { FormField } from '@/components/ui/FormField';
 import { useLocalization } from '@/context/LocalizationContext';
@@ -14,6 +14,9 @@ import { LineFieldError } from './LineFieldError';
 import { LineSuggestions } from './LineSuggestions';
 import { UnitChips } from './UnitChips';
 
+// Above this text scale, three fields no longer fit in one row.
+const MAX_COMPACT_FONT_SCALE = 1.3;
+
 interface LineItemFieldsProps {
   form: LineItemForm;
   currency: CurrencyCode;
@@ -26,6 +29,7 @@ export function LineItemFields({ form, currency, onFieldFocus, onDone }: LineIte
   const { t, decimalSeparator } = useLocalization();
   const { control, setFocus, setValue } = form;
   const [isSuggesting, setIsSuggesting] = useState(false);
+  const basis = useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE ? 'basis-[45%]' : 'basis-0';
 
   const narrowField = {
     control,
@@ -60,12 +64,12 @@ export function LineItemFields({ form, currency, onFieldFocus, onDone }: LineIte
       />
       {isSuggesting && <LineSuggestions control={control} currency={currency} onPick={applySuggestion} />}
       <View>
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <FormField
             {...numberField}
             name="quantity"
             label={t('editor.item.quantity')}
-            className="flex-[4]"
+            className={`grow-[4] ${basis}`}
             onNext={() => setFocus('unit')}
           />
           <FormField
@@ -74,14 +78,14 @@ export function LineItemFields({ form, currency, onFieldFocus, onDone }: LineIte
             label={t('editor.item.unit')}
             autoCapitalize="none"
             autoCorrect={false}
-            className="flex-[4]"
+            className={`grow-[4] ${basis}`}
             onNext={() => setFocus('unitPrice')}
           />
           <FormField
             {...numberField}
             name="unitPrice"
             label={t('editor.item.unitPrice')}
-            className="flex-[5]"
+            className={`grow-[5] ${basis}`}
             onNext={() => setFocus('discountValue')}
           />
         </View>
@@ -91,12 +95,12 @@ export function LineItemFields({ form, currency, onFieldFocus, onDone }: LineIte
       </View>
       <UnitChips form={form} />
       <View>
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row flex-wrap items-center gap-2">
           <FormField
             {...numberField}
             name="discountValue"
             label={t('editor.item.discount')}
-            className="flex-1"
+            className={`grow ${basis}`}
             onNext={() => setFocus('taxRate')}
           />
           <DiscountTypeControl form={form} currency={currency} />
@@ -106,7 +110,7 @@ export function LineItemFields({ form, currency, onFieldFocus, onDone }: LineIte
             label={t('editor.item.taxRate')}
             suffix="%"
             returnKeyType="done"
-            className="flex-1"
+            className={`grow ${basis}`}
             onSubmitEditing={onDone}
           />
         </View>

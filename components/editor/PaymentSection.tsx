@@ -56,8 +56,7 @@ export function PaymentSection({ formState, currency, hasPrices }: PaymentSectio
         control={form.control}
         name="paymentTermsDays"
         label={t('editor.payment.terms')}
-        hint={t('editor.payment.termsHint')}
-        placeholder={String(paymentTermsDays)}
+        hint={t('editor.payment.termsHint', { count: paymentTermsDays })}
         keyboardType="number-pad"
         onNext={() => form.setFocus('taxNote')}
       />

@@ -44,7 +44,7 @@ export function TotalsBar({ lines, currency, onPreview }: TotalsBarProps): React
             {formatter.formatMoney(total, currency)}
           </Text>
         </View>
-        <Button label={t('editor.preview')} className="grow basis-32" onPress={onPreview} />
+        <Button label={t('editor.preview')} className="max-w-full grow" onPress={onPreview} />
       </View>
     </>
   );

@@ -7,7 +7,11 @@ const LINES = [
   ['Labor', '459'],
 ];
 
-test('a new client, three lines, a shared estimate and a shared invoice take at most 16 taps', async ({ app, page, t }) => {
+test('a new client, three lines, a shared estimate and a shared invoice take at most 16 taps', async ({
+  app,
+  page,
+  t,
+}) => {
   let tapCount = 0;
   const getField = (key) => page.getByRole('textbox', { name: t(key), exact: true });
   const getButton = (key) => page.getByRole('button', { name: t(key), exact: true }).last();

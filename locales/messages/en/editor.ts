@@ -53,7 +53,10 @@ export const editor = {
     heading: 'Deposit, terms and currency',
     deposit: 'Deposit already received',
     terms: 'Days to pay the invoice',
-    termsHint: 'Leave this empty to use your usual terms.',
+    termsHint: {
+      one: 'Leave this empty for your usual %{count} day.',
+      other: 'Leave this empty for your usual %{count} days.',
+    },
     taxNote: 'Tax note',
     taxNoteHint: 'Printed with the totals, for example why no tax is charged.',
     currency: 'Currency',
