@@ -33,7 +33,7 @@ export function LineItemSheet({ editor, index, currency }: LineItemSheetProps): 
   }
 
   function requestClose(): void {
-    if (editor.hasChanges(form.getValues())) setIsAsking(!isAsking);
+    if (editor.hasChanges(form.getValues())) setIsAsking(true);
     else editor.closeSheet();
   }
 
