@@ -6,8 +6,8 @@ import { Icon } from '@/components/ui/Icon';
 
 const ROWS = [
   { nameWidth: '85%', hasBadge: true },
-  { nameWidth: '70%', hasBadge: false },
-  { nameWidth: '95%', hasBadge: true },
+  { nameWidth: '70%', hasBadge: true },
+  { nameWidth: '60%', hasBadge: false },
 ] as const;
 
 /** A client list drawn in shapes. */
@@ -24,7 +24,6 @@ export function ClientsIllustration(): ReactNode {
             <View className="h-2 w-12 rounded-full bg-border" />
           </View>
           {hasBadge && <View className="h-4 w-11 rounded-full bg-accent" />}
-          <Icon name="chevron-forward" size={16} color="textMuted" />
         </View>
       ))}
     </RowGroup>

@@ -13,7 +13,7 @@ const PLOT_HEIGHT = 132;
 const PLOT_TOP_GAP = 10;
 const BAR_WIDTH_RATIO = 0.72;
 const EMPTY_BAR_HEIGHT = 3;
-const DIMMED_ALPHA_HEX = '59';
+const DIMMED_ALPHA_HEX = '73';
 const MAX_SHORT_LABEL_COUNT = 6;
 
 interface RevenueChartProps {
@@ -51,7 +51,11 @@ export function RevenueChart({ months, currency, selectedDate, onSelect }: Reven
 
   return (
     <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-      <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
+      <View
+        aria-hidden
+        className="pointer-events-none absolute inset-0 overflow-hidden"
+        style={{ paddingLeft: spacing / 2 }}
+      >
         {width > 0 && (
           <BarChart
             stackData={months.map(createBar)}
@@ -60,7 +64,7 @@ export function RevenueChart({ months, currency, selectedDate, onSelect }: Reven
             maxValue={PLOT_HEIGHT}
             barWidth={columnWidth - spacing}
             spacing={spacing}
-            initialSpacing={spacing / 2}
+            initialSpacing={0}
             endSpacing={0}
             stackBorderRadius={6}
             yAxisLabelWidth={0}

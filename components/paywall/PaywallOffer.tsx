@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
@@ -21,6 +21,9 @@ import { PlanPicker } from './PlanPicker';
 import { PlanPlaceholder } from './PlanPlaceholder';
 import { VerificationBanner } from './VerificationBanner';
 
+/** On a shorter screen the benefits would push the plans out of sight, so the plans come first. */
+const MIN_BENEFITS_FIRST_HEIGHT = 720;
+
 /** The offer of Pro. Its parent replaces or closes it once the account has Pro. */
 export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactNode {
   const { t, formatter } = useLocalization();
@@ -28,6 +31,8 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactNode {
   const { runningAction, outcome, buyProduct, restorePurchases } = usePurchase();
   const { hasUnconfirmedPurchase } = useEntitlement();
   const { isFetching: isChecking, refetch } = useEntitlementCheck();
+  const { height, fontScale } = useWindowDimensions();
+  const isShortScreen = height / fontScale < MIN_BENEFITS_FIRST_HEIGHT;
   const [selectedPeriod, setSelectedPeriod] = useState<BillingPeriod>('yearly');
   const products = productList?.problem === null ? productList.products : null;
   const product = products?.find(({ period }) => period === selectedPeriod) ?? products?.[0];
@@ -66,27 +71,31 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactNode {
     </>
   );
 
+  const plans =
+    products && product ? (
+      <>
+        <PlanPicker
+          products={products}
+          selectedPeriod={product.period}
+          isDisabled={runningAction !== null || isWaiting}
+          onSelect={setSelectedPeriod}
+        />
+        <Text size="label" color="textMuted" className="text-center">
+          {t('pro.renewalTerms')}
+        </Text>
+      </>
+    ) : (
+      <PlanPlaceholder problem={productList?.problem ?? null} />
+    );
+
   return (
     <Screen>
       <Header exit="close" />
       <ScrollBody footer={footer}>
         <PaywallHeading reason={reason} />
-        {!products && productList && <PlanPlaceholder problem={productList.problem} />}
+        {isShortScreen && plans}
         <BenefitList reason={reason} />
-        {!productList && <PlanPlaceholder problem={null} />}
-        {products && product && (
-          <>
-            <PlanPicker
-              products={products}
-              selectedPeriod={product.period}
-              isDisabled={runningAction !== null || isWaiting}
-              onSelect={setSelectedPeriod}
-            />
-            <Text size="label" color="textMuted" className="text-center">
-              {t('pro.renewalTerms')}
-            </Text>
-          </>
-        )}
+        {!isShortScreen && plans}
       </ScrollBody>
     </Screen>
   );

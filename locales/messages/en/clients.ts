@@ -13,7 +13,7 @@ export const clients = {
   sendEmail: 'Send an email',
   noJobs: 'No jobs for this client yet.',
   newJob: 'New job for this client',
-  billingSection: 'Printed on documents',
+  billingSection: 'Billing details',
   privateSection: 'Only you see this',
   fields: {
     name: 'Name',
@@ -50,7 +50,7 @@ export const clients = {
   },
   teaser: {
     title: 'Keep your clients at hand',
-    body: 'Save a client once, start their next job in a tap, and see who still owes you.',
+    body: 'Save them once, start a job in a tap, and see who owes you.',
     expiredBody: 'Siteslip Pro is not active. Your saved clients are kept, and come back with Pro.',
   },
 };
