@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import type { Account } from '@/services/account';
+import { isReceiptRefusal } from '@/services/entitlement';
 import { purchaseProduct, restorePurchases, type PurchaseOutcome } from '@/services/purchases';
 
 import { useAccountAction } from './useAccountAction';
@@ -12,7 +13,7 @@ type StoreAction = 'purchase' | 'restore';
 
 export interface Purchase {
   runningAction: StoreAction | null;
-  /** The result of the last action, or null before the first and during one. */
+  /** The result of the last action, or a later refusal of its receipt. Null before the first action and during one. */
   outcome: PurchaseOutcome | null;
   buyProduct(productId: string): void;
   restorePurchases(): void;
@@ -21,7 +22,7 @@ export interface Purchase {
 /** Runs one store action at a time. */
 export function usePurchase(): Purchase {
   const runAction = useAccountAction();
-  const { refetch } = useEntitlementCheck();
+  const { data: checkProblem, refetch } = useEntitlementCheck();
   const [runningAction, setRunningAction] = useState<StoreAction | null>(null);
   const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
   // A second tap can arrive before the render that disables the buttons.
@@ -51,9 +52,10 @@ export function usePurchase(): Purchase {
     if (result.value === 'unconfirmed') void refetch();
   }
 
+  const isWaiting = outcome === 'pending' || outcome === 'unconfirmed';
   return {
     runningAction,
-    outcome,
+    outcome: isWaiting && isReceiptRefusal(checkProblem) ? checkProblem : outcome,
     buyProduct: (productId) => void runStoreAction('purchase', (account) => purchaseProduct(account, productId)),
     restorePurchases: () => void runStoreAction('restore', restorePurchases),
   };

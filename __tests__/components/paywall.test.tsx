@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { saveClient } from '@/db/clients';
 import { getEntitlement } from '@/db/entitlement';
@@ -45,6 +45,26 @@ test('a purchase that meets a revoked token offers to sign in again, not to buy 
   expect(screen.queryByRole('button', { name: YEARLY_BUTTON })).toBeNull();
   await pressButton('Sign in again');
   expect(screen).toHavePathname('/sign-in-again');
+});
+
+test('a kept receipt that is refused later shows the reason', async () => {
+  const { api } = (await renderApp({ path: '/paywall' })).adapters;
+  api.setReply('POST /entitlements/verify', createErrorReply(503, 'store_unavailable'));
+  await pressButton(YEARLY_BUTTON);
+  await screen.findByText(/Your purchase is safe/);
+  api.setReply('POST /entitlements/verify', createErrorReply(409, 'purchase_owned_by_another_account'));
+  await advanceTime(60_000);
+  expect(await screen.findByText(/belongs to another Siteslip account/)).toBeOnTheScreen();
+});
+
+test('a purchase that completed in the background is picked up on foreground', async () => {
+  const addListener = jest.mocked(AppState.addEventListener).mockClear();
+  const app = await renderApp({ path: '/clients' });
+  await advanceTime(1000);
+  await app.simulate({ tier: 'pro' });
+  expect(screen.getByText('Keep your clients at hand')).toBeOnTheScreen();
+  await act(async () => addListener.mock.calls.forEach(([, listener]) => listener('active')));
+  expect(await screen.findByText('No clients yet.')).toBeOnTheScreen();
 });
 
 test('the prices load when the phone reconnects', async () => {

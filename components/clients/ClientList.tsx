@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -16,7 +16,7 @@ import { ClientRow } from './ClientRow';
 export function ClientList(): ReactNode {
   const { t } = useLocalization();
   const [searchText, setSearchText] = useState('');
-  const search = useDeferredValue(searchText.trim());
+  const search = searchText.trim();
   const { clients, loadNextPage } = useClientList(search);
   return (
     <>

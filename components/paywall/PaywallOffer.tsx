@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
@@ -29,7 +29,7 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactNode {
   const { t, formatter } = useLocalization();
   const { productList, reloadProducts } = useProducts();
   const { runningAction, outcome, buyProduct, restorePurchases } = usePurchase();
-  const { hasUnconfirmedPurchase } = useEntitlement();
+  const { hasUnconfirmedPurchase, isRenewalDue } = useEntitlement();
   const { isFetching: isChecking, refetch } = useEntitlementCheck();
   const { height, fontScale } = useWindowDimensions();
   const isShortScreen = height / fontScale < MIN_BENEFITS_FIRST_HEIGHT;
@@ -56,8 +56,13 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactNode {
 
   const footer = (
     <>
-      {runningAction === null && <VerificationBanner />}
-      <OutcomeBanner outcome={outcome} />
+      {runningAction === null && (outcome || hasUnconfirmedPurchase || isRenewalDue) && (
+        // With large text the notices scroll, so that the buttons stay on screen.
+        <ScrollView style={{ maxHeight: height / 3 }} contentContainerClassName="gap-2">
+          <VerificationBanner />
+          <OutcomeBanner outcome={outcome} />
+        </ScrollView>
+      )}
       {renderMainButton()}
       <View className="-mb-2 -mt-1">
         <Button

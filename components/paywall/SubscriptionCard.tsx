@@ -11,11 +11,18 @@ import { FREE_ACTIVE_JOB_LIMIT } from '@/domain/entitlement';
 import type { SubscriptionStatus } from '@/domain/subscription';
 import { useEntitlement } from '@/hooks/useEntitlement';
 
-const TONES: Record<SubscriptionStatus, Tone> = { free: 'neutral', active: 'success', expired: 'warning' };
+const TONES: Record<SubscriptionStatus | 'unconfirmed', Tone> = {
+  free: 'neutral',
+  active: 'success',
+  unconfirmed: 'warning',
+  expired: 'warning',
+};
 
 export function SubscriptionCard(): ReactNode {
   const { t, formatter } = useLocalization();
-  const { status, period, endDate } = useEntitlement();
+  const { status: storedStatus, period, endDate, isRenewalDue } = useEntitlement();
+  // The term is over, but the server has not said whether it was renewed.
+  const status = storedStatus === 'expired' && isRenewalDue ? 'unconfirmed' : storedStatus;
   return (
     <RowGroup>
       <View className="gap-3 p-4">
@@ -35,7 +42,7 @@ export function SubscriptionCard(): ReactNode {
       {period && <Row title={t('pro.plan')} value={t(`pro.periods.${period}`)} />}
       {endDate && (
         <Row
-          title={t(status === 'active' ? 'pro.subscription.paidUntil' : 'pro.subscription.endedOn')}
+          title={t(status === 'expired' ? 'pro.subscription.endedOn' : 'pro.subscription.paidUntil')}
           value={formatter.formatDate(endDate)}
         />
       )}

@@ -70,6 +70,10 @@ export const pro = {
     freePlan: 'Free plan',
     free: { badge: 'Current plan', body: 'Up to %{limit} active jobs, with full estimates and invoices.' },
     active: { badge: 'Active', body: 'Every feature is unlocked, also while you are offline.' },
+    unconfirmed: {
+      badge: 'Not confirmed',
+      body: 'Pro comes back as soon as your renewal is confirmed. Nothing was deleted.',
+    },
     expired: { badge: 'Ended', body: 'Nothing was deleted. Your clients, signature and seal come back with Pro.' },
     paidUntil: 'Paid until',
     endedOn: 'Ended on',
