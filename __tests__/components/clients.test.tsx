@@ -5,11 +5,8 @@ import { listJobs } from '@/db/jobList';
 import { SAMPLE_CONTACT } from '@/dev/standIns/contacts';
 
 import { addCompletedJob, buildClient } from '../support/factories';
+import { pressButton } from '../support/jobScreens';
 import { renderApp } from '../support/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function openClientDetail() {
   return renderApp({

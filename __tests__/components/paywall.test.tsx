@@ -6,13 +6,10 @@ import { getEntitlement } from '@/db/entitlement';
 import { createErrorReply } from '@/dev/memory/fakeApi';
 
 import { buildClient } from '../support/factories';
+import { pressButton } from '../support/jobScreens';
 import { renderApp } from '../support/renderApp';
 
 const YEARLY_BUTTON = 'Subscribe for $59.99 a year';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function advanceTime(milliseconds) {
   return act(() => jest.advanceTimersByTimeAsync(milliseconds));

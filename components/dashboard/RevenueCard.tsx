@@ -9,6 +9,9 @@ import type { CalendarDate } from '@/domain/primitives';
 
 import { RevenueChart } from './RevenueChart';
 
+/** A longer amount does not fit one line of a 320 pt screen at the display size. */
+const MAX_DISPLAY_LENGTH = 14;
+
 const SERIES = [
   { figure: 'paid', className: 'bg-primary' },
   { figure: 'outstanding', className: 'bg-accent' },
@@ -20,6 +23,7 @@ export function RevenueCard({ dashboard }: { dashboard: Dashboard }): ReactNode 
   const { currency, months } = dashboard;
   const [selectedDate, setSelectedDate] = useState<CalendarDate | null>(null);
   const selectedMonth = months.find(({ startDate }) => startDate === selectedDate);
+  const revenueText = formatter.formatMoney(dashboard.revenueInvoiced, currency);
 
   return (
     <Card className="gap-2 p-4">
@@ -27,8 +31,13 @@ export function RevenueCard({ dashboard }: { dashboard: Dashboard }): ReactNode 
         <Text size="detail" color="textMuted">
           {t('dashboard.revenueInvoiced')}
         </Text>
-        <Text size="display" weight="bold" isNumeric maxFontSizeMultiplier={1.5}>
-          {formatter.formatMoney(dashboard.revenueInvoiced, currency)}
+        <Text
+          size={revenueText.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+          weight="bold"
+          isNumeric
+          maxFontSizeMultiplier={1.5}
+        >
+          {revenueText}
         </Text>
       </View>
       <RevenueChart months={months} currency={currency} selectedDate={selectedDate} onSelect={setSelectedDate} />
