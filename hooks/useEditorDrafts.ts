@@ -20,16 +20,20 @@ export function useEditorDrafts(): EditorDraft[] {
   return useDatabaseQuery(DRAFTS_QUERY_KEY, listEditorDrafts);
 }
 
-/**
- * Keeps the editor's input in the database while `hasUnsavedChanges`, so that it survives the process being killed.
- * Returns the function that deletes the draft and stops writing, for when the input is saved or discarded.
- */
+interface DraftAutosave {
+  /** Writes the draft without waiting for the interval. */
+  flushDraft(): void;
+  /** Deletes the draft and stops writing, for when the input is saved or discarded. */
+  closeDraft(): void;
+}
+
+/** Keeps the editor's input in the database while `hasUnsavedChanges`, so that it survives the process being killed. */
 export function useDraftAutosave(
   jobId: string | null,
   jobForm: JobForm,
   { form: lineForm, openLine }: LineItemEditor,
   hasUnsavedChanges: boolean,
-): () => void {
+): DraftAutosave {
   const { database, adapters } = useAccount();
   const queryClient = useQueryClient();
   const { t } = useLocalization();
@@ -79,8 +83,13 @@ export function useDraftAutosave(
     };
   }, [deleteDraft, hasUnsavedChanges, jobForm, lineForm, writeDraft]);
 
-  return () => {
-    isStopped.current = true;
-    deleteDraft();
+  return {
+    flushDraft() {
+      if (hasUnsavedChanges) writeDraft();
+    },
+    closeDraft() {
+      isStopped.current = true;
+      deleteDraft();
+    },
   };
 }

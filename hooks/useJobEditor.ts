@@ -52,7 +52,7 @@ export function useJobEditor({ jobId, job, draft }: EditorSource): JobEditorStat
   const [isRecovered, setIsRecovered] = useState(draft !== null);
   const hasUnsavedChanges = form.formState.isDirty || isRecovered || lineEditor.openLine !== null;
   const leaveGuard = useLeaveGuard(hasUnsavedChanges);
-  const closeDraft = useDraftAutosave(jobId, form, lineEditor, hasUnsavedChanges);
+  const { flushDraft, closeDraft } = useDraftAutosave(jobId, form, lineEditor, hasUnsavedChanges);
   // Stays set after a successful save, because the screen takes presses until it has left.
   const isSaveStarted = useRef(false);
 
@@ -64,6 +64,8 @@ export function useJobEditor({ jobId, job, draft }: EditorSource): JobEditorStat
   async function writeJob(input: JobInput, destination: Destination): Promise<void> {
     if (isSaveStarted.current) return;
     isSaveStarted.current = true;
+    // On a full disk, a later draft write would replace the save's error toast with its own.
+    flushDraft();
     const result = await runAction(
       ({ database, adapters }, now) => {
         const savedJobId = saveJob(database, jobId, input, now);
