@@ -4,6 +4,7 @@ import { listClients, saveClient } from '@/db/clients';
 import { listEditorDrafts } from '@/db/editorDrafts';
 import { countActiveJobs } from '@/db/jobList';
 import { getJob } from '@/db/jobRecords';
+import { storage } from '@/locales/messages/en/storage';
 
 import { fillLine, pressButton, typeInto } from '../../support/editor';
 import { addCompletedJob, addJob, buildClient, buildLine } from '../../support/factories';
@@ -49,12 +50,12 @@ describe('saving', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a deposit no larger than the total.');
   });
 
-  test('a failed write keeps the form, and a second try saves it', async () => {
+  test('a full disk keeps the form, and a second try saves it', async () => {
     const app = await renderApp({ path: '/jobs/new' });
     await typeInto('Job title', 'Kitchen rewire');
     await app.simulate({ isDiskFull: true });
     await pressButton('Save');
-    expect(await screen.findByText(/That could not be saved/)).toBeOnTheScreen();
+    expect(await screen.findByText(storage.diskFull)).toBeOnTheScreen();
     await app.simulate({ isDiskFull: false });
     expect(await saveAndReadJob(app)).toMatchObject({ title: 'Kitchen rewire' });
   });
