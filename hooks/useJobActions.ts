@@ -7,7 +7,7 @@ import type { CalendarDate, DecimalString } from '@/domain/primitives';
 import { isRuleError } from '@/domain/ruleError';
 import { deleteJobWithFiles } from '@/services/jobFiles';
 
-import { goBack, openDocument, openJob, openPaywall } from './navigation';
+import { openDocument, openJob, openPaywall } from './navigation';
 import type { ActionResult } from './useAccountAction';
 import { useExclusiveAction } from './useExclusiveAction';
 import { useToast } from './useToast';
@@ -24,7 +24,6 @@ export interface JobActions {
   cancel(): Promise<ActionResult<void>>;
   /** Opens the copy, or the Paywall when the free limit is reached. */
   duplicate(): Promise<void>;
-  /** Deletes the job and leaves its screen. */
   delete(): Promise<void>;
 }
 
@@ -65,9 +64,7 @@ export function useJobActions(jobId: string): JobActions {
     },
     async delete() {
       const result = await runAction((account, now) => deleteJobWithFiles(account, jobId, now));
-      if (!result.ok) return;
-      goBack();
-      showMessage(t('job.deleted'));
+      if (result.ok) showMessage(t('job.deleted'));
     },
   };
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { NotFoundScreen } from '@/components/app/NotFoundScreen';
@@ -18,7 +18,7 @@ import { Text } from '@/components/ui/Text';
 import { useLocalization } from '@/context/LocalizationContext';
 import type { JobDetail } from '@/db/jobDetail';
 import type { InvoiceSnapshot } from '@/domain/document';
-import { openDocument, openJobEditor } from '@/hooks/navigation';
+import { goBack, openDocument, openJobEditor } from '@/hooks/navigation';
 import { useJobActions } from '@/hooks/useJobActions';
 import { useJobDetail } from '@/hooks/useJobDetail';
 
@@ -159,7 +159,15 @@ function JobDetailContent({ detail, onDeleting }: { detail: JobDetail; onDeletin
 export function JobDetailScreen({ jobId }: { jobId: string }): ReactNode {
   // A job that is deleted here stays drawn until the screen has left.
   const [deletedDetail, setDeletedDetail] = useState<JobDetail | null>(null);
-  const detail = useJobDetail(jobId) ?? deletedDetail;
+  const storedDetail = useJobDetail(jobId);
+  const detail = storedDetail ?? deletedDetail;
+  const isDeletedHere = storedDetail === null && deletedDetail !== null;
+
+  // Leaving waits for the deletion to be read back, so the list behind never shows the job again.
+  useEffect(() => {
+    if (isDeletedHere) goBack();
+  }, [isDeletedHere]);
+
   if (!detail) return <NotFoundScreen />;
   return <JobDetailContent detail={detail} onDeleting={() => setDeletedDetail(detail)} />;
 }
