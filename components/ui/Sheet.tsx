@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
 import { useContext, useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -45,7 +45,6 @@ function SheetOverlay({
 }: SheetProps): ReactNode {
   const { t } = useLocalization();
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
   const registerSheet = useContext(RegisterSheetContext);
   const sheetId = useId();
   // Only the top sheet answers the back button and is read by screen readers.
@@ -85,7 +84,6 @@ function SheetOverlay({
             topInset={insets.top + TOP_GAP}
             snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
             enableDynamicSizing={!isFullHeight}
-            maxDynamicContentSize={windowHeight - insets.top - TOP_GAP}
             enablePanDownToClose={canSwipeToClose}
             keyboardBlurBehavior="restore"
             backgroundComponent={SheetBackground}

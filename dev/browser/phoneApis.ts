@@ -31,10 +31,17 @@ function installMultilineFields(): void {
   );
 }
 
+/** As on a phone, a screen that another covers keeps its size. At a size of zero, a FlashList renders all of its rows. */
+function keepCoveredScreensLaidOut(): void {
+  const rule = '[aria-hidden=true][style*="display: none"] { display: flex !important; visibility: hidden }';
+  document.head.insertAdjacentHTML('beforeend', `<style>${rule}</style>`);
+}
+
 /** Adds the React Native APIs that the app uses and react-native-web lacks. */
 export function installPhoneApis(): void {
   installBackButton();
   installMultilineFields();
+  keepCoveredScreensLaidOut();
   // BottomSheetTextInput calls this method on blur; react-native-web has only the deprecated name.
   TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField as never;
 }
