@@ -37,11 +37,18 @@ function keepCoveredScreensLaidOut(): void {
   document.head.insertAdjacentHTML('beforeend', `<style>${rule}</style>`);
 }
 
+/** Tailwind's web reset greys an empty field itself, not only its placeholder, which axe reports as low contrast. */
+function restoreEmptyFieldColor(): void {
+  const rule = ':placeholder-shown { color: rgb(var(--color-text)) !important }';
+  document.head.insertAdjacentHTML('beforeend', `<style>${rule}</style>`);
+}
+
 /** Adds the React Native APIs that the app uses and react-native-web lacks. */
 export function installPhoneApis(): void {
   installBackButton();
   installMultilineFields();
   keepCoveredScreensLaidOut();
+  restoreEmptyFieldColor();
   // BottomSheetTextInput calls this method on blur; react-native-web has only the deprecated name.
   TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField as never;
 }
