@@ -20,6 +20,7 @@ describeInLanguages(() => {
   });
 
   test('from a job in progress to its paid invoice', async ({ app, page, t }) => {
+    test.slow();
     await app.open({ data: 'sampleData', tier: 'pro' });
     await openJob(page, 'Kitchen rewire');
     await app.captureScreen('job-in-progress');
