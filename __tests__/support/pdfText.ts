@@ -22,10 +22,18 @@ export function normalizePdfText(text: string): string {
   return text.normalize('NFKC').replace(/\s/g, '');
 }
 
+// pdfjs-dist is an ES module, which CommonJS tests can only import dynamically.
+function importPdfJs() {
+  return import('pdfjs-dist/legacy/build/pdf.mjs');
+}
+
+async function openPdf(pdf: Uint8Array) {
+  const { getDocument, VerbosityLevel } = await importPdfJs();
+  return getDocument({ data: new Uint8Array(pdf), verbosity: VerbosityLevel.ERRORS }).promise;
+}
+
 export async function readPdfPages(pdf: Uint8Array): Promise<PdfPage[]> {
-  // pdfjs-dist is an ES module, which CommonJS tests can only import dynamically.
-  const { getDocument, VerbosityLevel } = await import('pdfjs-dist/legacy/build/pdf.mjs');
-  const document = await getDocument({ data: new Uint8Array(pdf), verbosity: VerbosityLevel.ERRORS }).promise;
+  const document = await openPdf(pdf);
   const pages: PdfPage[] = [];
   for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber++) {
     const page = await document.getPage(pageNumber);
@@ -49,4 +57,18 @@ export async function readPdfPages(pdf: Uint8Array): Promise<PdfPage[]> {
 /** Returns the text of all pages, as `normalizePdfText` leaves it. */
 export async function readPdfText(pdf: Uint8Array): Promise<string> {
   return (await readPdfPages(pdf)).map((page) => page.text).join('');
+}
+
+/** Returns the size in pixels of each image that the pages paint. */
+export async function readPdfImageSizes(pdf: Uint8Array) {
+  const { OPS } = await importPdfJs();
+  const document = await openPdf(pdf);
+  const sizes: { width: number; height: number }[] = [];
+  for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber++) {
+    const { fnArray, argsArray } = await (await document.getPage(pageNumber)).getOperatorList();
+    const imageArguments = argsArray.filter((_, index) => fnArray[index] === OPS.paintImageXObject);
+    sizes.push(...imageArguments.map(([, width, height]) => ({ width, height })));
+  }
+  await document.destroy();
+  return sizes;
 }
