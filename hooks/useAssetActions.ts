@@ -42,7 +42,7 @@ export function useAssetActions(kind: AssetKind): AssetActions {
     savePickedImage: () =>
       saveImage(async ({ adapters }) => {
         const pick = await adapters.images.pickImage();
-        if (pick.status === 'unreadable') showFailure(t('signature.unreadableImage'));
+        if (pick.status === 'unreadable') showFailure(t('common.unreadableImage'));
         return pick.status === 'picked' ? pick.pngBase64 : null;
       }),
     removeImage: async () => (await runAction((account) => removeAsset(account, kind))).ok,

@@ -5,13 +5,17 @@ import { estimateTextWidth } from './layout/textMetrics';
 
 // All lengths are in a 100 × 100 box whose origin is the seal's centre.
 const SQUARE_TEXT_SIDE = 80;
-const ROUND_TEXT_RADIUS = 41;
+const ROUND_LINES_RADIUS = 41;
+/** Larger, because a seal with columns has no inner border. */
+const ROUND_COLUMNS_RADIUS = 45;
 /** The width of all columns together in a round seal. */
-const ROUND_COLUMNS_WIDTH = 58;
+const ROUND_COLUMNS_WIDTH = 66;
 const MAX_GLYPH_STRETCH = 1.6;
 const MAX_LINE_FONT_SIZE = 34;
 const LINE_HEIGHT = 1.2;
 const MAX_WORD_LENGTH = 14;
+const ORNAMENT_GAP = 9;
+const MAX_ORNAMENT_OFFSET = 32;
 
 const VERTICAL_SCRIPT = /[\u3040-\u30ff\u3400-\u9fff]/;
 /** Marks that lie on their side in vertical text. */
@@ -32,7 +36,7 @@ export interface SealGlyph {
 
 export type SealLayout =
   | { direction: 'vertical'; glyphs: SealGlyph[] }
-  | { direction: 'horizontal'; fontSize: number; lines: { text: string; y: number }[] };
+  | { direction: 'horizontal'; fontSize: number; lines: { text: string; y: number }[]; ornamentYs: number[] };
 
 function splitCharacters(text: string): string[] {
   return text.match(CHARACTER_WITH_MARKS) ?? [];
@@ -58,7 +62,8 @@ function layOutColumns(text: string, shape: SealShape): SealLayout {
   const glyphs = columns.flatMap((column, columnIndex) => {
     const x = ((columns.length - 1) / 2 - columnIndex) * columnWidth;
     const outerEdge = Math.abs(x) + columnWidth / 2;
-    const columnHeight = shape === 'square' ? SQUARE_TEXT_SIDE : 2 * Math.sqrt(ROUND_TEXT_RADIUS ** 2 - outerEdge ** 2);
+    const columnHeight =
+      shape === 'square' ? SQUARE_TEXT_SIDE : 2 * Math.sqrt(ROUND_COLUMNS_RADIUS ** 2 - outerEdge ** 2);
     const cellHeight = columnHeight / column.length;
     return column.map((character, rowIndex) => ({
       character,
@@ -106,7 +111,7 @@ function fitFontSize(lines: string[], shape: SealShape): number {
     const cornerY = Math.abs(getLineOffset(index, lines.length)) + 0.5;
     return shape === 'square'
       ? SQUARE_TEXT_SIDE / 2 / Math.max(cornerX, cornerY)
-      : ROUND_TEXT_RADIUS / Math.hypot(cornerX, cornerY);
+      : ROUND_LINES_RADIUS / Math.hypot(cornerX, cornerY);
   });
   return Math.min(MAX_LINE_FONT_SIZE, ...sizes);
 }
@@ -119,9 +124,11 @@ function layOutLines(text: string, shape: SealShape): SealLayout {
     if (fitFontSize(candidate, shape) >= fitFontSize(lines, shape)) lines = candidate;
   }
   const fontSize = fitFontSize(lines, shape);
+  const ornamentOffset = (lines.length * LINE_HEIGHT * fontSize) / 2 + ORNAMENT_GAP;
   return {
     direction: 'horizontal',
     fontSize,
+    ornamentYs: ornamentOffset <= MAX_ORNAMENT_OFFSET ? [-ornamentOffset, ornamentOffset] : [],
     lines: lines.map((line, index) => ({ text: line, y: getLineOffset(index, lines.length) * fontSize })),
   };
 }

@@ -5,8 +5,8 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Tile } from '@/components/ui/Tile';
 import { useLocalization } from '@/context/LocalizationContext';
+import { useAssetActions } from '@/hooks/useAssetActions';
 import { useAssetUri } from '@/hooks/useAssetUri';
-import { useImageActions } from '@/hooks/useImageActions';
 
 import { BusinessBadge } from './BusinessBadge';
 
@@ -14,7 +14,7 @@ import { BusinessBadge } from './BusinessBadge';
 export function LogoCard(): ReactNode {
   const { t } = useLocalization();
   const logoUri = useAssetUri('logo');
-  const { pickImage, removeImage } = useImageActions('logo');
+  const { savePickedImage, removeImage } = useAssetActions('logo');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   return (
@@ -25,14 +25,14 @@ export function LogoCard(): ReactNode {
         subtitle={t('profile.logo.hint')}
         isEmphasized
         hasChevron
-        onPress={logoUri ? () => setIsMenuOpen(true) : pickImage}
+        onPress={logoUri ? () => setIsMenuOpen(true) : savePickedImage}
       />
       {isMenuOpen && (
         <ActionSheet
           title={t('profile.logo.title')}
           onClose={() => setIsMenuOpen(false)}
           actions={[
-            { title: t('profile.logo.choose'), icon: 'image-outline', onPress: pickImage },
+            { title: t('profile.logo.choose'), icon: 'image-outline', onPress: savePickedImage },
             { title: t('profile.logo.remove'), icon: 'trash-outline', isDestructive: true, onPress: removeImage },
           ]}
         />

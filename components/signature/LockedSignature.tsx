@@ -31,7 +31,7 @@ export function LockedSignature(): ReactNode {
     <ScrollBody
       footer={<Button label={t('signature.locked.action')} variant="accent" onPress={() => openPaywall('signature')} />}
     >
-      <View className="mt-2 pb-14">
+      <View className="mt-auto pb-14">
         <SignaturePaper>
           {signaturePath ? (
             <SavedImage kind="signature" />
@@ -60,7 +60,7 @@ export function LockedSignature(): ReactNode {
           </SealPaper>
         </View>
       </View>
-      <View className="items-center gap-2 px-2">
+      <View className="mb-auto items-center gap-2 px-2">
         <Badge label={t('common.pro')} tone="warning" />
         <Text role="heading" size="title" weight="bold" className="text-center">
           {t('signature.locked.title')}

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import Svg, { Circle, G, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { useLocalization } from '@/context/LocalizationContext';
 import type { SealShape } from '@/domain/forms/seal';
 import { layOutSeal, type SealLayout } from '@/templates/sealLayout';
 
 const VERMILION = '#CE2B24';
+/** A diamond between two rules, centred on the origin. */
+const ORNAMENT_PATH = 'M0 -3.5L3.5 0L0 3.5L-3.5 0ZM-20 -0.6H-7V0.6H-20ZM7 -0.6H20V0.6H7Z';
 const COLUMN_FONT = Platform.select({ ios: 'Hiragino Mincho ProN', default: 'serif' });
 const LINE_FONT = Platform.select({ ios: 'Helvetica Neue', default: 'sans-serif' });
 /** Glyphs are drawn at this size and scaled to their cells, because tiny font sizes are rounded on a phone. */
@@ -69,7 +71,11 @@ export function SealDrawing({ text, shape, size }: { text: string; shape: SealSh
           </>
         )}
       </G>
-      <G fill={VERMILION}>{renderText(layout)}</G>
+      <G fill={VERMILION}>
+        {renderText(layout)}
+        {hasInnerBorder &&
+          layout.ornamentYs.map((y) => <Path key={y} d={ORNAMENT_PATH} transform={`translate(0 ${y})`} />)}
+      </G>
     </Svg>
   );
 }

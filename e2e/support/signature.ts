@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import type { AppDriver } from './AppDriver';
 
 const POINT_COUNT = 60;
+const REST_BEFORE_LIFT_MS = 200;
 
 /** Draws a looped scrawl on the pad with one finger. */
 export async function drawSignature({ page, t }: AppDriver) {
@@ -22,6 +23,8 @@ export async function drawSignature({ page, t }: AppDriver) {
       touchPoints: [touchPoint],
     });
   }
+  // A finger that lifts while moving starts a fling, and Chromium ignores the tap that stops one.
+  await page.waitForTimeout(REST_BEFORE_LIFT_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 

@@ -22,6 +22,7 @@ export const common = {
   search: 'Search',
   tryAgain: 'Try again',
   undo: 'Undo',
+  unreadableImage: 'That image could not be read. Choose another one.',
   tabs: { jobs: 'Jobs', clients: 'Clients', dashboard: 'Dashboard', settings: 'Settings' },
   notFound: {
     title: 'This is no longer here',

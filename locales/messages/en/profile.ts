@@ -62,6 +62,5 @@ export const profile = {
     choose: 'Choose another image',
     remove: 'Remove logo',
     hint: 'Printed at the top of your documents',
-    unreadable: 'That image could not be read. Choose another one.',
   },
 };

@@ -1,6 +1,5 @@
 export const signature = {
   title: 'Signature & stamp',
-  unreadableImage: 'That image could not be read. Nothing was changed. Choose another one.',
   savedImage: { signature: 'Your signature', seal: 'Your seal' },
   pad: {
     heading: 'Signature',
