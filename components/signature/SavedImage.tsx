@@ -13,7 +13,7 @@ export function SavedImage({ kind }: { kind: 'signature' | 'seal' }): ReactNode 
       {uri && (
         <Image
           accessible
-          alt={t(`signature.savedImage.${kind}`)}
+          aria-label={t(`signature.savedImage.${kind}`)}
           source={{ uri }}
           resizeMode="contain"
           className="flex-1"
