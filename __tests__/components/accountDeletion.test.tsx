@@ -1,19 +1,21 @@
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { getProfile } from '@/db/profile';
 import { createErrorReply, TEST_SESSION } from '@/dev/memory/fakeApi';
+import { ASSET_KINDS } from '@/domain/assets';
 import { getAccountDirectory } from '@/services/account';
 import { scheduleErasure } from '@/services/accountDeletion';
 import { loadSession } from '@/services/session';
 
+import { pressButton } from '../support/jobScreens';
 import { mountApp, preparePhone, renderApp } from '../support/renderApp';
 
 const path = '/settings/delete-account';
 const FILE_PATH = `${getAccountDirectory(TEST_SESSION.accountId)}/invoice.pdf`;
 
 async function deleteAccount() {
-  fireEvent.press(await screen.findByRole('button', { name: 'Delete account' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Delete permanently' }));
+  await pressButton('Delete account');
+  await pressButton('Delete permanently');
 }
 
 async function expectErased(app) {
@@ -52,7 +54,9 @@ test('erases nothing when the server does not confirm', async () => {
 test('the phone that asked finishes erasing when it learns the outcome later', async () => {
   const { adapters, unmount } = await sendUnconfirmedDeletion();
   unmount();
-  adapters.api.setReply('GET /assets/logo', createErrorReply(401, 'account_deleted'));
+  for (const url of ['/entitlements/current', ...ASSET_KINDS.map((kind) => `/assets/${kind}`)]) {
+    adapters.api.setReply(`GET ${url}`, createErrorReply(401, 'account_deleted'));
+  }
   await expectErased(await mountApp(adapters));
 });
 

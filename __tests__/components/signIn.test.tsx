@@ -4,11 +4,8 @@ import { BackHandler } from 'react-native';
 import { createErrorReply, TEST_SIGN_IN_CODE } from '@/dev/memory/fakeApi';
 import { loadSession } from '@/services/session';
 
+import { pressButton } from '../support/jobScreens';
 import { renderApp } from '../support/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function submitEmail(email = 'owner@example.com') {
   await pressButton('Sign in with email');
@@ -71,7 +68,6 @@ test('a code that was entered offline is kept for another try', async () => {
   await enterCode(TEST_SIGN_IN_CODE);
   await app.simulate({ isConnected: true });
   await pressButton('Try again');
-  await act(async () => {});
   expect(await loadSession(app.adapters)).not.toBeNull();
 });
 

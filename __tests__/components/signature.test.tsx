@@ -4,13 +4,10 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { getBranding } from '@/db/branding';
 import { createErrorReply } from '@/dev/memory/fakeApi';
 
+import { pressButton } from '../support/jobScreens';
 import { renderApp } from '../support/renderApp';
 
 const path = '/settings/signature';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function drawStroke() {
   const points = [10, 60, 120].map((x) => ({ x, y: x / 2 }));

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -19,6 +20,7 @@ import { StepLayout } from './StepLayout';
 export function SignInAgainScreen(): ReactNode {
   const { t } = useLocalization();
   const { showMessage } = useToast();
+  const navigation = useNavigation();
   const account = useAccount();
   const { session } = useSession();
   const [isCodeSent, setIsCodeSent] = useState(false);
@@ -27,7 +29,8 @@ export function SignInAgainScreen(): ReactNode {
     async onVerified(result) {
       if (!(await renewToken(account, result))) return;
       showMessage(t('auth.again.done'));
-      goBack();
+      // The user may have left while the code was being checked.
+      if (navigation.isFocused()) goBack();
     },
   });
 

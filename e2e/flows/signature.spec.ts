@@ -1,7 +1,7 @@
 import { readPdfImageSizes } from '@/__tests__/support/pdfText';
 
 import { expect, test } from '../support/fixtures';
-import { drawSignature, getSavedImage, saveSignature } from '../support/signature';
+import { drawSignature, getSavedImage, openPaidInvoice, saveSignature, shareInvoice } from '../support/signature';
 
 const path = '/settings/signature';
 
@@ -23,20 +23,13 @@ function inspectSignature(app) {
   });
 }
 
-async function shareInvoice(app) {
-  await app.page.getByRole('button', { name: app.t('preview.share.invoice') }).tap();
-  return (await app.readSharedFile()).bytes;
-}
-
 test('acceptance check 8: the signature is on the invoice PDF until the subscription expires', async ({ app, page, t }) => {
   await app.open({ data: 'sampleData', tier: 'pro', path });
   await saveSignature(app);
   await expect(page.getByRole('switch', { name: t('signature.placement.signOnInvoice') })).toBeChecked();
   const { width, height } = await inspectSignature(app);
 
-  await app.navigateTo('/?status=paid');
-  await page.getByText('Ceiling fans').first().tap();
-  await page.getByRole('button', { name: t('job.actions.viewInvoice') }).tap();
+  await openPaidInvoice(app);
   expect(await readPdfImageSizes(await shareInvoice(app))).toEqual([{ width, height }]);
 
   await app.setTier('expired');

@@ -1,7 +1,9 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+
 import { SEAL_SHAPES } from '@/domain/forms/seal';
 
 import { describeInLanguages, expect, test } from '../support/fixtures';
-import { drawSignature, saveSeal, saveSignature } from '../support/signature';
+import { drawSignature, openPaidInvoice, saveSeal, saveSignature, shareInvoice } from '../support/signature';
 
 const path = '/settings/signature';
 const SEAL_TEXTS = [
@@ -58,3 +60,14 @@ test('generated seals', { tag: '@en' }, async ({ app, page, t }) => {
     }
   }
 });
+
+for (const region of ['US', 'JP'] as const) {
+  test(`a signed and sealed invoice from ${region}`, { tag: '@en' }, async ({ app }) => {
+    await app.open({ data: 'sampleData', tier: 'pro', region, language: 'en', path });
+    await saveSignature(app);
+    await saveSeal(app);
+    await openPaidInvoice(app);
+    await mkdir('output/screenshots/seals', { recursive: true });
+    await writeFile(`output/screenshots/seals/signed-invoice-${region}.pdf`, await shareInvoice(app));
+  });
+}

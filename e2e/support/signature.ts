@@ -42,3 +42,16 @@ export async function saveSeal(app: AppDriver) {
   await app.page.getByRole('button', { name: app.t('signature.seal.save') }).tap();
   await expect(getSavedImage(app, 'seal')).toBeAttached();
 }
+
+/** Opens the preview of the newest paid invoice of the sample data. */
+export async function openPaidInvoice(app: AppDriver) {
+  const { page, t } = app;
+  await app.navigateTo('/?status=paid');
+  await page.getByRole('button', { name: /[$¥￥]\d/ }).first().tap();
+  await page.getByRole('button', { name: t('job.documents.invoice', { number: 'INV-' }) }).last().tap();
+}
+
+export async function shareInvoice(app: AppDriver) {
+  await app.page.getByRole('button', { name: app.t('preview.share.invoice') }).tap();
+  return (await app.readSharedFile()).bytes;
+}
