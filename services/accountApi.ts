@@ -40,6 +40,8 @@ export async function sendAccountRequest<Body>(
       if (error.code === 'account_deleted') events.emit({ type: 'accountDeleted' });
       else if (isWrite) events.emit({ type: 'signInRequired' });
     }
+    // The server looks for an image only after it has accepted the token.
+    if (error instanceof ApiError && error.code === 'asset_not_found') events.emit({ type: 'tokenAccepted' });
     throw error;
   }
 }

@@ -26,7 +26,9 @@ export async function openPhone(adapters = createTestAdapters()) {
   await saveSession(adapters, TEST_CREDENTIALS.session, TEST_CREDENTIALS.token);
   const account = await openAccount(adapters, TEST_CREDENTIALS.session);
   const events = [];
-  account.events.subscribe((event) => event.type !== 'tokenAccepted' && event.type !== 'assetQueued' && events.push(event));
+  account.events.subscribe(
+    (event) => event.type !== 'tokenAccepted' && event.type !== 'assetQueued' && events.push(event),
+  );
 
   return {
     adapters,
@@ -40,7 +42,10 @@ export async function openPhone(adapters = createTestAdapters()) {
       return path && adapters.files.readText(path);
     },
     async readServerImage(kind) {
-      const { status, data } = await sendAccountRequest(account, { url: `/assets/${kind}`, validateStatus: () => true });
+      const { status, data } = await sendAccountRequest(account, {
+        url: `/assets/${kind}`,
+        validateStatus: () => true,
+      });
       return status === 404 ? null : Buffer.from(data).toString();
     },
     /** Stores an image as another phone would, or removes it for a null `name`. */

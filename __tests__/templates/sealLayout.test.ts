@@ -26,7 +26,10 @@ function listCorners(layout) {
     return layout.glyphs.map(({ x, y, width, height }) => [Math.abs(x) + width / 2, Math.abs(y) + height / 2]);
   }
   const size = layout.fontSize;
-  return layout.lines.map(({ text, y }) => [estimateTextWidth(text, { size, isBold: true }) / 2, Math.abs(y) + size / 2]);
+  return layout.lines.map(({ text, y }) => [
+    estimateTextWidth(text, { size, isBold: true }) / 2,
+    Math.abs(y) + size / 2,
+  ]);
 }
 
 test.each(['square', 'round'])('Japanese runs down columns from right to left in a %s seal', (shape) => {

@@ -65,7 +65,10 @@ test('a seal that is saved and removed on one phone follows live on another', as
   await expectSameImage(app, secondApp, 'seal');
 
   await page.getByRole('button', { name: t('signature.remove.sealLabel') }).tap();
-  await page.getByRole('dialog').getByRole('button', { name: t('signature.remove.confirm') }).tap();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('signature.remove.confirm') })
+    .tap();
   await expect(getSavedImage(secondApp, 'seal')).not.toBeAttached();
 });
 
@@ -88,7 +91,9 @@ test('an upload waits for a new sign-in after the session is revoked', async ({ 
 test('signing out revokes the session', async ({ app }) => {
   await app.open();
   await signOut(app);
-  await expect(() => expect(sendAsAccount(app, 'GET', '/entitlements/current')).rejects.toThrow('unauthorized')).toPass();
+  await expect(() =>
+    expect(sendAsAccount(app, 'GET', '/entitlements/current')).rejects.toThrow('unauthorized'),
+  ).toPass();
 });
 
 test("a second account on the phone gets none of the first one's jobs or uploads", async ({ app, page }) => {
@@ -119,7 +124,12 @@ test('signing back in finds the jobs and sends the waiting upload', async ({ app
   await waitForUpload(app, 'seal');
 });
 
-test('deleting the account erases this phone, and another one after it offers a backup', async ({ app, secondApp, page, t }) => {
+test('deleting the account erases this phone, and another one after it offers a backup', async ({
+  app,
+  secondApp,
+  page,
+  t,
+}) => {
   const email = createUniqueEmail();
   await secondApp.open({ ...SIGNATURE_SCREEN, data: 'sampleData', email });
   await saveSeal(secondApp);
@@ -130,7 +140,9 @@ test('deleting the account erases this phone, and another one after it offers a 
   await expect(page.getByRole('button', { name: t('auth.welcome.signIn') })).toBeVisible();
   await expectNoData(app);
 
-  await expect(secondApp.page.getByRole('button', { name: t('sync.backup.title') })).toBeVisible();
+  await secondApp.page.getByRole('button', { name: t('sync.backup.title') }).tap();
+  await expect(secondApp.page).toHaveURL('/settings/backup');
+  await secondApp.page.getByRole('button', { name: t('common.back'), exact: true }).tap();
   await secondApp.page.getByRole('button', { name: t('sync.deleted.erase') }).tap();
   await secondApp.page.getByRole('button', { name: t('sync.deleted.confirm') }).tap();
   await expect(secondApp.page.getByRole('button', { name: t('auth.welcome.signIn') })).toBeVisible();

@@ -23,7 +23,11 @@ function inspectSignature(app) {
   });
 }
 
-test('acceptance check 8: the signature is on the invoice PDF until the subscription expires', async ({ app, page, t }) => {
+test('acceptance check 8: the signature is on the invoice PDF until the subscription expires', async ({
+  app,
+  page,
+  t,
+}) => {
   await app.open({ data: 'sampleData', tier: 'pro', path });
   await saveSignature(app);
   await expect(page.getByRole('switch', { name: t('signature.placement.signOnInvoice') })).toBeChecked();

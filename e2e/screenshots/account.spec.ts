@@ -60,3 +60,9 @@ test('delete account offline', { tag: '@en' }, async ({ app, page, t }) => {
   await expect(page.getByText(t('sync.delete.offline'))).toBeVisible();
   await app.captureScreen('delete-account-offline');
 });
+
+test('sign out', { tag: '@en' }, async ({ app, page, t }) => {
+  await app.open({ path: '/settings' });
+  await page.getByRole('button', { name: t('settings.signOut') }).tap();
+  await app.captureScreen('sign-out');
+});

@@ -47,8 +47,14 @@ export async function saveSeal(app: AppDriver) {
 export async function openPaidInvoice(app: AppDriver) {
   const { page, t } = app;
   await app.navigateTo('/?status=paid');
-  await page.getByRole('button', { name: /[$¥￥]\d/ }).first().tap();
-  await page.getByRole('button', { name: t('job.documents.invoice', { number: 'INV-' }) }).last().tap();
+  await page
+    .getByRole('button', { name: /[$¥￥]\d/ })
+    .first()
+    .tap();
+  await page
+    .getByRole('button', { name: t('job.documents.invoice', { number: 'INV-' }) })
+    .last()
+    .tap();
 }
 
 export async function shareInvoice(app: AppDriver) {
