@@ -1,6 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { AppDriver } from './AppDriver';
+import { waitUntilSettled } from './screens';
 
 export const LINES = [
   { description: 'Replace breaker panel', quantity: '1', unit: 'ea', unitPrice: '640', discount: '', net: '$640.00' },
@@ -12,9 +13,16 @@ export function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
 }
 
+/** Playwright scrolls a rising sheet's clipped container to reach a button, and the tap then misses. */
+async function tapWhenSettled(button: Locator) {
+  await button.waitFor();
+  await waitUntilSettled(button.page());
+  await button.tap();
+}
+
 /** Taps the visible button with exactly this name. Screens lower in the stack stay in the page, hidden. */
 export function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().tap();
+  return tapWhenSettled(page.getByRole('button', { name, exact: true }).last());
 }
 
 /** Opens the first job with this title from the Jobs list. */
@@ -26,7 +34,7 @@ export async function openJob(page: Page, title: string) {
 /** Opens the overflow sheet of Job Detail and taps an action in it. */
 export async function chooseAction({ page, t }: AppDriver, name: string) {
   await tapButton(page, t('common.moreActions'));
-  await page.getByRole('dialog').getByRole('button', { name }).tap();
+  await tapWhenSettled(page.getByRole('dialog').getByRole('button', { name }));
 }
 
 /** From the Jobs list, quotes `LINES` to a new client and opens the Estimate Preview. */

@@ -23,7 +23,7 @@ export async function emulatePhone(page: Page, { viewport, insets }: typeof PHON
 }
 
 /** Waits until layout and animations have stopped changing the DOM. */
-async function waitUntilSettled(page: Page) {
+export async function waitUntilSettled(page: Page) {
   await page.evaluate(
     ([quietPeriodMs, maxSettleMs]) =>
       new Promise((resolve) => {
