@@ -3,7 +3,7 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Backup, BackupJob } from '@/domain/backup/schema';
 import { splitIntoBatches } from '@/domain/batches';
 import type { Branding } from '@/domain/branding';
-import { mergeRegisters } from '@/domain/invoiceRegister';
+import { mergeRegisters, type RegisterMerge } from '@/domain/invoiceRegister';
 import { mergeNumbering, type Numbering } from '@/domain/numbering';
 
 import { countRecords, type RecordCounts } from './backup';
@@ -42,7 +42,7 @@ export interface RestorePlan {
   imagePaths: Partial<Branding>;
   /** The next numbers that the user confirmed. */
   numbering: Numbering;
-  /** True when the user holds the file outside the app, so that it counts as the last backup. */
+  /** True when the user holds the file outside the app, so that it can count as the last backup. */
   isSavedElsewhere: boolean;
 }
 
@@ -93,20 +93,21 @@ export function summarizeRestore(database: Database, backup: Backup): RestoreSum
 }
 
 /** Call this after the backup's jobs are inserted, because it updates those whose invoice has changed since. */
-function writeMergedRegisters(transaction: Database, backup: Backup, now: Date): void {
+function writeMergedRegisters(transaction: Database, backup: Backup, now: Date): RegisterMerge {
   for (const batch of splitIntoBatches(backup.estimateNumbers)) {
     const rows = batch.map((estimateNumber) => ({ estimateNumber }));
     transaction.insert(estimateRegister).values(rows).onConflictDoNothing().run();
   }
-  const { entries, updatedEntries } = mergeRegisters(listRegisterEntries(transaction), backup.invoiceRegister);
+  const merge = mergeRegisters(listRegisterEntries(transaction), backup.invoiceRegister);
   transaction.delete(invoiceRegister).run();
-  insertRows(transaction, invoiceRegister, entries);
+  insertRows(transaction, invoiceRegister, merge.entries);
 
   const jobIdsByNumber = new Map(backup.jobs.map((job) => [job.invoiceNumber, job.id]));
-  for (const entry of updatedEntries) {
+  for (const entry of merge.updatedEntries) {
     const jobId = jobIdsByNumber.get(entry.invoiceNumber);
     if (jobId && entry.duplicateIndex === 0) applyRegisterEntry(transaction, jobId, entry, now);
   }
+  return merge;
 }
 
 function recordRestoredBackup(transaction: Database, backup: Backup, now: Date): void {
@@ -124,8 +125,8 @@ export function commitRestore(database: Database, plan: RestorePlan, now: Date):
     updateBranding(transaction, { ...backup.brandingToggles, ...plan.imagePaths });
     insertRows(transaction, clients, backup.clients.map(toClientRow));
     for (const insert of plan.jobInserts) insert.run();
-    writeMergedRegisters(transaction, backup, now);
+    const { localOnlyCount } = writeMergedRegisters(transaction, backup, now);
     saveNumbering(transaction, plan.numbering);
-    if (plan.isSavedElsewhere) recordRestoredBackup(transaction, backup, now);
+    if (plan.isSavedElsewhere && localOnlyCount === 0) recordRestoredBackup(transaction, backup, now);
   });
 }

@@ -5,7 +5,8 @@ const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/c
 
 /**
  * Installs the rules of Android's system backup, which copies only the domains that they include:
- * `file` (the SQLite databases, images and PDFs) and `database` (AsyncStorage).
+ * `file` (the SQLite databases and images) and `database` (AsyncStorage).
+ * They exclude `generated/`, because Android backs up nothing of an app that holds more than 25 MB.
  * The token is in `sharedpref`, which they leave out. The rules of expo-secure-store would leave out the jobs.
  */
 module.exports = function withAndroidBackupRules(config) {

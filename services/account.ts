@@ -9,14 +9,20 @@ export interface Account {
   accountId: string;
   adapters: Adapters;
   database: Database;
-  /** The `FileStore` directory that holds all of the account's files. */
+  /** The `FileStore` directory that holds the account's images. */
   directory: string;
+  /** The directory of its PDFs, exports and copies, which would push Android's system backup over its quota. */
+  generatedDirectory: string;
   events: AccountEvents;
   closeDatabase(): void;
 }
 
 export function getAccountDirectory(accountId: string): string {
   return `accounts/${accountId}`;
+}
+
+export function getGeneratedDirectory(accountId: string): string {
+  return `generated/${accountId}`;
 }
 
 export async function openAccount(adapters: Adapters, { accountId }: Pick<Session, 'accountId'>): Promise<Account> {
@@ -28,6 +34,7 @@ export async function openAccount(adapters: Adapters, { accountId }: Pick<Sessio
       adapters,
       database,
       directory: getAccountDirectory(accountId),
+      generatedDirectory: getGeneratedDirectory(accountId),
       events: createAccountEvents(),
       closeDatabase: () => client.closeSync(),
     };

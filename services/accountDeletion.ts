@@ -1,7 +1,7 @@
 import type { Adapters } from '@/adapters';
 import { ApiError } from '@/api/client';
 
-import { getAccountDirectory, type Account } from './account';
+import { getAccountDirectory, getGeneratedDirectory, type Account } from './account';
 import { sendAccountRequest } from './accountApi';
 import { getAssetQueueKey } from './assetQueue';
 import { clearSession, loadSession } from './session';
@@ -60,6 +60,7 @@ export async function finishErasures(adapters: Adapters): Promise<void> {
     if ((await loadSession(adapters))?.accountId === accountId) await clearSession(adapters);
     await adapters.sqlite.deleteDatabase(accountId);
     await adapters.files.deleteDirectory(getAccountDirectory(accountId));
+    await adapters.files.deleteDirectory(getGeneratedDirectory(accountId));
     await adapters.files.clearCache();
     await adapters.keyValueStore.removeItem(getAssetQueueKey(accountId));
     await clearDeletionRequest({ accountId, adapters });

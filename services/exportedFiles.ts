@@ -7,12 +7,12 @@ import type { Account } from './account';
  * rather than when its sheet closes, because the receiving app may read it after that.
  */
 export async function writeExportedFile(
-  { adapters: { files }, directory }: Account,
+  { adapters: { files }, generatedDirectory }: Account,
   mimeType: ShareRequest['mimeType'],
   name: string,
   text: string,
 ): Promise<string> {
-  const outputDirectory = `${directory}/exports/${mimeType.replace('/', '-')}`;
+  const outputDirectory = `${generatedDirectory}/exports/${mimeType.replace('/', '-')}`;
   await files.deleteDirectory(outputDirectory);
   await files.writeText(`${outputDirectory}/${name}`, text);
   return `${outputDirectory}/${name}`;

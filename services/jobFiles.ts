@@ -5,7 +5,7 @@ import { deleteJob } from '@/db/jobs';
 import type { Account } from './account';
 
 function getPdfDirectory(account: Account): string {
-  return `${account.directory}/jobs`;
+  return `${account.generatedDirectory}/jobs`;
 }
 
 function getJobDirectory(account: Account, jobId: string): string {

@@ -20,8 +20,8 @@ export interface ReplacedCopy {
   jobCount: number;
 }
 
-function getCopyDirectory({ directory }: Account): string {
-  return `${directory}/replaced`;
+function getCopyDirectory({ generatedDirectory }: Account): string {
+  return `${generatedDirectory}/replaced`;
 }
 
 /** Latest first. */

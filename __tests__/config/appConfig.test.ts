@@ -1,7 +1,9 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
+import { dirname } from 'node:path';
 
 import { LANGUAGES } from '@/domain/languages';
+import { getGeneratedDirectory } from '@/services/account';
 
 const EXPO_CLI = require.resolve('expo/bin/cli');
 
@@ -33,12 +35,14 @@ describe('the native configuration', () => {
     ['android:fullBackupContent', 1],
     ['android:dataExtractionRules', 2],
   ])(
-    '%s backs up files and databases, and not the shared preferences that hold the token',
+    '%s backs up files and databases, and not generated files or the shared preferences that hold the token',
     (attribute, ruleSetCount) => {
       const resourceName = manifest.application[0].$[attribute].replace('@xml/', '');
       const rules = readFileSync(`plugins/androidBackupRules/${resourceName}.xml`, 'utf8');
       const includedDomains = [...rules.matchAll(/<include domain="(\w+)" path="\."/g)].map(([, domain]) => domain);
       expect(includedDomains).toEqual(Array(ruleSetCount).fill(['file', 'database']).flat());
+      const excludedPaths = [...rules.matchAll(/<exclude domain="file" path="(\w+)"/g)].map(([, path]) => path);
+      expect(excludedPaths).toEqual(Array(ruleSetCount).fill(dirname(getGeneratedDirectory('account-1'))));
     },
   );
 });

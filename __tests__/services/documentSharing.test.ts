@@ -73,7 +73,7 @@ describe('the stored PDF', () => {
     const { shareEstimate, getDetail, files, account } = await prepareJob();
     await shareEstimate();
     const { pdfPath } = getDetail().documents[0];
-    expect(pdfPath.startsWith(`${account.directory}/`)).toBe(true);
+    expect(pdfPath.startsWith(`${account.generatedDirectory}/`)).toBe(true);
     expect(await files.hasFile(pdfPath)).toBe(true);
   });
 
@@ -96,7 +96,7 @@ describe('the stored PDF', () => {
     const { shareEstimate, files, account, jobId } = await prepareJob();
     await shareEstimate();
     await deleteJobWithFiles(account, jobId, NOW);
-    expect(await files.listDirectory(account.directory)).toEqual([]);
+    expect(await files.listDirectory(account.generatedDirectory)).toEqual([]);
   });
 });
 

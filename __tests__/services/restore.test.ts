@@ -7,6 +7,7 @@ import { getJob } from '@/db/jobRecords';
 import { getNumbering, saveNumbering } from '@/db/numbering';
 import { createTestAdapters } from '@/dev/testAdapters';
 import { DEFAULT_NUMBERING } from '@/domain/numbering';
+import { finishErasures, scheduleErasure } from '@/services/accountDeletion';
 import { lockAssetQueue } from '@/services/assetQueue';
 import { saveAsset } from '@/services/assets';
 import { listReplacedCopies, MAX_REPLACED_COPY_COUNT } from '@/services/replacedCopies';
@@ -210,3 +211,25 @@ test("a subscriber's backup grants no entitlement", async () => {
   await restoreText(account, await createBackup('Restored'));
   expect(getEntitlement(account.database)).toBeNull();
 });
+
+test('erasing the account deletes the copies of replaced data', async () => {
+  const account = await openPhone();
+  await restoreText(account, await createBackup('Restored'));
+  account.closeDatabase();
+  await scheduleErasure(account.adapters, account.accountId);
+  await finishErasures(account.adapters);
+  expect(await listReplacedCopies(account)).toEqual([]);
+});
+
+test.each([
+  [false, '2027-03-05T15:00:00.000Z'],
+  [true, null],
+])(
+  'the restored file is the last backup only if it holds every invoice (local invoice: %s)',
+  async (hasInvoice, expected) => {
+    const account = await openPhone();
+    if (hasInvoice) addCompletedJob(account.database);
+    await restoreText(account, await createBackup('Restored'), LATER);
+    expect(getBackupStatus(account.database, LATER).lastBackupAt).toBe(expected);
+  },
+);

@@ -187,7 +187,7 @@ const counterSchema = z.object({ prefix: text, nextNumber: z.int().min(1) });
 /** The whole file. Jobs are the bulk of it, so they are checked in batches, with `backupJobSchema`. */
 export const backupSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
-  version: z.literal(BACKUP_VERSION),
+  version: z.int().min(1).max(BACKUP_VERSION),
   createdAt: timestamp,
   profile: profileSchema,
   brandingToggles: z.object({

@@ -11,6 +11,8 @@ const FIRST_SCHEMA = readFileSync('__tests__/fixtures/database-v1.sql', 'utf8');
 async function restartWithDatabase(app: AppDriver, faultStatement: string) {
   const sqlite = new (await initSqlJs()).Database();
   sqlite.exec(FIRST_SCHEMA + faultStatement);
+  // Metro's status page has the app's origin. The running app would save its own database over this one.
+  await app.page.goto('/status');
   await app.page.evaluate(
     ({ accountId, bytes }) =>
       new Promise((resolve) => {

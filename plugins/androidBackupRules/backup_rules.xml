@@ -3,4 +3,5 @@
 <full-backup-content>
   <include domain="file" path="." />
   <include domain="database" path="." />
+  <exclude domain="file" path="generated" />
 </full-backup-content>

@@ -4,9 +4,11 @@
   <cloud-backup>
     <include domain="file" path="." />
     <include domain="database" path="." />
+    <exclude domain="file" path="generated" />
   </cloud-backup>
   <device-transfer>
     <include domain="file" path="." />
     <include domain="database" path="." />
+    <exclude domain="file" path="generated" />
   </device-transfer>
 </data-extraction-rules>
