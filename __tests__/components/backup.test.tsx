@@ -7,13 +7,10 @@ import { getBackupStatus } from '@/db/backupState';
 import { getNextDocumentNumber } from '@/db/numbering';
 
 import { addCompletedJob, createInstant, NOW } from '../support/factories';
+import { pressButton } from '../support/jobScreens';
 import { renderApp } from '../support/renderApp';
 
 const BACKUP_TEXT = readFileSync('__tests__/fixtures/backup-v1.json', 'utf8');
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 const openBackupScreen = () => renderApp({ path: '/settings/backup', seed: (database) => addCompletedJob(database) });
 

@@ -1,16 +1,13 @@
 import { sql } from 'drizzle-orm';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { TEST_SESSION } from '@/dev/memory/fakeApi';
 
 import { addCompletedJob, addJob } from '../support/factories';
+import { pressButton } from '../support/jobScreens';
 import { mountApp, preparePhone, renderApp } from '../support/renderApp';
 
 const RENDER_ERROR_TITLE = 'This screen could not be shown';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('a full disk at start names the cause, and the app opens once there is space', async () => {
   const adapters = await preparePhone({ data: 'noProfile', simulation: { isDiskFull: true } });

@@ -28,6 +28,7 @@ test.each([
   ['classic Mac line ends', TEXT.replaceAll('\n', '\r')],
   ['indentation and unescaped letters', JSON.stringify(JSON.parse(TEXT), null, '\t')],
   ['its keys reordered', JSON.stringify(Object.fromEntries(Object.entries(JSON.parse(TEXT)).reverse()))],
+  ['an offset in its timestamps', TEXT.replaceAll(/T12(:\d\d:00)\.000Z/g, 'T14$1+02:00')],
   ['a legacy code page', Buffer.from(TEXT, 'latin1').toString('utf8')],
 ])('a file saved with %s reads the same', async (_name, text) => {
   expect(await parseBackup(text)).toEqual(JSON.parse(TEXT));
@@ -56,6 +57,7 @@ test.each([
   [/lineItems$/, (backup) => (findPaidJob(backup).lineItems[0].unitPrice = '9'.repeat(18))],
   [/invoiceNumber$/, (backup) => (findPaidJob(backup).documents = [])],
   [/documents$/, (backup) => (backup.invoiceRegister = [])],
+  [/^profile\.name$/, ({ profile }) => (profile.name = 'Cut\0short')],
   [/^images\.logo$/, ({ images }) => (images.logo = Buffer.from('<svg/>').toString('base64'))],
   [/^numbering$/, (backup) => delete backup.numbering],
 ])('damage is located at %s', async (location, applyEdit) => {

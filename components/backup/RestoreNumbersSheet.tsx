@@ -33,7 +33,7 @@ export function RestoreNumbersSheet({
           <Button
             label={t('backup.restore.confirm')}
             isBusy={isRunning}
-            onPress={form.handleSubmit((numbering) => restore.confirmRestore(candidate, numbering))}
+            onPress={form.handleSubmit((numbering) => void restore.confirmRestore(candidate, numbering))}
           />
           {progress === null && (
             <Button label={t('common.cancel')} variant="secondary" onPress={restore.cancelRestore} />

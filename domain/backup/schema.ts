@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { ASSET_KINDS, getImageMimeType } from '../assets';
+import { toTimestamp } from '../calendarDate';
 import { DOCUMENT_KINDS, type DocumentSnapshot } from '../document';
 import { FORMAT_IDS } from '../formats';
 import { calendarDateField, currencyField, LIMITS } from '../forms/fields';
@@ -11,7 +12,7 @@ import { JOB_STATUSES } from '../jobStatus';
 import { LANGUAGES } from '../languages';
 import { DISCOUNT_TYPES } from '../totals';
 
-// These schemas check stored values and change none. They are looser than the forms,
+// These schemas check stored values. They are looser than the forms,
 // so that a stricter form in a later release cannot make an earlier backup unreadable.
 
 export const BACKUP_FORMAT = 'siteslip-backup';
@@ -20,13 +21,18 @@ export const BACKUP_VERSION = 1;
 const MAX_TEXT_LENGTH = 10_000;
 const MAX_IMAGE_BASE64_LENGTH = 7 * 1024 * 1024;
 
-const text = z.string().max(MAX_TEXT_LENGTH);
+// SQLite would cut a text at a NUL.
+const text = z
+  .string()
+  .max(MAX_TEXT_LENGTH)
+  .refine((value) => !value.includes('\0'));
 const optionalText = text.nullable();
 // Ids appear in routes and in file names.
 const id = z.string().regex(/^[\w-]{1,64}$/);
 const decimal = z.string().regex(/^\d{1,20}(\.\d{1,10})?$/);
 const date = calendarDateField;
-const timestamp = z.iso.datetime({ precision: 3 });
+// Some JSON tools rewrite an instant with an offset. Stored timestamps are compared as text, so they need one form.
+const timestamp = z.iso.datetime({ offset: true }).transform((value) => toTimestamp(new Date(value)));
 const formatId = z.enum(FORMAT_IDS);
 const language = z.enum(LANGUAGES).nullable();
 const dayCount = z.int().min(0).max(LIMITS.estimateValidityDays);
