@@ -21,7 +21,7 @@ import { DEFAULT_NOW } from './startingState';
 
 /** A PNG of one dark pixel. */
 export const TEST_PNG_BASE64 =
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPj/HwADAgH/5ncLrgAAAABJRU5ErkJggg==';
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR4nGMQsEr+DwACuAGtwFs7gQAAAABJRU5ErkJggg==';
 
 export interface TestAdapters extends Adapters {
   /** Sets the clock, connectivity, store and failures. */
