@@ -1,4 +1,4 @@
-import { I18n, useMakePlural as createPluralizer } from 'i18n-js';
+import { I18n } from 'i18n-js';
 import * as pluralRules from 'make-plural/plurals';
 
 import type { Language } from '@/domain/languages';
@@ -17,10 +17,8 @@ type PrimarySubtag<Tag> = Tag extends `${infer Subtag}-${string}` ? Subtag : Tag
 export function createTranslator(language: Language): Translate {
   const i18n = new I18n({ [language]: CATALOGS[language] }, { locale: language });
   const primarySubtag = language.split('-')[0] as PrimarySubtag<Language>;
-  i18n.pluralization.register(
-    language,
-    createPluralizer({ pluralizer: pluralRules[primarySubtag], includeZero: false }),
-  );
+  // `other` also stands in for the `many` form that Romance languages have for millions.
+  i18n.pluralization.register(language, (_i18n, count) => [pluralRules[primarySubtag](count), 'other']);
   // i18n-js substitutes placeholders one after another, which would expand a `%{name}` typed by a user.
   i18n.interpolate = (_i18n, message, values) => fillPlaceholders(message, values);
   return (key, values) => i18n.t(key, values);
