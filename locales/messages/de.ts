@@ -25,6 +25,7 @@ export const de: Catalog = {
     search: 'Suchen',
     tryAgain: 'Erneut versuchen',
     undo: 'Rückgängig',
+    unreadableImage: 'Das Bild konnte nicht gelesen werden. Es wurde nichts geändert. Wählen Sie ein anderes.',
     tabs: { jobs: 'Aufträge', clients: 'Kunden', dashboard: 'Übersicht', settings: 'Optionen' },
     notFound: {
       title: 'Nicht mehr vorhanden',
@@ -179,7 +180,7 @@ export const de: Catalog = {
     },
     hints: {
       currency: 'Bestehende Aufträge behalten ihre Währung.',
-      defaultTaxNote: 'Steht bei neuen Aufträgen bei den Summen, z.\u00a0B. eine Steuerbefreiung.',
+      defaultTaxNote: 'Steht bei neuen Aufträgen bei den Summen, z. B. eine Steuerbefreiung.',
       paymentInstructions: 'Bankverbindung oder andere Zahlungswege. Steht auf Rechnungen.',
       legalFooter: 'Zulassung, Versicherung oder Pflichtangaben. Steht auf jedem Dokument.',
       malformedTaxNumber: 'Eine qualifizierte Rechnung benötigt eine Registrierungsnummer aus T und 13 Ziffern.',
@@ -202,7 +203,6 @@ export const de: Catalog = {
       choose: 'Anderes Bild wählen',
       remove: 'Logo entfernen',
       hint: 'Steht oben auf Ihren Dokumenten',
-      unreadable: 'Das Bild konnte nicht gelesen werden. Wählen Sie ein anderes.',
     },
   },
   settings: {
@@ -334,7 +334,7 @@ export const de: Catalog = {
         other: 'Leer lassen für Ihr übliches Zahlungsziel von %{count} Tagen.',
       },
       taxNote: 'Steuerhinweis',
-      taxNoteHint: 'Steht bei den Summen, z.\u00a0B. warum keine Steuer berechnet wird.',
+      taxNoteHint: 'Steht bei den Summen, z. B. warum keine Steuer berechnet wird.',
       currency: 'Währung',
       notConverted:
         'Die Preise wurden nicht von %{oldCurrency} in %{newCurrency} umgerechnet. Prüfen Sie jede Position.',
@@ -730,7 +730,6 @@ export const de: Catalog = {
   },
   signature: {
     title: 'Unterschrift & Stempel',
-    unreadableImage: 'Das Bild konnte nicht gelesen werden. Es wurde nichts geändert. Wählen Sie ein anderes.',
     savedImage: { signature: 'Ihre Unterschrift', seal: 'Ihr Stempel' },
     pad: {
       heading: 'Unterschrift',
@@ -796,7 +795,7 @@ export const de: Catalog = {
       recorded: 'Backup gespeichert.',
       failed: 'Das Backup konnte nicht erstellt werden. Ihre Aufträge sind unverändert. Versuchen Sie es erneut.',
       tooLarge:
-        'Ihre Daten passen nicht mehr in ein Backup von %{limit}\u00a0MB. Löschen Sie nicht mehr benötigte Aufträge und versuchen Sie es erneut.',
+        'Ihre Daten passen nicht mehr in ein Backup von %{limit} MB. Löschen Sie nicht mehr benötigte Aufträge und versuchen Sie es erneut.',
     },
     keepOpen: 'Lassen Sie Siteslip geöffnet, bis der Vorgang beendet ist.',
     shareFailed: 'Die Datei konnte nicht geteilt werden. Versuchen Sie es erneut.',
@@ -847,7 +846,7 @@ export const de: Catalog = {
       unchanged: 'Auf diesem Handy wurde nichts geändert.',
       chooseAnother: 'Andere Datei wählen',
       tooLarge:
-        'Sie ist größer als %{limit}\u00a0MB, die Höchstgröße eines Siteslip-Backups. Wählen Sie die Datei, die Siteslip gespeichert hat.',
+        'Sie ist größer als %{limit} MB, die Höchstgröße eines Siteslip-Backups. Wählen Sie die Datei, die Siteslip gespeichert hat.',
       unreadable:
         'Sie ließ sich nicht als Text lesen. Laden Sie die Datei, die Siteslip gespeichert hat, auf dieses Handy und wählen Sie sie dann aus.',
       empty: 'Sie ist leer. Laden Sie das Backup erneut herunter.',
@@ -889,7 +888,7 @@ export const de: Catalog = {
         total: 'Gesamtbetrag',
         depositAmount: 'Anzahlung',
       },
-      rateColumns: { net: 'Netto %{rate}\u00a0%', tax: 'USt. %{rate}\u00a0%' },
+      rateColumns: { net: 'Netto %{rate} %', tax: 'USt. %{rate} %' },
       statuses: { issued: 'Offen', paid: 'Bezahlt', void: 'Storniert' },
     },
   },

@@ -25,6 +25,7 @@ export const es: Catalog = {
     search: 'Buscar',
     tryAgain: 'Reintentar',
     undo: 'Deshacer',
+    unreadableImage: 'No se ha podido leer la imagen. No ha cambiado nada. Elige otra.',
     tabs: { jobs: 'Trabajos', clients: 'Clientes', dashboard: 'Resumen', settings: 'Ajustes' },
     notFound: {
       title: 'Esto ya no está aquí',
@@ -193,7 +194,6 @@ export const es: Catalog = {
       choose: 'Elegir otra imagen',
       remove: 'Quitar logotipo',
       hint: 'Aparece en la cabecera de tus documentos',
-      unreadable: 'No se ha podido leer la imagen. Elige otra.',
     },
   },
   settings: {
@@ -710,7 +710,6 @@ export const es: Catalog = {
   },
   signature: {
     title: 'Firma y sello',
-    unreadableImage: 'No se ha podido leer la imagen. No ha cambiado nada. Elige otra.',
     savedImage: { signature: 'Tu firma', seal: 'Tu sello' },
     pad: {
       heading: 'Firma',
@@ -864,7 +863,7 @@ export const es: Catalog = {
         total: 'Total',
         depositAmount: 'Anticipo',
       },
-      rateColumns: { net: 'Base al %{rate}\u00a0%', tax: 'IVA al %{rate}\u00a0%' },
+      rateColumns: { net: 'Base al %{rate} %', tax: 'IVA al %{rate} %' },
       statuses: { issued: 'Pendiente', paid: 'Pagada', void: 'Anulada' },
     },
   },

@@ -9,7 +9,7 @@ export const fr: Catalog = {
     delete: 'Supprimer',
     discard: 'Abandonner la saisie',
     discardBody: 'Votre saisie n’a pas été enregistrée.',
-    discardTitle: 'Quitter sans enregistrer\u00a0?',
+    discardTitle: 'Quitter sans enregistrer ?',
     done: 'Terminé',
     edit: 'Modifier',
     keepEditing: 'Continuer la saisie',
@@ -25,6 +25,7 @@ export const fr: Catalog = {
     search: 'Rechercher',
     tryAgain: 'Réessayer',
     undo: 'Annuler',
+    unreadableImage: 'Cette image est illisible. Rien n’a été modifié. Choisissez-en une autre.',
     tabs: { jobs: 'Chantiers', clients: 'Clients', dashboard: 'Activité', settings: 'Réglages' },
     notFound: {
       title: 'Élément introuvable',
@@ -66,7 +67,7 @@ export const fr: Catalog = {
     futureDate: 'Choisissez aujourd’hui ou une date passée.',
     invalidNumber: 'Saisissez un nombre, en chiffres uniquement.',
     negativeNumber: 'Retirez le signe moins. Pour déduire un montant, utilisez une remise.',
-    ambiguousNumber: 'Voulez-vous dire %{integer} ou %{fraction}\u00a0? Saisissez-le ainsi.',
+    ambiguousNumber: 'Voulez-vous dire %{integer} ou %{fraction} ? Saisissez-le ainsi.',
     notPositive: 'Saisissez un nombre supérieur à 0.',
     noDecimals: 'Saisissez un montant entier. Cette devise n’a pas de décimales.',
     tooManyDecimals: { one: 'Ne dépassez pas %{count} décimale.', other: 'Ne dépassez pas %{count} décimales.' },
@@ -86,7 +87,7 @@ export const fr: Catalog = {
       worksOffline: 'Ensuite, tout fonctionne même sans réseau.',
     },
     email: {
-      title: 'Quel est votre e-mail\u00a0?',
+      title: 'Quel est votre e-mail ?',
       body: 'Nous vous enverrons un code à 6 chiffres. Pas de mot de passe, et une nouvelle adresse crée un nouveau compte.',
       label: 'Adresse e-mail',
     },
@@ -124,7 +125,7 @@ export const fr: Catalog = {
       done: 'Reconnexion réussie.',
     },
     signOut: {
-      title: 'Se déconnecter\u00a0?',
+      title: 'Se déconnecter ?',
       body: 'Vos chantiers restent sur ce téléphone. Pour les retrouver, il vous faudra Internet et un code envoyé à %{email}.',
       confirm: 'Se déconnecter',
       failed: 'Déconnexion impossible. Réessayez.',
@@ -140,7 +141,7 @@ export const fr: Catalog = {
     },
     returning: {
       title: 'Bon retour parmi nous',
-      body: 'Les chantiers restent sur le téléphone où ils ont été créés\u00a0: celui-ci est donc vide. Restaurez une sauvegarde pour les récupérer.',
+      body: 'Les chantiers restent sur le téléphone où ils ont été créés : celui-ci est donc vide. Restaurez une sauvegarde pour les récupérer.',
       numberingTitle: 'Ou reprenez votre numérotation',
       numberingBody:
         'Saisissez les prochains numéros pour éviter les doublons. Si vous utilisez encore l’autre téléphone, donnez à celui-ci ses propres préfixes.',
@@ -160,7 +161,7 @@ export const fr: Catalog = {
       addressLines: 'Adresse',
       phone: 'Téléphone',
       email: 'E-mail',
-      taxNumber: 'N°\u00a0de TVA ou d’immatriculation',
+      taxNumber: 'N° de TVA ou d’immatriculation',
       taxLabel: 'Nom de la taxe',
       defaultTaxNote: 'Mention de TVA',
       paymentInstructions: 'Modalités de paiement',
@@ -185,7 +186,7 @@ export const fr: Catalog = {
       intl_modern: 'En-tête bleu marine, total en évidence',
       intl_compact: 'Le plus de lignes par page',
       jp_mitsumori_seikyu: 'Le tableau quadrillé traditionnel',
-      jp_qualified_invoice: 'N°\u00a0d’enregistrement et taxe par taux',
+      jp_qualified_invoice: 'N° d’enregistrement et taxe par taux',
       jp_simple: 'Une mise en page japonaise épurée',
     },
     logo: {
@@ -195,7 +196,6 @@ export const fr: Catalog = {
       choose: 'Choisir une autre image',
       remove: 'Retirer le logo',
       hint: 'Imprimé en haut de vos documents',
-      unreadable: 'Cette image est illisible. Choisissez-en une autre.',
     },
   },
   settings: {
@@ -205,10 +205,10 @@ export const fr: Catalog = {
     language: {
       title: 'Langue',
       system: 'Comme le téléphone',
-      overrideTitle: 'Changer aussi vos documents\u00a0?',
-      overrideBody: 'Langue des documents dans votre profil d’entreprise\u00a0: %{language}.',
+      overrideTitle: 'Changer aussi vos documents ?',
+      overrideBody: 'Langue des documents dans votre profil d’entreprise : %{language}.',
       clearOverride: 'Utiliser la langue de l’app',
-      keepOverride: 'Garder «\u00a0%{language}\u00a0»',
+      keepOverride: 'Garder « %{language} »',
     },
     appearance: { title: 'Apparence', system: 'Système', light: 'Clair', dark: 'Sombre' },
     numbering: {
@@ -217,9 +217,9 @@ export const fr: Catalog = {
       invoice: 'Factures',
       estimatePrefix: 'Préfixe des devis',
       invoicePrefix: 'Préfixe des factures',
-      estimateNextNumber: 'Prochain n°\u00a0de devis',
-      invoiceNextNumber: 'Prochain n°\u00a0de facture',
-      example: 'Prochain\u00a0: %{number}',
+      estimateNextNumber: 'Prochain n° de devis',
+      invoiceNextNumber: 'Prochain n° de facture',
+      example: 'Prochain : %{number}',
       notice: 'Les documents déjà émis gardent leur numéro. Un numéro déjà utilisé est sauté.',
       saved: 'Enregistré. Les prochains numéros sont %{estimate} et %{invoice}.',
     },
@@ -254,14 +254,14 @@ export const fr: Catalog = {
       offline: 'Il faut Internet pour supprimer votre compte.',
       unconfirmed:
         'Nous n’avons pas pu confirmer la suppression. Réessayez. Si elle a bien eu lieu, ce téléphone effacera vos données dès son retour en ligne.',
-      confirmTitle: 'Supprimer votre compte\u00a0?',
+      confirmTitle: 'Supprimer votre compte ?',
       confirm: 'Supprimer définitivement',
     },
     deleted: {
       title: 'Ce compte a été supprimé',
       body: 'Il a été supprimé depuis un autre téléphone. Sauvegardez les chantiers de celui-ci, puis effacez-les pour continuer.',
       erase: 'Effacer et se déconnecter',
-      confirmTitle: 'Effacer vos données Siteslip\u00a0?',
+      confirmTitle: 'Effacer vos données Siteslip ?',
       confirm: 'Effacer définitivement',
     },
   },
@@ -278,14 +278,13 @@ export const fr: Catalog = {
       phone: 'Téléphone',
       company: 'Société',
       address: 'Adresse de facturation',
-      taxNumber: 'N°\u00a0de TVA du client',
+      taxNumber: 'N° de TVA du client',
       addDetails: 'Ajouter e-mail, téléphone, etc.',
       showDetails: 'Afficher les coordonnées',
       hideDetails: 'Masquer les coordonnées',
       choose: 'Choisir un client enregistré',
       searchPlaceholder: 'Rechercher un client',
-      noneSaved:
-        'Aucun client enregistré. Saisissez un nom dans le chantier, puis touchez «\u00a0Ajouter aux clients\u00a0».',
+      noneSaved: 'Aucun client enregistré. Saisissez un nom dans le chantier, puis touchez « Ajouter aux clients ».',
       searchForMore: 'Lancez une recherche pour trouver vos autres clients.',
       save: 'Ajouter aux clients',
       saved: '%{name} fait maintenant partie de vos clients.',
@@ -297,7 +296,7 @@ export const fr: Catalog = {
       moveUp: 'Monter',
       moveDown: 'Descendre',
       remove: 'Retirer',
-      removed: 'Ligne «\u00a0%{description}\u00a0» retirée.',
+      removed: 'Ligne « %{description} » retirée.',
     },
     item: {
       title: 'Ligne %{number}',
@@ -312,9 +311,9 @@ export const fr: Catalog = {
       amount: 'Montant',
       discountTooLarge: 'La remise dépasse le prix de la ligne, qui passe donc à zéro. L’excédent n’est pas déduit.',
       taxRate: 'TVA',
-      fieldError: '%{field}\u00a0: %{message}',
+      fieldError: '%{field} : %{message}',
       addAnother: 'Ligne suivante',
-      discardTitle: 'Fermer sans garder la saisie\u00a0?',
+      discardTitle: 'Fermer sans garder la saisie ?',
     },
     payment: {
       heading: 'Acompte, délai et devise',
@@ -336,11 +335,11 @@ export const fr: Catalog = {
       total: 'Total TTC',
     },
     recovery: {
-      offer: 'Vos modifications de «\u00a0%{title}\u00a0» ne sont pas encore enregistrées.',
+      offer: 'Vos modifications de « %{title} » ne sont pas encore enregistrées.',
       offerUntitled: 'Un chantier que vous avez commencé à saisir n’est pas encore enregistré.',
       resume: 'Reprendre la saisie',
       restored: 'Voici votre dernière saisie. Elle n’est pas encore enregistrée.',
-      discardTitle: 'Abandonner votre dernière saisie\u00a0?',
+      discardTitle: 'Abandonner votre dernière saisie ?',
       unavailable:
         'Votre saisie n’a pas pu être conservée sur ce téléphone. Libérez de l’espace avant de quitter l’app.',
     },
@@ -365,10 +364,7 @@ export const fr: Catalog = {
       invoiceSent: 'Facture envoyée',
       overdue: { one: '%{count} jour de retard', other: '%{count} jours de retard' },
     },
-    empty: {
-      title: 'Aucun chantier pour l’instant.',
-      body: 'Une fois sur place, touchez «\u00a0Nouveau chantier\u00a0».',
-    },
+    empty: { title: 'Aucun chantier pour l’instant.', body: 'Une fois sur place, touchez « Nouveau chantier ».' },
     noResults: {
       title: 'Aucun chantier trouvé',
       searchBody: 'Essayez un objet, un client, une adresse ou un numéro de document.',
@@ -433,7 +429,7 @@ export const fr: Catalog = {
     },
     notes: 'Remarques pour le client',
     complete: {
-      title: 'Terminer le chantier\u00a0?',
+      title: 'Terminer le chantier ?',
       body: {
         one: 'La facture reprendra %{count} ligne. Pour modifier le chantier ensuite, il faudra le rouvrir.',
         other: 'La facture reprendra les %{count} lignes. Pour modifier le chantier ensuite, il faudra le rouvrir.',
@@ -448,24 +444,24 @@ export const fr: Catalog = {
       body: 'La facture reprend les lignes du chantier, et celui-ci n’en a pas encore.',
     },
     markPaid: {
-      title: 'Marquer comme payé\u00a0?',
+      title: 'Marquer comme payé ?',
       body: 'C’est définitif. Un chantier payé ne peut pas être rouvert, ni sa facture modifiée.',
       amount: 'Montant payé',
       date: 'Payé le',
       confirm: 'Confirmer le paiement',
     },
     reopen: {
-      title: 'Rouvrir ce chantier\u00a0?',
+      title: 'Rouvrir ce chantier ?',
       body: 'La facture %{number} sera annulée et son numéro ne sera jamais réutilisé. Terminer à nouveau le chantier créera une nouvelle facture.',
       confirm: 'Annuler la facture et rouvrir',
       decline: 'Garder la facture',
     },
     cancel: {
-      title: 'Annuler ce chantier\u00a0?',
+      title: 'Annuler ce chantier ?',
       body: 'Un chantier annulé ne peut être ni modifié ni rouvert. Vous pourrez toujours voir ses documents et le dupliquer.',
     },
     delete: {
-      title: 'Supprimer ce chantier\u00a0?',
+      title: 'Supprimer ce chantier ?',
       body: 'Ses lignes et documents seront supprimés de ce téléphone. Cette action est irréversible.',
       invoicedBody:
         'Ses lignes et documents seront supprimés de ce téléphone, et la facture %{number} apparaîtra comme annulée dans votre export. Cette action est irréversible.',
@@ -505,10 +501,10 @@ export const fr: Catalog = {
       seePro: 'Découvrir Siteslip Pro',
       taxNumberMissing: 'Le modèle %{format} exige votre numéro de TVA.',
       taxNumberFrozen: 'Le modèle %{format} exige un numéro de TVA, et ce document a été émis sans.',
-      addTaxNumber: 'Ajouter le n°\u00a0de TVA',
+      addTaxNumber: 'Ajouter le n° de TVA',
       taxNumberMalformed:
         'Un numéro d’enregistrement japonais est un T suivi de 13 chiffres. Le vôtre est %{taxNumber}.',
-      checkTaxNumber: 'Vérifier le n°\u00a0de TVA',
+      checkTaxNumber: 'Vérifier le n° de TVA',
       noPaymentInstructions: 'Cette facture n’indique pas comment vous payer.',
       addPaymentInstructions: 'Ajouter les modalités de paiement',
       missingImage: {
@@ -523,12 +519,10 @@ export const fr: Catalog = {
       body: 'Votre chantier est enregistré. Réessayez ou choisissez un autre modèle.',
     },
     question: {
-      title: 'Avez-vous envoyé le document\u00a0?',
+      title: 'Avez-vous envoyé le document ?',
       body: {
-        estimate:
-          'Choisissez «\u00a0Envoyé\u00a0» si le devis %{number} pour «\u00a0%{jobTitle}\u00a0» est parti chez votre client.',
-        invoice:
-          'Choisissez «\u00a0Envoyé\u00a0» si la facture %{number} pour «\u00a0%{jobTitle}\u00a0» est partie chez votre client.',
+        estimate: 'Choisissez « Envoyé » si le devis %{number} pour « %{jobTitle} » est parti chez votre client.',
+        invoice: 'Choisissez « Envoyé » si la facture %{number} pour « %{jobTitle} » est partie chez votre client.',
       },
       sent: 'Envoyé',
       notSent: 'Pas envoyé',
@@ -550,7 +544,7 @@ export const fr: Catalog = {
     reasons: {
       jobLimit: {
         title: 'De la place pour tous vos chantiers',
-        body: 'Chantiers actifs\u00a0: %{activeCount} sur %{limit}. Siteslip Pro lève la limite.',
+        body: 'Chantiers actifs : %{activeCount} sur %{limit}. Siteslip Pro lève la limite.',
       },
       format: { title: 'Tous les modèles', body: 'Ce modèle est inclus dans Siteslip Pro, comme tous les autres.' },
       clients: {
@@ -598,8 +592,7 @@ export const fr: Catalog = {
         'Aucun abonnement actif trouvé. Vérifiez que le store est connecté au compte utilisé pour payer.',
       ownedByAnotherAccount:
         'Cet abonnement appartient à un autre compte Siteslip. Connectez-vous avec l’adresse e-mail utilisée pour l’achat.',
-      invalidReceipt:
-        'Le reçu n’a pas pu être vérifié. Si le paiement a été débité, touchez «\u00a0Restaurer les achats\u00a0».',
+      invalidReceipt: 'Le reçu n’a pas pu être vérifié. Si le paiement a été débité, touchez « Restaurer les achats ».',
       offline: 'Vous êtes hors ligne. Connectez-vous à Internet et réessayez.',
       storeUnavailable: 'Le store est indisponible pour le moment. Réessayez plus tard.',
     },
@@ -661,7 +654,7 @@ export const fr: Catalog = {
       email: 'E-mail',
       phone: 'Téléphone',
       address: 'Adresse de facturation',
-      taxNumber: 'N°\u00a0de TVA',
+      taxNumber: 'N° de TVA',
       notes: 'Notes',
     },
     import: {
@@ -674,7 +667,7 @@ export const fr: Catalog = {
     },
     delete: {
       action: 'Supprimer le client',
-      title: 'Supprimer %{name}\u00a0?',
+      title: 'Supprimer %{name} ?',
       body: 'Le client sera retiré de votre liste. Cette action est irréversible.',
       bodyWithJobs: {
         one: '%{count} chantier est conservé, au nom de ce client. La suppression est irréversible.',
@@ -708,7 +701,7 @@ export const fr: Catalog = {
     outstandingHint: 'Affiche vos chantiers non payés',
     jobsCompleted: 'Chantiers terminés',
     monthByMonth: 'Mois par mois',
-    monthDescription: '%{month}\u00a0: facturé %{invoiced}, encaissé %{paid}, à encaisser %{outstanding}',
+    monthDescription: '%{month} : facturé %{invoiced}, encaissé %{paid}, à encaisser %{outstanding}',
     monthSplit: 'Encaissé %{paid}, à encaisser %{outstanding}',
     otherCurrencies: {
       one: 'Montants en %{currency}. %{count} chantier dans une autre devise n’est pas compté.',
@@ -727,7 +720,6 @@ export const fr: Catalog = {
   },
   signature: {
     title: 'Signature et cachet',
-    unreadableImage: 'Cette image est illisible. Rien n’a été modifié. Choisissez-en une autre.',
     savedImage: { signature: 'Votre signature', seal: 'Votre cachet' },
     pad: {
       heading: 'Signature',
@@ -753,9 +745,9 @@ export const fr: Catalog = {
     },
     remove: {
       signatureLabel: 'Retirer la signature',
-      signatureTitle: 'Retirer votre signature\u00a0?',
+      signatureTitle: 'Retirer votre signature ?',
       sealLabel: 'Retirer le cachet',
-      sealTitle: 'Retirer votre cachet\u00a0?',
+      sealTitle: 'Retirer votre cachet ?',
       body: 'L’image sera retirée de tous vos téléphones et ne figurera plus sur les nouveaux PDF.',
       confirm: 'Retirer',
     },
@@ -785,15 +777,15 @@ export const fr: Catalog = {
       action: 'Sauvegarder',
       progress: 'Sauvegarde en cours',
       fileName: 'Sauvegarde Siteslip %{date}',
-      questionTitle: 'Avez-vous enregistré la sauvegarde\u00a0?',
+      questionTitle: 'Avez-vous enregistré la sauvegarde ?',
       questionBody:
-        'Elle ne vous protège que si elle est stockée hors de ce téléphone. Gardez-la pour vous\u00a0: elle contient les coordonnées de vos clients.',
+        'Elle ne vous protège que si elle est stockée hors de ce téléphone. Gardez-la pour vous : elle contient les coordonnées de vos clients.',
       saved: 'Oui, c’est fait',
       notSaved: 'Pas enregistrée',
       recorded: 'Sauvegarde enregistrée.',
       failed: 'Sauvegarde impossible. Vos chantiers sont intacts. Réessayez.',
       tooLarge:
-        'Vos données ne tiennent plus dans une sauvegarde de %{limit}\u00a0Mo. Supprimez les chantiers inutiles, puis réessayez.',
+        'Vos données ne tiennent plus dans une sauvegarde de %{limit} Mo. Supprimez les chantiers inutiles, puis réessayez.',
     },
     keepOpen: 'Gardez Siteslip ouvert jusqu’à la fin.',
     shareFailed: 'Impossible de partager le fichier. Réessayez.',
@@ -802,17 +794,17 @@ export const fr: Catalog = {
       hint: 'Choisissez un fichier de sauvegarde Siteslip',
       checking: 'Vérification de la sauvegarde',
       pickerFailed: 'Impossible d’ouvrir le fichier. Téléchargez-le sur ce téléphone, puis réessayez.',
-      reviewTitle: 'Restaurer cette sauvegarde\u00a0?',
+      reviewTitle: 'Restaurer cette sauvegarde ?',
       madeOn: 'Sauvegarde du %{date}',
       inBackup: 'Sauvegarde',
       onPhone: 'Ce téléphone',
       brings: 'Votre profil d’entreprise, vos images, vos clients et vos chantiers seront copiés sur ce téléphone.',
       replaces:
-        'Le profil d’entreprise, les images, les clients et les chantiers de ce téléphone seront remplacés. Une copie en est gardée dans «\u00a0Sauvegarde et export\u00a0».',
+        'Le profil d’entreprise, les images, les clients et les chantiers de ce téléphone seront remplacés. Une copie en est gardée dans « Sauvegarde et export ».',
       localOnly: {
-        one: '%{count} facture de ce téléphone n’est pas dans la sauvegarde. Elle reste dans l’export CSV, mais son chantier sera remplacé\u00a0: ne facturez pas ces travaux deux fois.',
+        one: '%{count} facture de ce téléphone n’est pas dans la sauvegarde. Elle reste dans l’export CSV, mais son chantier sera remplacé : ne facturez pas ces travaux deux fois.',
         other:
-          '%{count} factures de ce téléphone ne sont pas dans la sauvegarde. Elles restent dans l’export CSV, mais leurs chantiers seront remplacés\u00a0: ne facturez pas ces travaux deux fois.',
+          '%{count} factures de ce téléphone ne sont pas dans la sauvegarde. Elles restent dans l’export CSV, mais leurs chantiers seront remplacés : ne facturez pas ces travaux deux fois.',
       },
       sharedNumbers: {
         one: '%{count} numéro désigne une facture ici et une autre dans la sauvegarde. L’export CSV listera les deux.',
@@ -843,7 +835,7 @@ export const fr: Catalog = {
       unchanged: 'Rien n’a été modifié sur ce téléphone.',
       chooseAnother: 'Choisir un autre fichier',
       tooLarge:
-        'Il dépasse %{limit}\u00a0Mo, la taille maximale d’une sauvegarde Siteslip. Choisissez le fichier enregistré par Siteslip.',
+        'Il dépasse %{limit} Mo, la taille maximale d’une sauvegarde Siteslip. Choisissez le fichier enregistré par Siteslip.',
       unreadable:
         'Il n’a pas pu être lu comme du texte. Téléchargez sur ce téléphone le fichier enregistré par Siteslip, puis choisissez-le.',
       empty: 'Il est vide. Téléchargez à nouveau la sauvegarde.',
@@ -853,7 +845,7 @@ export const fr: Catalog = {
         'La sauvegarde est incomplète ou endommagée. Téléchargez-la à nouveau ou choisissez-en une plus ancienne.',
       newerVersion: 'Il provient d’une version plus récente de Siteslip. Mettez l’app à jour, puis réessayez.',
       damaged:
-        'La sauvegarde a été modifiée ou endommagée au niveau de «\u00a0%{location}\u00a0». Choisissez une copie intacte ou une sauvegarde plus ancienne.',
+        'La sauvegarde a été modifiée ou endommagée au niveau de « %{location} ». Choisissez une copie intacte ou une sauvegarde plus ancienne.',
     },
     reminder: 'Certaines factures sont sans sauvegarde depuis 30 jours.',
     csv: {
@@ -868,7 +860,7 @@ export const fr: Catalog = {
       failed: 'Export impossible. Réessayez.',
       fileName: 'Factures du %{startDate} au %{endDate}',
       columns: {
-        invoiceNumber: 'N°\u00a0de facture',
+        invoiceNumber: 'N° de facture',
         status: 'Statut',
         issueDate: 'Date d’émission',
         supplyDate: 'Date de prestation',
@@ -876,7 +868,7 @@ export const fr: Catalog = {
         paidDate: 'Date de paiement',
         clientName: 'Client',
         clientCompany: 'Société',
-        clientTaxNumber: 'N°\u00a0de TVA du client',
+        clientTaxNumber: 'N° de TVA du client',
         title: 'Objet',
         currency: 'Devise',
         subtotal: 'Total HT',
@@ -884,13 +876,12 @@ export const fr: Catalog = {
         total: 'Total TTC',
         depositAmount: 'Acompte',
       },
-      rateColumns: { net: 'Base HT à %{rate}\u00a0%', tax: 'TVA à %{rate}\u00a0%' },
+      rateColumns: { net: 'Base HT à %{rate} %', tax: 'TVA à %{rate} %' },
       statuses: { issued: 'Non payée', paid: 'Acquittée', void: 'Annulée' },
     },
   },
   storage: {
-    diskFull:
-      'Enregistrement impossible\u00a0: le stockage de votre téléphone est plein. Libérez de l’espace et réessayez.',
+    diskFull: 'Enregistrement impossible : le stockage de votre téléphone est plein. Libérez de l’espace et réessayez.',
     renderError: {
       title: 'Impossible d’afficher cet écran',
       body: 'Vos chantiers et factures sont en sécurité sur ce téléphone.',
@@ -909,7 +900,7 @@ export const fr: Catalog = {
         body: 'Réessayez ou redémarrez votre téléphone. Si cela ne suffit pas, installez la dernière mise à jour de Siteslip.',
       },
       keepApp:
-        'Rien n’a été supprimé. Ne désinstallez pas Siteslip et n’effacez pas ses données\u00a0: vous perdriez vos chantiers.',
+        'Rien n’a été supprimé. Ne désinstallez pas Siteslip et n’effacez pas ses données : vous perdriez vos chantiers.',
     },
   },
 };

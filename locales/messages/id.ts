@@ -25,12 +25,8 @@ export const id: Catalog = {
     search: 'Cari',
     tryAgain: 'Coba lagi',
     undo: 'Urungkan',
-    tabs: {
-      jobs: 'Pekerjaan',
-      clients: 'Klien',
-      dashboard: 'Dasbor',
-      settings: 'Pengaturan',
-    },
+    unreadableImage: 'Gambar tidak terbaca. Tidak ada yang berubah. Pilih gambar lain.',
+    tabs: { jobs: 'Pekerjaan', clients: 'Klien', dashboard: 'Dasbor', settings: 'Pengaturan' },
     notFound: {
       title: 'Ini sudah tidak ada',
       body: 'Mungkin sudah dihapus, atau tautannya tidak berlaku lagi.',
@@ -73,9 +69,7 @@ export const id: Catalog = {
     ambiguousNumber: 'Maksud Anda %{integer} atau %{fraction}? Ketik seperti itu.',
     notPositive: 'Masukkan angka lebih dari 0.',
     noDecimals: 'Masukkan jumlah bulat. Mata uang ini tidak memakai desimal.',
-    tooManyDecimals: {
-      other: 'Gunakan maksimal %{count} angka desimal.',
-    },
+    tooManyDecimals: { other: 'Gunakan maksimal %{count} angka desimal.' },
     tooManyDigits: 'Gunakan maksimal %{max} digit.',
     integerRange: 'Masukkan bilangan bulat dari %{min} sampai %{max}.',
     percentRange: 'Masukkan persentase dari 0 sampai 100.',
@@ -109,12 +103,8 @@ export const id: Catalog = {
       wrongCode: 'Kode salah. Cek email terbaru, lalu masukkan lagi.',
       expiredCode: 'Kode sudah kedaluwarsa. Kirim kode baru.',
       tooManyAttempts: 'Terlalu sering salah. Kirim kode baru.',
-      rateLimitedMinutes: {
-        other: 'Terlalu banyak permintaan. Coba lagi dalam %{count} menit.',
-      },
-      rateLimitedHours: {
-        other: 'Terlalu banyak permintaan. Coba lagi dalam %{count} jam.',
-      },
+      rateLimitedMinutes: { other: 'Terlalu banyak permintaan. Coba lagi dalam %{count} menit.' },
+      rateLimitedHours: { other: 'Terlalu banyak permintaan. Coba lagi dalam %{count} jam.' },
       mailUnavailable: 'Email gagal dikirim. Periksa alamatnya, atau coba beberapa menit lagi.',
       serverUnavailable: 'Siteslip tidak merespons. Periksa koneksi, lalu coba lagi.',
       notStored: 'Ponsel ini gagal menyimpan info masuk Anda. Kosongkan sebagian ruang, lalu kirim kode baru.',
@@ -198,16 +188,11 @@ export const id: Catalog = {
       choose: 'Pilih gambar lain',
       remove: 'Hapus logo',
       hint: 'Dicetak di bagian atas dokumen',
-      unreadable: 'Gambar tidak terbaca. Pilih gambar lain.',
     },
   },
   settings: {
     profileSubtitle: 'Profil usaha · %{currency}',
-    sections: {
-      documents: 'Dokumen',
-      app: 'Aplikasi',
-      account: 'Akun',
-    },
+    sections: { documents: 'Dokumen', app: 'Aplikasi', account: 'Akun' },
     signature: 'Tanda tangan & stempel',
     language: {
       title: 'Bahasa',
@@ -217,12 +202,7 @@ export const id: Catalog = {
       clearOverride: 'Gunakan bahasa aplikasi',
       keepOverride: 'Tetap %{language}',
     },
-    appearance: {
-      title: 'Tampilan',
-      system: 'Sistem',
-      light: 'Terang',
-      dark: 'Gelap',
-    },
+    appearance: { title: 'Tampilan', system: 'Sistem', light: 'Terang', dark: 'Gelap' },
     numbering: {
       title: 'Penomoran',
       estimate: 'Penawaran',
@@ -235,11 +215,7 @@ export const id: Catalog = {
       notice: 'Nomor dokumen yang sudah terbit tidak berubah. Nomor yang sudah dipakai akan dilewati.',
       saved: 'Disimpan. Nomor berikutnya adalah %{estimate} dan %{invoice}.',
     },
-    subscription: {
-      title: 'Langganan',
-      free: 'Gratis',
-      until: 'Sampai %{date}',
-    },
+    subscription: { title: 'Langganan', free: 'Gratis', until: 'Sampai %{date}' },
     signOut: 'Keluar',
     deleteAccount: 'Hapus akun',
     version: 'Siteslip %{version}',
@@ -251,10 +227,7 @@ export const id: Catalog = {
       signature: 'Perubahan tanda tangan gagal disimpan ke akun Anda, jadi tidak akan muncul di ponsel lain.',
       seal: 'Perubahan stempel gagal disimpan ke akun Anda, jadi tidak akan muncul di ponsel lain.',
     },
-    backup: {
-      title: 'Cadangkan dulu',
-      body: 'Faktur mungkin perlu disimpan bertahun-tahun.',
-    },
+    backup: { title: 'Cadangkan dulu', body: 'Faktur mungkin perlu disimpan bertahun-tahun.' },
     eraseWarning: 'Pekerjaan, klien, dan faktur yang belum dicadangkan akan hilang. Ini tidak bisa diurungkan.',
     erased: 'Akun Anda telah dihapus.',
     eraseFailed: 'Data di ponsel ini gagal dihapus. Kosongkan sebagian ruang, lalu coba lagi.',
@@ -337,9 +310,7 @@ export const id: Catalog = {
       heading: 'Uang muka, tempo, dan mata uang',
       deposit: 'Uang muka diterima',
       terms: 'Tempo faktur (hari)',
-      termsHint: {
-        other: 'Kosongkan untuk memakai tempo biasa Anda, %{count} hari.',
-      },
+      termsHint: { other: 'Kosongkan untuk memakai tempo biasa Anda, %{count} hari.' },
       taxNote: 'Catatan pajak',
       taxNoteHint: 'Dicetak bersama total, misalnya alasan tidak dikenai pajak.',
       currency: 'Mata uang',
@@ -378,14 +349,9 @@ export const id: Catalog = {
       changesNotSent: 'Perubahan belum dikirim',
       invoiceNotSent: 'Faktur belum dikirim',
       invoiceSent: 'Faktur terkirim',
-      overdue: {
-        other: 'Telat %{count} hari',
-      },
+      overdue: { other: 'Telat %{count} hari' },
     },
-    empty: {
-      title: 'Belum ada pekerjaan.',
-      body: 'Ketuk “Pekerjaan baru” saat tiba di lokasi.',
-    },
+    empty: { title: 'Belum ada pekerjaan.', body: 'Ketuk “Pekerjaan baru” saat tiba di lokasi.' },
     noResults: {
       title: 'Tidak ada pekerjaan yang cocok',
       searchBody: 'Coba nama pekerjaan, klien, alamat lokasi, atau nomor dokumen.',
@@ -405,10 +371,7 @@ export const id: Catalog = {
       cancel: 'Batalkan pekerjaan',
       delete: 'Hapus pekerjaan',
     },
-    contact: {
-      call: 'Telepon %{phone}',
-      email: 'Kirim email ke %{email}',
-    },
+    contact: { call: 'Telepon %{phone}', email: 'Kirim email ke %{email}' },
     timeline: {
       draft: 'Draf',
       sent: 'Terkirim',
@@ -435,11 +398,7 @@ export const id: Catalog = {
       issuedOn: 'Terbit %{date}',
       void: 'Batal',
     },
-    items: {
-      title: 'Item',
-      add: 'Tambah item',
-      discount: 'Diskon %{discount}',
-    },
+    items: { title: 'Item', add: 'Tambah item', discount: 'Diskon %{discount}' },
     totals: {
       subtotal: 'Subtotal',
       tax: 'PPN',
@@ -497,35 +456,20 @@ export const id: Catalog = {
     keepJob: 'Pertahankan pekerjaan',
   },
   preview: {
-    documentLabel: {
-      estimate: 'Pratinjau penawaran',
-      invoice: 'Pratinjau faktur',
-    },
-    share: {
-      estimate: 'Bagikan penawaran',
-      invoice: 'Bagikan faktur',
-    },
+    documentLabel: { estimate: 'Pratinjau penawaran', invoice: 'Pratinjau faktur' },
+    share: { estimate: 'Bagikan penawaran', invoice: 'Bagikan faktur' },
     pdfFailed: 'Gagal membuat PDF. Coba lagi.',
     shareSheetFailed: 'Gagal membuka menu berbagi. Coba lagi.',
     formatLabel: 'Format',
     lockedFormat: '%{format}, terkunci, khusus Siteslip Pro',
-    language: {
-      title: 'Bahasa dokumen',
-      default: 'Ikuti pengaturan saya',
-    },
-    caption: {
-      draft: 'Draf',
-      validUntil: 'Berlaku sampai %{date}',
-      expiredOn: 'Kedaluwarsa %{date}',
-    },
+    language: { title: 'Bahasa dokumen', default: 'Ikuti pengaturan saya' },
+    caption: { draft: 'Draf', validUntil: 'Berlaku sampai %{date}', expiredOn: 'Kedaluwarsa %{date}' },
     dates: {
       issued: 'Terbit',
       terms: 'Tempo',
       due: 'Jatuh tempo',
       supplied: 'Tanggal selesai',
-      dayCount: {
-        other: '%{count} hari',
-      },
+      dayCount: { other: '%{count} hari' },
       onReceipt: 'Saat diterima',
     },
     terms: {
@@ -573,17 +517,11 @@ export const id: Catalog = {
     name: 'Siteslip Pro',
     getPro: 'Dapatkan Siteslip Pro',
     plan: 'Paket',
-    periods: {
-      yearly: 'Tahunan',
-      monthly: 'Bulanan',
-    },
+    periods: { yearly: 'Tahunan', monthly: 'Bulanan' },
     saving: 'Hemat %{percent}',
     loadingPrices: 'Mengambil harga dari toko aplikasi',
     subscribe: 'Berlangganan',
-    subscribeFor: {
-      yearly: 'Berlangganan %{price} per tahun',
-      monthly: 'Berlangganan %{price} per bulan',
-    },
+    subscribeFor: { yearly: 'Berlangganan %{price} per tahun', monthly: 'Berlangganan %{price} per bulan' },
     renewalTerms: 'Diperpanjang otomatis sampai Anda membatalkannya di toko aplikasi.',
     restore: 'Pulihkan pembelian',
     checkAgain: 'Periksa lagi',
@@ -593,18 +531,12 @@ export const id: Catalog = {
         title: 'Muat semua pekerjaan',
         body: 'Anda punya %{activeCount} dari %{limit} pekerjaan aktif. Siteslip Pro menghapus batasnya.',
       },
-      format: {
-        title: 'Semua format',
-        body: 'Format itu dan semua format lain tersedia di Siteslip Pro.',
-      },
+      format: { title: 'Semua format', body: 'Format itu dan semua format lain tersedia di Siteslip Pro.' },
       clients: {
         title: 'Ketik klien sekali saja',
         body: 'Siteslip Pro menyimpan klien Anda untuk pekerjaan berikutnya.',
       },
-      dashboard: {
-        title: 'Pantau keuangan Anda',
-        body: 'Siteslip Pro menampilkan pendapatan dan piutang Anda.',
-      },
+      dashboard: { title: 'Pantau keuangan Anda', body: 'Siteslip Pro menampilkan pendapatan dan piutang Anda.' },
       signature: {
         title: 'Lengkap dengan stempel',
         body: 'Siteslip Pro membubuhkan tanda tangan dan stempel Anda di dokumen.',
@@ -630,10 +562,7 @@ export const id: Catalog = {
         title: 'Toko aplikasi tidak tersedia',
         body: 'Saat ini Anda tidak bisa berlangganan di ponsel ini. Paket gratis tetap bisa dipakai.',
       },
-      failed: {
-        title: 'Harga gagal dimuat',
-        body: 'Toko aplikasi tidak merespons. Coba sebentar lagi.',
-      },
+      failed: { title: 'Harga gagal dimuat', body: 'Toko aplikasi tidak merespons. Coba sebentar lagi.' },
     },
     outcomes: {
       activated: 'Siteslip Pro sudah aktif.',
@@ -666,14 +595,8 @@ export const id: Catalog = {
     subscription: {
       title: 'Langganan',
       freePlan: 'Paket gratis',
-      free: {
-        badge: 'Paket saat ini',
-        body: 'Hingga %{limit} pekerjaan aktif, dengan penawaran dan faktur lengkap.',
-      },
-      active: {
-        badge: 'Aktif',
-        body: 'Semua fitur terbuka, juga saat offline.',
-      },
+      free: { badge: 'Paket saat ini', body: 'Hingga %{limit} pekerjaan aktif, dengan penawaran dan faktur lengkap.' },
+      active: { badge: 'Aktif', body: 'Semua fitur terbuka, juga saat offline.' },
       unconfirmed: {
         badge: 'Belum dikonfirmasi',
         body: 'Pro aktif lagi begitu perpanjangan dikonfirmasi. Tidak ada yang dihapus.',
@@ -696,9 +619,7 @@ export const id: Catalog = {
     editClient: 'Edit klien',
     save: 'Simpan klien',
     saved: 'Klien disimpan.',
-    jobCount: {
-      other: '%{count} pekerjaan',
-    },
+    jobCount: { other: '%{count} pekerjaan' },
     dueBadge: 'Piutang %{amount}',
     amountDue: 'Piutang',
     nothingDue: 'Tidak ada piutang',
@@ -727,15 +648,10 @@ export const id: Catalog = {
       action: 'Hapus klien',
       title: 'Hapus %{name}?',
       body: 'Klien dihapus dari daftar Anda. Ini tidak bisa diurungkan.',
-      bodyWithJobs: {
-        other: '%{count} pekerjaannya tetap ada, lengkap dengan nama klien. Ini tidak bisa diurungkan.',
-      },
+      bodyWithJobs: { other: '%{count} pekerjaannya tetap ada, lengkap dengan nama klien. Ini tidak bisa diurungkan.' },
       done: 'Klien dihapus.',
     },
-    empty: {
-      title: 'Belum ada klien.',
-      body: 'Tambahkan klien, atau impor dari kontak Anda.',
-    },
+    empty: { title: 'Belum ada klien.', body: 'Tambahkan klien, atau impor dari kontak Anda.' },
     noResults: {
       title: 'Klien tidak ditemukan',
       body: 'Coba nama, perusahaan, email, nomor telepon, atau alamat.',
@@ -749,21 +665,9 @@ export const id: Catalog = {
   },
   dashboard: {
     period: 'Periode',
-    units: {
-      month: 'Bulan',
-      quarter: 'Kuartal',
-      year: 'Tahun',
-    },
-    previous: {
-      month: 'Bulan sebelumnya',
-      quarter: 'Kuartal sebelumnya',
-      year: 'Tahun sebelumnya',
-    },
-    next: {
-      month: 'Bulan berikutnya',
-      quarter: 'Kuartal berikutnya',
-      year: 'Tahun berikutnya',
-    },
+    units: { month: 'Bulan', quarter: 'Kuartal', year: 'Tahun' },
+    previous: { month: 'Bulan sebelumnya', quarter: 'Kuartal sebelumnya', year: 'Tahun sebelumnya' },
+    next: { month: 'Bulan berikutnya', quarter: 'Kuartal berikutnya', year: 'Tahun berikutnya' },
     quarterTitle: 'Kuartal %{quarter} %{year}',
     yearTitle: '%{year}',
     revenueInvoiced: 'Pendapatan ditagih',
@@ -775,9 +679,7 @@ export const id: Catalog = {
     monthByMonth: 'Per bulan',
     monthDescription: '%{month}: ditagih %{invoiced}, lunas %{paid}, piutang %{outstanding}',
     monthSplit: 'Lunas %{paid}, piutang %{outstanding}',
-    otherCurrencies: {
-      other: 'Jumlah dalam %{currency}. %{count} pekerjaan dalam mata uang lain tidak dihitung.',
-    },
+    otherCurrencies: { other: 'Jumlah dalam %{currency}. %{count} pekerjaan dalam mata uang lain tidak dihitung.' },
     empty: {
       title: 'Selesaikan pekerjaan untuk melihat pendapatan.',
       body: 'Tagihan dan pembayaran Anda dijumlahkan di sini.',
@@ -791,11 +693,7 @@ export const id: Catalog = {
   },
   signature: {
     title: 'Tanda tangan & stempel',
-    unreadableImage: 'Gambar tidak terbaca. Tidak ada yang berubah. Pilih gambar lain.',
-    savedImage: {
-      signature: 'Tanda tangan Anda',
-      seal: 'Stempel Anda',
-    },
+    savedImage: { signature: 'Tanda tangan Anda', seal: 'Stempel Anda' },
     pad: {
       heading: 'Tanda tangan',
       label: 'Area tanda tangan. Buat tanda tangan dengan jari.',
@@ -847,11 +745,7 @@ export const id: Catalog = {
       last: 'Cadangan terakhir',
       body: 'Pekerjaan dan faktur Anda hanya ada di ponsel ini. Simpan cadangan di tempat lain, seperti cloud atau email.',
     },
-    counts: {
-      jobCount: 'Pekerjaan',
-      invoiceCount: 'Faktur',
-      clientCount: 'Klien',
-    },
+    counts: { jobCount: 'Pekerjaan', invoiceCount: 'Faktur', clientCount: 'Klien' },
     create: {
       action: 'Cadangkan sekarang',
       progress: 'Membuat cadangan',
@@ -902,9 +796,7 @@ export const id: Catalog = {
     },
     copies: {
       title: 'Data yang diganti pada %{date}',
-      jobs: {
-        other: '%{count} pekerjaan',
-      },
+      jobs: { other: '%{count} pekerjaan' },
       hint: 'Setiap pemulihan menyimpan salinan data yang diganti. Ketuk salah satu untuk mengembalikannya. Hanya %{limit} salinan terakhir yang disimpan.',
     },
     refusals: {
@@ -950,23 +842,13 @@ export const id: Catalog = {
         total: 'Total',
         depositAmount: 'Uang muka',
       },
-      rateColumns: {
-        net: 'Dasar pengenaan %{rate}%',
-        tax: 'PPN %{rate}%',
-      },
-      statuses: {
-        issued: 'Belum lunas',
-        paid: 'Lunas',
-        void: 'Batal',
-      },
+      rateColumns: { net: 'Dasar pengenaan %{rate}%', tax: 'PPN %{rate}%' },
+      statuses: { issued: 'Belum lunas', paid: 'Lunas', void: 'Batal' },
     },
   },
   storage: {
     diskFull: 'Gagal menyimpan karena penyimpanan ponsel penuh. Kosongkan sebagian ruang, lalu coba lagi.',
-    renderError: {
-      title: 'Layar ini gagal ditampilkan',
-      body: 'Pekerjaan dan faktur Anda aman di ponsel ini.',
-    },
+    renderError: { title: 'Layar ini gagal ditampilkan', body: 'Pekerjaan dan faktur Anda aman di ponsel ini.' },
     openError: {
       diskFull: {
         title: 'Penyimpanan ponsel penuh',

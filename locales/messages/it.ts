@@ -25,6 +25,7 @@ export const it: Catalog = {
     search: 'Cerca',
     tryAgain: 'Riprova',
     undo: 'Annulla',
+    unreadableImage: 'Impossibile leggere l’immagine. Non è stato modificato nulla. Scegline un’altra.',
     tabs: { jobs: 'Lavori', clients: 'Clienti', dashboard: 'Riepilogo', settings: 'Impostazioni' },
     notFound: {
       title: 'Non è più disponibile',
@@ -193,7 +194,6 @@ export const it: Catalog = {
       choose: 'Scegli un’altra immagine',
       remove: 'Rimuovi logo',
       hint: 'Stampato in alto sui tuoi documenti',
-      unreadable: 'Impossibile leggere l’immagine. Scegline un’altra.',
     },
   },
   settings: {
@@ -714,7 +714,6 @@ export const it: Catalog = {
   },
   signature: {
     title: 'Firma e timbro',
-    unreadableImage: 'Impossibile leggere l’immagine. Non è stato modificato nulla. Scegline un’altra.',
     savedImage: { signature: 'La tua firma', seal: 'Il tuo timbro' },
     pad: {
       heading: 'Firma',

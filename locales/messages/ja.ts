@@ -25,6 +25,7 @@ export const ja: Catalog = {
     search: '検索',
     tryAgain: '再試行',
     undo: '元に戻す',
+    unreadableImage: '画像を読み込めませんでした。データは変更されていません。別の画像を選んでください。',
     tabs: { jobs: '案件', clients: '顧客', dashboard: '売上', settings: '設定' },
     notFound: { title: '見つかりません', body: '削除されたか、リンクが古い可能性があります。', action: '案件一覧へ' },
     formats: {
@@ -177,7 +178,6 @@ export const ja: Catalog = {
       choose: '別の画像を選択',
       remove: 'ロゴを削除',
       hint: '書類の上部に入ります',
-      unreadable: '画像を読み込めませんでした。別の画像を選んでください。',
     },
   },
   settings: {
@@ -671,7 +671,6 @@ export const ja: Catalog = {
   },
   signature: {
     title: '署名・印影',
-    unreadableImage: '画像を読み込めませんでした。データは変更されていません。別の画像を選んでください。',
     savedImage: { signature: '保存済みの署名', seal: '保存済みの印影' },
     pad: {
       heading: '署名',

@@ -25,12 +25,8 @@ export const ko: Catalog = {
     search: '검색',
     tryAgain: '다시 시도',
     undo: '실행 취소',
-    tabs: {
-      jobs: '작업',
-      clients: '고객',
-      dashboard: '매출',
-      settings: '설정',
-    },
+    unreadableImage: '이미지를 읽지 못했습니다. 변경된 내용은 없습니다. 다른 이미지를 선택하세요.',
+    tabs: { jobs: '작업', clients: '고객', dashboard: '매출', settings: '설정' },
     notFound: {
       title: '찾을 수 없는 항목입니다',
       body: '삭제되었거나 오래된 링크일 수 있습니다.',
@@ -73,9 +69,7 @@ export const ko: Catalog = {
     ambiguousNumber: '%{integer}, %{fraction} 중 어느 쪽인가요? 맞는 형태로 입력하세요.',
     notPositive: '0보다 큰 숫자를 입력하세요.',
     noDecimals: '소수점 없이 입력하세요. 이 통화는 소수 단위가 없습니다.',
-    tooManyDecimals: {
-      other: '소수점 이하 %{count}자리까지 입력하세요.',
-    },
+    tooManyDecimals: { other: '소수점 이하 %{count}자리까지 입력하세요.' },
     tooManyDigits: '최대 %{max}자리까지 입력하세요.',
     integerRange: '%{min}부터 %{max}까지의 정수를 입력하세요.',
     percentRange: '0부터 100까지의 비율을 입력하세요.',
@@ -109,12 +103,8 @@ export const ko: Catalog = {
       wrongCode: '인증번호가 맞지 않습니다. 가장 최근 메일을 확인하고 다시 입력하세요.',
       expiredCode: '인증번호가 만료되었습니다. 새 인증번호를 받으세요.',
       tooManyAttempts: '여러 번 잘못 입력했습니다. 새 인증번호를 받으세요.',
-      rateLimitedMinutes: {
-        other: '요청이 너무 많습니다. %{count}분 후에 다시 시도하세요.',
-      },
-      rateLimitedHours: {
-        other: '요청이 너무 많습니다. %{count}시간 후에 다시 시도하세요.',
-      },
+      rateLimitedMinutes: { other: '요청이 너무 많습니다. %{count}분 후에 다시 시도하세요.' },
+      rateLimitedHours: { other: '요청이 너무 많습니다. %{count}시간 후에 다시 시도하세요.' },
       mailUnavailable: '메일을 보내지 못했습니다. 주소를 확인하거나 몇 분 후에 다시 시도하세요.',
       serverUnavailable: 'Siteslip이 응답하지 않습니다. 연결을 확인하고 다시 시도하세요.',
       notStored: '휴대폰에 로그인 정보를 저장하지 못했습니다. 저장 공간을 확보한 후 새 인증번호를 받으세요.',
@@ -149,12 +139,7 @@ export const ko: Catalog = {
         '번호가 중복되지 않도록 다음 번호를 입력하세요. 다른 휴대폰도 계속 쓴다면 이 휴대폰에는 다른 접두어를 지정하세요.',
       continue: '계속',
     },
-    sections: {
-      contact: '주소 및 연락처',
-      tax: '세금 정보',
-      payment: '입금 및 기한',
-      documents: '문서',
-    },
+    sections: { contact: '주소 및 연락처', tax: '세금 정보', payment: '입금 및 기한', documents: '문서' },
     fields: {
       name: '상호',
       country: '국가',
@@ -197,16 +182,11 @@ export const ko: Catalog = {
       choose: '다른 이미지 선택',
       remove: '로고 삭제',
       hint: '문서 상단에 표시됩니다',
-      unreadable: '이미지를 읽지 못했습니다. 다른 이미지를 선택하세요.',
     },
   },
   settings: {
     profileSubtitle: '사업자 정보 · %{currency}',
-    sections: {
-      documents: '문서',
-      app: '앱',
-      account: '계정',
-    },
+    sections: { documents: '문서', app: '앱', account: '계정' },
     signature: '서명 및 도장',
     language: {
       title: '언어',
@@ -216,12 +196,7 @@ export const ko: Catalog = {
       clearOverride: '앱 언어 사용',
       keepOverride: '%{language} 유지',
     },
-    appearance: {
-      title: '화면 모드',
-      system: '시스템',
-      light: '라이트',
-      dark: '다크',
-    },
+    appearance: { title: '화면 모드', system: '시스템', light: '라이트', dark: '다크' },
     numbering: {
       title: '문서 번호',
       estimate: '견적서',
@@ -234,11 +209,7 @@ export const ko: Catalog = {
       notice: '이미 발행한 문서의 번호는 바뀌지 않습니다. 사용한 번호는 건너뜁니다.',
       saved: '저장했습니다. 다음 번호는 %{estimate}, %{invoice}입니다.',
     },
-    subscription: {
-      title: '구독',
-      free: '무료',
-      until: '%{date}까지',
-    },
+    subscription: { title: '구독', free: '무료', until: '%{date}까지' },
     signOut: '로그아웃',
     deleteAccount: '계정 삭제',
     version: 'Siteslip %{version}',
@@ -250,10 +221,7 @@ export const ko: Catalog = {
       signature: '서명 변경 사항을 계정에 저장하지 못해 다른 휴대폰에는 반영되지 않습니다.',
       seal: '도장 변경 사항을 계정에 저장하지 못해 다른 휴대폰에는 반영되지 않습니다.',
     },
-    backup: {
-      title: '먼저 백업하세요',
-      body: '청구서는 몇 년간 보관해야 할 수 있습니다.',
-    },
+    backup: { title: '먼저 백업하세요', body: '청구서는 몇 년간 보관해야 할 수 있습니다.' },
     eraseWarning: '백업하지 않은 작업, 고객, 청구서는 사라집니다. 되돌릴 수 없습니다.',
     erased: '계정이 삭제되었습니다.',
     eraseFailed: '이 휴대폰의 데이터를 지우지 못했습니다. 저장 공간을 확보한 후 다시 시도하세요.',
@@ -336,9 +304,7 @@ export const ko: Catalog = {
       heading: '선수금, 기한, 통화',
       deposit: '받은 선수금',
       terms: '청구서 지급 기한(일)',
-      termsHint: {
-        other: '비워 두면 기본 기한인 %{count}일이 적용됩니다.',
-      },
+      termsHint: { other: '비워 두면 기본 기한인 %{count}일이 적용됩니다.' },
       taxNote: '세금 안내 문구',
       taxNoteHint: '면세 사유 등, 합계와 함께 표시됩니다.',
       currency: '통화',
@@ -377,14 +343,9 @@ export const ko: Catalog = {
       changesNotSent: '변경 사항 미발송',
       invoiceNotSent: '청구서 미발송',
       invoiceSent: '청구서 발송',
-      overdue: {
-        other: '%{count}일 연체',
-      },
+      overdue: { other: '%{count}일 연체' },
     },
-    empty: {
-      title: '아직 작업이 없습니다.',
-      body: '현장에 도착하면 ‘새 작업’을 누르세요.',
-    },
+    empty: { title: '아직 작업이 없습니다.', body: '현장에 도착하면 ‘새 작업’을 누르세요.' },
     noResults: {
       title: '일치하는 작업이 없습니다',
       searchBody: '작업명, 고객, 작업 장소, 문서 번호로 검색해 보세요.',
@@ -404,10 +365,7 @@ export const ko: Catalog = {
       cancel: '작업 취소',
       delete: '작업 삭제',
     },
-    contact: {
-      call: '전화 걸기: %{phone}',
-      email: '이메일 보내기: %{email}',
-    },
+    contact: { call: '전화 걸기: %{phone}', email: '이메일 보내기: %{email}' },
     timeline: {
       draft: '초안',
       sent: '발송',
@@ -434,11 +392,7 @@ export const ko: Catalog = {
       issuedOn: '%{date} 발행',
       void: '무효',
     },
-    items: {
-      title: '품목',
-      add: '품목 추가',
-      discount: '%{discount} 할인',
-    },
+    items: { title: '품목', add: '품목 추가', discount: '%{discount} 할인' },
     totals: {
       subtotal: '소계',
       tax: '부가세',
@@ -457,9 +411,7 @@ export const ko: Catalog = {
     notes: '고객에게 표시할 비고',
     complete: {
       title: '완료 처리할까요?',
-      body: {
-        other: '같은 품목 %{count}개로 청구서를 만듭니다. 이후에는 작업을 다시 열어야 편집할 수 있습니다.',
-      },
+      body: { other: '같은 품목 %{count}개로 청구서를 만듭니다. 이후에는 작업을 다시 열어야 편집할 수 있습니다.' },
       invoice: '청구서',
       due: '지급 기한',
       confirm: '청구서 만들기',
@@ -495,42 +447,23 @@ export const ko: Catalog = {
     keepJob: '작업 유지',
   },
   preview: {
-    documentLabel: {
-      estimate: '견적서 미리보기',
-      invoice: '청구서 미리보기',
-    },
-    share: {
-      estimate: '견적서 공유',
-      invoice: '청구서 공유',
-    },
+    documentLabel: { estimate: '견적서 미리보기', invoice: '청구서 미리보기' },
+    share: { estimate: '견적서 공유', invoice: '청구서 공유' },
     pdfFailed: 'PDF를 만들지 못했습니다. 다시 시도하세요.',
     shareSheetFailed: '공유 화면을 열지 못했습니다. 다시 시도하세요.',
     formatLabel: '양식',
     lockedFormat: '%{format}, 잠김, Siteslip Pro 전용',
-    language: {
-      title: '문서 언어',
-      default: '내 설정과 동일',
-    },
-    caption: {
-      draft: '초안',
-      validUntil: '%{date}까지 유효',
-      expiredOn: '%{date} 만료',
-    },
+    language: { title: '문서 언어', default: '내 설정과 동일' },
+    caption: { draft: '초안', validUntil: '%{date}까지 유효', expiredOn: '%{date} 만료' },
     dates: {
       issued: '발행일',
       terms: '지급 조건',
       due: '지급 기한',
       supplied: '공급일',
-      dayCount: {
-        other: '%{count}일',
-      },
+      dayCount: { other: '%{count}일' },
       onReceipt: '수령 즉시',
     },
-    terms: {
-      title: '지급 조건',
-      days: '지급 기한(일)',
-      hint: '발행일 기준 0일부터 %{max}일까지 정할 수 있습니다.',
-    },
+    terms: { title: '지급 조건', days: '지급 기한(일)', hint: '발행일 기준 0일부터 %{max}일까지 정할 수 있습니다.' },
     notices: {
       void: '작업을 다시 열어 무효가 된 청구서입니다.',
       paid: '%{date}에 입금되었습니다.',
@@ -571,17 +504,11 @@ export const ko: Catalog = {
     name: 'Siteslip Pro',
     getPro: 'Siteslip Pro 시작하기',
     plan: '요금제',
-    periods: {
-      yearly: '연간',
-      monthly: '월간',
-    },
+    periods: { yearly: '연간', monthly: '월간' },
     saving: '%{percent} 절약',
     loadingPrices: '스토어에서 가격을 불러오는 중',
     subscribe: '구독하기',
-    subscribeFor: {
-      yearly: '연 %{price}에 구독하기',
-      monthly: '월 %{price}에 구독하기',
-    },
+    subscribeFor: { yearly: '연 %{price}에 구독하기', monthly: '월 %{price}에 구독하기' },
     renewalTerms: '스토어에서 해지할 때까지 자동 갱신됩니다.',
     restore: '구매 복원',
     checkAgain: '다시 확인',
@@ -595,22 +522,10 @@ export const ko: Catalog = {
         title: '모든 양식을 자유롭게',
         body: 'Siteslip Pro에서는 이 양식을 비롯한 모든 양식을 쓸 수 있습니다.',
       },
-      clients: {
-        title: '고객 입력은 한 번만',
-        body: 'Siteslip Pro에 고객을 저장해 두고 다음 작업에 바로 쓰세요.',
-      },
-      dashboard: {
-        title: '매출을 한눈에',
-        body: 'Siteslip Pro로 번 돈과 받을 돈을 확인하세요.',
-      },
-      signature: {
-        title: '서명과 도장까지',
-        body: 'Siteslip Pro가 문서에 서명과 도장을 넣어 드립니다.',
-      },
-      settings: {
-        title: 'Siteslip Pro',
-        body: '구독 하나로 작업과 양식은 더 많이, 입력은 더 적게.',
-      },
+      clients: { title: '고객 입력은 한 번만', body: 'Siteslip Pro에 고객을 저장해 두고 다음 작업에 바로 쓰세요.' },
+      dashboard: { title: '매출을 한눈에', body: 'Siteslip Pro로 번 돈과 받을 돈을 확인하세요.' },
+      signature: { title: '서명과 도장까지', body: 'Siteslip Pro가 문서에 서명과 도장을 넣어 드립니다.' },
+      settings: { title: 'Siteslip Pro', body: '구독 하나로 작업과 양식은 더 많이, 입력은 더 적게.' },
     },
     benefits: {
       jobLimit: '작업 무제한',
@@ -628,10 +543,7 @@ export const ko: Catalog = {
         title: '스토어를 이용할 수 없습니다',
         body: '지금은 이 휴대폰에서 구독할 수 없습니다. 무료 요금제는 계속 이용할 수 있습니다.',
       },
-      failed: {
-        title: '가격을 불러오지 못했습니다',
-        body: '스토어가 응답하지 않습니다. 잠시 후 다시 시도하세요.',
-      },
+      failed: { title: '가격을 불러오지 못했습니다', body: '스토어가 응답하지 않습니다. 잠시 후 다시 시도하세요.' },
     },
     outcomes: {
       activated: 'Siteslip Pro가 활성화되었습니다.',
@@ -655,22 +567,12 @@ export const ko: Catalog = {
       signInRequired: '갱신을 확인하려면 다시 로그인하세요.',
       unavailable: '갱신이 아직 확인되지 않았습니다. Siteslip이 계속 확인합니다.',
     },
-    alreadyPro: {
-      title: 'Siteslip Pro 이용 중',
-      body: '이미 모든 기능을 쓸 수 있습니다.',
-      action: '구독 보기',
-    },
+    alreadyPro: { title: 'Siteslip Pro 이용 중', body: '이미 모든 기능을 쓸 수 있습니다.', action: '구독 보기' },
     subscription: {
       title: '구독',
       freePlan: '무료 요금제',
-      free: {
-        badge: '현재 요금제',
-        body: '활성 작업 최대 %{limit}건. 견적서와 청구서도 온전히 만들 수 있습니다.',
-      },
-      active: {
-        badge: '이용 중',
-        body: '오프라인에서도 모든 기능을 쓸 수 있습니다.',
-      },
+      free: { badge: '현재 요금제', body: '활성 작업 최대 %{limit}건. 견적서와 청구서도 온전히 만들 수 있습니다.' },
+      active: { badge: '이용 중', body: '오프라인에서도 모든 기능을 쓸 수 있습니다.' },
       unconfirmed: {
         badge: '확인 대기',
         body: '갱신이 확인되면 바로 Pro를 다시 쓸 수 있습니다. 삭제된 것은 없습니다.',
@@ -693,9 +595,7 @@ export const ko: Catalog = {
     editClient: '고객 편집',
     save: '고객 저장',
     saved: '고객을 저장했습니다.',
-    jobCount: {
-      other: '작업 %{count}건',
-    },
+    jobCount: { other: '작업 %{count}건' },
     dueBadge: '미수금 %{amount}',
     amountDue: '미수금',
     nothingDue: '미수금 없음',
@@ -724,15 +624,10 @@ export const ko: Catalog = {
       action: '고객 삭제',
       title: '%{name} 고객을 삭제할까요?',
       body: '고객이 목록에서 삭제됩니다. 되돌릴 수 없습니다.',
-      bodyWithJobs: {
-        other: '이 고객의 작업 %{count}건은 고객명과 함께 남습니다. 삭제는 되돌릴 수 없습니다.',
-      },
+      bodyWithJobs: { other: '이 고객의 작업 %{count}건은 고객명과 함께 남습니다. 삭제는 되돌릴 수 없습니다.' },
       done: '고객을 삭제했습니다.',
     },
-    empty: {
-      title: '아직 고객이 없습니다.',
-      body: '직접 추가하거나 연락처에서 가져오세요.',
-    },
+    empty: { title: '아직 고객이 없습니다.', body: '직접 추가하거나 연락처에서 가져오세요.' },
     noResults: {
       title: '일치하는 고객이 없습니다',
       body: '이름, 회사, 이메일, 전화번호, 주소로 검색해 보세요.',
@@ -746,21 +641,9 @@ export const ko: Catalog = {
   },
   dashboard: {
     period: '기간',
-    units: {
-      month: '월',
-      quarter: '분기',
-      year: '연도',
-    },
-    previous: {
-      month: '이전 달',
-      quarter: '이전 분기',
-      year: '이전 연도',
-    },
-    next: {
-      month: '다음 달',
-      quarter: '다음 분기',
-      year: '다음 연도',
-    },
+    units: { month: '월', quarter: '분기', year: '연도' },
+    previous: { month: '이전 달', quarter: '이전 분기', year: '이전 연도' },
+    next: { month: '다음 달', quarter: '다음 분기', year: '다음 연도' },
     quarterTitle: '%{year}년 %{quarter}분기',
     yearTitle: '%{year}년',
     revenueInvoiced: '청구한 매출',
@@ -772,9 +655,7 @@ export const ko: Catalog = {
     monthByMonth: '월별 내역',
     monthDescription: '%{month}: 청구 %{invoiced}, 입금 %{paid}, 미수금 %{outstanding}',
     monthSplit: '입금 %{paid}, 미수금 %{outstanding}',
-    otherCurrencies: {
-      other: '금액은 %{currency} 기준입니다. 다른 통화의 작업 %{count}건은 제외했습니다.',
-    },
+    otherCurrencies: { other: '금액은 %{currency} 기준입니다. 다른 통화의 작업 %{count}건은 제외했습니다.' },
     empty: {
       title: '작업을 완료하면 매출이 표시됩니다.',
       body: '청구액과 입금액이 여기에 집계됩니다.',
@@ -788,11 +669,7 @@ export const ko: Catalog = {
   },
   signature: {
     title: '서명 및 도장',
-    unreadableImage: '이미지를 읽지 못했습니다. 변경된 내용은 없습니다. 다른 이미지를 선택하세요.',
-    savedImage: {
-      signature: '내 서명',
-      seal: '내 도장',
-    },
+    savedImage: { signature: '내 서명', seal: '내 도장' },
     pad: {
       heading: '서명',
       label: '서명란. 손가락으로 서명하세요.',
@@ -844,11 +721,7 @@ export const ko: Catalog = {
       last: '마지막 백업',
       body: '작업과 청구서는 이 휴대폰에만 저장됩니다. 클라우드나 이메일 등 다른 곳에 백업을 보관하세요.',
     },
-    counts: {
-      jobCount: '작업',
-      invoiceCount: '청구서',
-      clientCount: '고객',
-    },
+    counts: { jobCount: '작업', invoiceCount: '청구서', clientCount: '고객' },
     create: {
       action: '지금 백업',
       progress: '백업을 만드는 중',
@@ -896,9 +769,7 @@ export const ko: Catalog = {
     },
     copies: {
       title: '%{date}에 대체된 데이터',
-      jobs: {
-        other: '작업 %{count}건',
-      },
+      jobs: { other: '작업 %{count}건' },
       hint: '복원할 때마다 기존 데이터의 사본이 보관됩니다. 사본을 누르면 되돌릴 수 있습니다. 최근 %{limit}개까지 보관됩니다.',
     },
     refusals: {
@@ -943,15 +814,8 @@ export const ko: Catalog = {
         total: '합계',
         depositAmount: '선수금',
       },
-      rateColumns: {
-        net: '공급가액(%{rate}%)',
-        tax: '부가세(%{rate}%)',
-      },
-      statuses: {
-        issued: '미입금',
-        paid: '입금 완료',
-        void: '무효',
-      },
+      rateColumns: { net: '공급가액(%{rate}%)', tax: '부가세(%{rate}%)' },
+      statuses: { issued: '미입금', paid: '입금 완료', void: '무효' },
     },
   },
   storage: {

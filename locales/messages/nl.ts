@@ -25,12 +25,8 @@ export const nl: Catalog = {
     search: 'Zoeken',
     tryAgain: 'Opnieuw proberen',
     undo: 'Ongedaan maken',
-    tabs: {
-      jobs: 'Klussen',
-      clients: 'Klanten',
-      dashboard: 'Overzicht',
-      settings: 'Instellingen',
-    },
+    unreadableImage: 'Deze afbeelding kan niet worden gelezen. Er is niets gewijzigd. Kies een andere.',
+    tabs: { jobs: 'Klussen', clients: 'Klanten', dashboard: 'Overzicht', settings: 'Instellingen' },
     notFound: {
       title: 'Dit staat hier niet meer',
       body: 'Het is misschien verwijderd, of de link is verouderd.',
@@ -73,10 +69,7 @@ export const nl: Catalog = {
     ambiguousNumber: 'Bedoel je %{integer} of %{fraction}? Typ het dan zo.',
     notPositive: 'Vul een getal groter dan 0 in.',
     noDecimals: 'Vul een heel bedrag in. Deze valuta heeft geen decimalen.',
-    tooManyDecimals: {
-      one: 'Gebruik maximaal %{count} decimaal.',
-      other: 'Gebruik maximaal %{count} decimalen.',
-    },
+    tooManyDecimals: { one: 'Gebruik maximaal %{count} decimaal.', other: 'Gebruik maximaal %{count} decimalen.' },
     tooManyDigits: 'Gebruik maximaal %{max} cijfers.',
     integerRange: 'Vul een heel getal van %{min} tot en met %{max} in.',
     percentRange: 'Vul een percentage van 0 tot en met 100 in.',
@@ -201,16 +194,11 @@ export const nl: Catalog = {
       choose: 'Andere afbeelding kiezen',
       remove: 'Logo verwijderen',
       hint: 'Staat bovenaan je documenten',
-      unreadable: 'Deze afbeelding kan niet worden gelezen. Kies een andere.',
     },
   },
   settings: {
     profileSubtitle: 'Bedrijfsprofiel · %{currency}',
-    sections: {
-      documents: 'Documenten',
-      app: 'App',
-      account: 'Account',
-    },
+    sections: { documents: 'Documenten', app: 'App', account: 'Account' },
     signature: 'Handtekening en stempel',
     language: {
       title: 'Taal',
@@ -220,12 +208,7 @@ export const nl: Catalog = {
       clearOverride: 'Taal van de app gebruiken',
       keepOverride: '%{language} behouden',
     },
-    appearance: {
-      title: 'Weergave',
-      system: 'Systeem',
-      light: 'Licht',
-      dark: 'Donker',
-    },
+    appearance: { title: 'Weergave', system: 'Systeem', light: 'Licht', dark: 'Donker' },
     numbering: {
       title: 'Nummering',
       estimate: 'Offertes',
@@ -238,11 +221,7 @@ export const nl: Catalog = {
       notice: 'Eerder opgemaakte documenten houden hun nummer. Gebruikte nummers worden overgeslagen.',
       saved: 'Opgeslagen. De volgende nummers zijn %{estimate} en %{invoice}.',
     },
-    subscription: {
-      title: 'Abonnement',
-      free: 'Gratis',
-      until: 'Tot %{date}',
-    },
+    subscription: { title: 'Abonnement', free: 'Gratis', until: 'Tot %{date}' },
     signOut: 'Uitloggen',
     deleteAccount: 'Account verwijderen',
     version: 'Siteslip %{version}',
@@ -255,10 +234,7 @@ export const nl: Catalog = {
         'De wijziging van je handtekening kon niet in je account worden opgeslagen en komt dus niet op andere telefoons.',
       seal: 'De wijziging van je stempel kon niet in je account worden opgeslagen en komt dus niet op andere telefoons.',
     },
-    backup: {
-      title: 'Maak eerst een back-up',
-      body: 'Je moet je facturen mogelijk jarenlang bewaren.',
-    },
+    backup: { title: 'Maak eerst een back-up', body: 'Je moet je facturen mogelijk jarenlang bewaren.' },
     eraseWarning: 'Klussen, klanten en facturen zonder back-up gaan verloren. Dit kun je niet ongedaan maken.',
     erased: 'Je account is verwijderd.',
     eraseFailed: 'De gegevens op deze telefoon konden niet worden gewist. Maak ruimte vrij en probeer het opnieuw.',
@@ -384,15 +360,9 @@ export const nl: Catalog = {
       changesNotSent: 'Wijziging niet verstuurd',
       invoiceNotSent: 'Factuur niet verstuurd',
       invoiceSent: 'Factuur verstuurd',
-      overdue: {
-        one: '%{count} dag te laat',
-        other: '%{count} dagen te laat',
-      },
+      overdue: { one: '%{count} dag te laat', other: '%{count} dagen te laat' },
     },
-    empty: {
-      title: 'Nog geen klussen.',
-      body: 'Tik op ‘Nieuwe klus’ als je bij de klant bent.',
-    },
+    empty: { title: 'Nog geen klussen.', body: 'Tik op ‘Nieuwe klus’ als je bij de klant bent.' },
     noResults: {
       title: 'Geen klussen gevonden',
       searchBody: 'Probeer de naam van een klus, een klant, werkadres of documentnummer.',
@@ -412,10 +382,7 @@ export const nl: Catalog = {
       cancel: 'Klus annuleren',
       delete: 'Klus verwijderen',
     },
-    contact: {
-      call: '%{phone} bellen',
-      email: '%{email} mailen',
-    },
+    contact: { call: '%{phone} bellen', email: '%{email} mailen' },
     timeline: {
       draft: 'Concept',
       sent: 'Verstuurd',
@@ -442,11 +409,7 @@ export const nl: Catalog = {
       issuedOn: 'Opgemaakt %{date}',
       void: 'Geannuleerd',
     },
-    items: {
-      title: 'Regels',
-      add: 'Regels toevoegen',
-      discount: '%{discount} korting',
-    },
+    items: { title: 'Regels', add: 'Regels toevoegen', discount: '%{discount} korting' },
     totals: {
       subtotal: 'Subtotaal',
       tax: 'Btw',
@@ -505,43 +468,23 @@ export const nl: Catalog = {
     keepJob: 'Klus behouden',
   },
   preview: {
-    documentLabel: {
-      estimate: 'Voorbeeld van offerte',
-      invoice: 'Voorbeeld van factuur',
-    },
-    share: {
-      estimate: 'Offerte delen',
-      invoice: 'Factuur delen',
-    },
+    documentLabel: { estimate: 'Voorbeeld van offerte', invoice: 'Voorbeeld van factuur' },
+    share: { estimate: 'Offerte delen', invoice: 'Factuur delen' },
     pdfFailed: 'Pdf maken is mislukt. Probeer het opnieuw.',
     shareSheetFailed: 'Delen kon niet worden geopend. Probeer het opnieuw.',
     formatLabel: 'Sjabloon',
     lockedFormat: '%{format}, vergrendeld, hoort bij Siteslip Pro',
-    language: {
-      title: 'Taal van document',
-      default: 'Volgens mijn instellingen',
-    },
-    caption: {
-      draft: 'Concept',
-      validUntil: 'Geldig tot %{date}',
-      expiredOn: 'Verlopen op %{date}',
-    },
+    language: { title: 'Taal van document', default: 'Volgens mijn instellingen' },
+    caption: { draft: 'Concept', validUntil: 'Geldig tot %{date}', expiredOn: 'Verlopen op %{date}' },
     dates: {
       issued: 'Datum',
       terms: 'Termijn',
       due: 'Vervaldatum',
       supplied: 'Leverdatum',
-      dayCount: {
-        one: '%{count} dag',
-        other: '%{count} dagen',
-      },
+      dayCount: { one: '%{count} dag', other: '%{count} dagen' },
       onReceipt: 'Bij ontvangst',
     },
-    terms: {
-      title: 'Betaaltermijn',
-      days: 'Aantal dagen',
-      hint: 'Van 0 tot %{max} dagen na de factuurdatum.',
-    },
+    terms: { title: 'Betaaltermijn', days: 'Aantal dagen', hint: 'Van 0 tot %{max} dagen na de factuurdatum.' },
     notices: {
       void: 'Deze factuur is geannuleerd, omdat de klus is heropend.',
       paid: 'Betaald op %{date}.',
@@ -582,17 +525,11 @@ export const nl: Catalog = {
     name: 'Siteslip Pro',
     getPro: 'Neem Siteslip Pro',
     plan: 'Abonnement',
-    periods: {
-      yearly: 'Per jaar',
-      monthly: 'Per maand',
-    },
+    periods: { yearly: 'Per jaar', monthly: 'Per maand' },
     saving: 'Bespaar %{percent}',
     loadingPrices: 'Prijzen ophalen uit de store',
     subscribe: 'Abonneren',
-    subscribeFor: {
-      yearly: 'Abonneren voor %{price} per jaar',
-      monthly: 'Abonneren voor %{price} per maand',
-    },
+    subscribeFor: { yearly: 'Abonneren voor %{price} per jaar', monthly: 'Abonneren voor %{price} per maand' },
     renewalTerms: 'Wordt verlengd tot je opzegt in de store.',
     restore: 'Aankopen herstellen',
     checkAgain: 'Opnieuw controleren',
@@ -602,10 +539,7 @@ export const nl: Catalog = {
         title: 'Ruimte voor elke klus',
         body: 'Je hebt %{activeCount} van de %{limit} actieve klussen. Met Siteslip Pro is er geen limiet.',
       },
-      format: {
-        title: 'Alle sjablonen',
-        body: 'Met Siteslip Pro krijg je dit sjabloon en alle andere.',
-      },
+      format: { title: 'Alle sjablonen', body: 'Met Siteslip Pro krijg je dit sjabloon en alle andere.' },
       clients: {
         title: 'Elke klant één keer invullen',
         body: 'Siteslip Pro houdt je klanten klaar voor de volgende klus.',
@@ -618,10 +552,7 @@ export const nl: Catalog = {
         title: 'Getekend en gestempeld',
         body: 'Siteslip Pro zet je handtekening en stempel op je documenten.',
       },
-      settings: {
-        title: 'Siteslip Pro',
-        body: 'Meer klussen, meer sjablonen en minder typwerk, in één abonnement.',
-      },
+      settings: { title: 'Siteslip Pro', body: 'Meer klussen, meer sjablonen en minder typwerk, in één abonnement.' },
     },
     benefits: {
       jobLimit: 'Onbeperkt klussen',
@@ -639,10 +570,7 @@ export const nl: Catalog = {
         title: 'De store is niet beschikbaar',
         body: 'Je kunt je nu niet abonneren op deze telefoon. De gratis versie blijft werken.',
       },
-      failed: {
-        title: 'Prijzen laden is mislukt',
-        body: 'De store reageert niet. Probeer het zo opnieuw.',
-      },
+      failed: { title: 'Prijzen laden is mislukt', body: 'De store reageert niet. Probeer het zo opnieuw.' },
     },
     outcomes: {
       activated: 'Siteslip Pro is actief.',
@@ -677,14 +605,8 @@ export const nl: Catalog = {
     subscription: {
       title: 'Abonnement',
       freePlan: 'Gratis versie',
-      free: {
-        badge: 'Huidige versie',
-        body: 'Maximaal %{limit} actieve klussen, met volledige offertes en facturen.',
-      },
-      active: {
-        badge: 'Actief',
-        body: 'Alle functies zijn beschikbaar, ook offline.',
-      },
+      free: { badge: 'Huidige versie', body: 'Maximaal %{limit} actieve klussen, met volledige offertes en facturen.' },
+      active: { badge: 'Actief', body: 'Alle functies zijn beschikbaar, ook offline.' },
       unconfirmed: {
         badge: 'Niet bevestigd',
         body: 'Pro komt terug zodra je verlenging is bevestigd. Er is niets verwijderd.',
@@ -707,10 +629,7 @@ export const nl: Catalog = {
     editClient: 'Klant bewerken',
     save: 'Klant opslaan',
     saved: 'Klant opgeslagen.',
-    jobCount: {
-      one: '%{count} klus',
-      other: '%{count} klussen',
-    },
+    jobCount: { one: '%{count} klus', other: '%{count} klussen' },
     dueBadge: '%{amount} open',
     amountDue: 'Openstaand bedrag',
     nothingDue: 'Niets openstaand',
@@ -747,10 +666,7 @@ export const nl: Catalog = {
       },
       done: 'Klant verwijderd.',
     },
-    empty: {
-      title: 'Nog geen klanten.',
-      body: 'Voeg er een toe of importeer er een uit je contacten.',
-    },
+    empty: { title: 'Nog geen klanten.', body: 'Voeg er een toe of importeer er een uit je contacten.' },
     noResults: {
       title: 'Geen klanten gevonden',
       body: 'Probeer een naam, bedrijf, e-mailadres, telefoonnummer of adres.',
@@ -764,21 +680,9 @@ export const nl: Catalog = {
   },
   dashboard: {
     period: 'Periode',
-    units: {
-      month: 'Maand',
-      quarter: 'Kwartaal',
-      year: 'Jaar',
-    },
-    previous: {
-      month: 'Vorige maand',
-      quarter: 'Vorig kwartaal',
-      year: 'Vorig jaar',
-    },
-    next: {
-      month: 'Volgende maand',
-      quarter: 'Volgend kwartaal',
-      year: 'Volgend jaar',
-    },
+    units: { month: 'Maand', quarter: 'Kwartaal', year: 'Jaar' },
+    previous: { month: 'Vorige maand', quarter: 'Vorig kwartaal', year: 'Vorig jaar' },
+    next: { month: 'Volgende maand', quarter: 'Volgend kwartaal', year: 'Volgend jaar' },
     quarterTitle: 'Q%{quarter} %{year}',
     yearTitle: '%{year}',
     revenueInvoiced: 'Gefactureerde omzet',
@@ -807,11 +711,7 @@ export const nl: Catalog = {
   },
   signature: {
     title: 'Handtekening en stempel',
-    unreadableImage: 'Deze afbeelding kan niet worden gelezen. Er is niets gewijzigd. Kies een andere.',
-    savedImage: {
-      signature: 'Je handtekening',
-      seal: 'Je stempel',
-    },
+    savedImage: { signature: 'Je handtekening', seal: 'Je stempel' },
     pad: {
       heading: 'Handtekening',
       label: 'Tekenvlak. Zet je handtekening met je vinger.',
@@ -863,11 +763,7 @@ export const nl: Catalog = {
       last: 'Laatste back-up',
       body: 'Je klussen en facturen staan alleen op deze telefoon. Bewaar ergens anders een back-up, bijvoorbeeld in de cloud of je e-mail.',
     },
-    counts: {
-      jobCount: 'Klussen',
-      invoiceCount: 'Facturen',
-      clientCount: 'Klanten',
-    },
+    counts: { jobCount: 'Klussen', invoiceCount: 'Facturen', clientCount: 'Klanten' },
     create: {
       action: 'Nu back-up maken',
       progress: 'Back-up wordt gemaakt',
@@ -922,10 +818,7 @@ export const nl: Catalog = {
     },
     copies: {
       title: 'Gegevens vervangen op %{date}',
-      jobs: {
-        one: '%{count} klus',
-        other: '%{count} klussen',
-      },
+      jobs: { one: '%{count} klus', other: '%{count} klussen' },
       hint: 'Bij elk terugzetten blijft een kopie van de vervangen gegevens bewaard. Tik op een kopie om die terug te halen. De laatste %{limit} blijven staan.',
     },
     refusals: {
@@ -973,15 +866,8 @@ export const nl: Catalog = {
         total: 'Totaal',
         depositAmount: 'Aanbetaling',
       },
-      rateColumns: {
-        net: 'Grondslag %{rate}%',
-        tax: 'Btw %{rate}%',
-      },
-      statuses: {
-        issued: 'Onbetaald',
-        paid: 'Betaald',
-        void: 'Geannuleerd',
-      },
+      rateColumns: { net: 'Grondslag %{rate}%', tax: 'Btw %{rate}%' },
+      statuses: { issued: 'Onbetaald', paid: 'Betaald', void: 'Geannuleerd' },
     },
   },
   storage: {

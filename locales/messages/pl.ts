@@ -25,12 +25,8 @@ export const pl: Catalog = {
     search: 'Szukaj',
     tryAgain: 'Spróbuj ponownie',
     undo: 'Cofnij',
-    tabs: {
-      jobs: 'Zlecenia',
-      clients: 'Klienci',
-      dashboard: 'Pulpit',
-      settings: 'Ustawienia',
-    },
+    unreadableImage: 'Nie udało się odczytać obrazu. Nic nie zmieniono. Wybierz inny.',
+    tabs: { jobs: 'Zlecenia', clients: 'Klienci', dashboard: 'Pulpit', settings: 'Ustawienia' },
     notFound: {
       title: 'Tego już tu nie ma',
       body: 'Element mógł zostać usunięty albo link jest nieaktualny.',
@@ -206,16 +202,11 @@ export const pl: Catalog = {
       choose: 'Wybierz inny obraz',
       remove: 'Usuń logo',
       hint: 'Widoczne u góry dokumentów',
-      unreadable: 'Nie udało się odczytać obrazu. Wybierz inny.',
     },
   },
   settings: {
     profileSubtitle: 'Profil firmy · %{currency}',
-    sections: {
-      documents: 'Dokumenty',
-      app: 'Aplikacja',
-      account: 'Konto',
-    },
+    sections: { documents: 'Dokumenty', app: 'Aplikacja', account: 'Konto' },
     signature: 'Podpis i pieczątka',
     language: {
       title: 'Język',
@@ -225,12 +216,7 @@ export const pl: Catalog = {
       clearOverride: 'Użyj języka aplikacji',
       keepOverride: 'Zachowaj: %{language}',
     },
-    appearance: {
-      title: 'Wygląd',
-      system: 'Systemowy',
-      light: 'Jasny',
-      dark: 'Ciemny',
-    },
+    appearance: { title: 'Wygląd', system: 'Systemowy', light: 'Jasny', dark: 'Ciemny' },
     numbering: {
       title: 'Numeracja',
       estimate: 'Oferty',
@@ -243,11 +229,7 @@ export const pl: Catalog = {
       notice: 'Wystawione już dokumenty zachowują swoje numery. Użyte numery są pomijane.',
       saved: 'Zapisano. Następne numery to %{estimate} i %{invoice}.',
     },
-    subscription: {
-      title: 'Subskrypcja',
-      free: 'Bezpłatnie',
-      until: 'Do %{date}',
-    },
+    subscription: { title: 'Subskrypcja', free: 'Bezpłatnie', until: 'Do %{date}' },
     signOut: 'Wyloguj się',
     deleteAccount: 'Usuń konto',
     version: 'Siteslip %{version}',
@@ -259,10 +241,7 @@ export const pl: Catalog = {
       signature: 'Nie udało się zapisać zmiany podpisu na koncie, więc nie trafi ona na inne telefony.',
       seal: 'Nie udało się zapisać zmiany pieczątki na koncie, więc nie trafi ona na inne telefony.',
     },
-    backup: {
-      title: 'Najpierw utwórz kopię',
-      body: 'Przepisy mogą wymagać przechowywania faktur przez lata.',
-    },
+    backup: { title: 'Najpierw utwórz kopię', body: 'Przepisy mogą wymagać przechowywania faktur przez lata.' },
     eraseWarning: 'Zlecenia, klienci i faktury bez kopii zapasowej przepadną. Tego nie można cofnąć.',
     erased: 'Konto zostało usunięte.',
     eraseFailed: 'Nie udało się wymazać danych z telefonu. Zwolnij miejsce i spróbuj ponownie.',
@@ -356,12 +335,7 @@ export const pl: Catalog = {
       currency: 'Waluta',
       notConverted: 'Ceny nie zostały przeliczone z %{oldCurrency} na %{newCurrency}. Sprawdź każdą pozycję.',
     },
-    totals: {
-      subtotal: 'Netto %{amount}',
-      tax: 'VAT %{amount}',
-      taxAtRate: 'VAT %{rate} %{amount}',
-      total: 'Razem',
-    },
+    totals: { subtotal: 'Netto %{amount}', tax: 'VAT %{amount}', taxAtRate: 'VAT %{rate} %{amount}', total: 'Razem' },
     recovery: {
       offer: 'Zmiany w zleceniu „%{title}” nie zostały jeszcze zapisane.',
       offerUntitled: 'Rozpoczęte zlecenie nie zostało jeszcze zapisane.',
@@ -397,10 +371,7 @@ export const pl: Catalog = {
         other: '%{count} dnia po terminie',
       },
     },
-    empty: {
-      title: 'Nie masz jeszcze zleceń.',
-      body: 'Na miejscu stuknij „Nowe zlecenie”.',
-    },
+    empty: { title: 'Nie masz jeszcze zleceń.', body: 'Na miejscu stuknij „Nowe zlecenie”.' },
     noResults: {
       title: 'Brak pasujących zleceń',
       searchBody: 'Wpisz nazwę zlecenia, klienta, adres prac lub numer dokumentu.',
@@ -420,10 +391,7 @@ export const pl: Catalog = {
       cancel: 'Anuluj zlecenie',
       delete: 'Usuń zlecenie',
     },
-    contact: {
-      call: 'Zadzwoń pod %{phone}',
-      email: 'Napisz na adres %{email}',
-    },
+    contact: { call: 'Zadzwoń pod %{phone}', email: 'Napisz na adres %{email}' },
     timeline: {
       draft: 'Szkic',
       sent: 'Wysłano',
@@ -450,11 +418,7 @@ export const pl: Catalog = {
       issuedOn: 'Wystawiono %{date}',
       void: 'Anulowana',
     },
-    items: {
-      title: 'Pozycje',
-      add: 'Dodaj pozycje',
-      discount: 'rabat %{discount}',
-    },
+    items: { title: 'Pozycje', add: 'Dodaj pozycje', discount: 'rabat %{discount}' },
     totals: {
       subtotal: 'Suma netto',
       tax: 'VAT',
@@ -515,45 +479,23 @@ export const pl: Catalog = {
     keepJob: 'Zachowaj zlecenie',
   },
   preview: {
-    documentLabel: {
-      estimate: 'Podgląd oferty',
-      invoice: 'Podgląd faktury',
-    },
-    share: {
-      estimate: 'Udostępnij ofertę',
-      invoice: 'Udostępnij fakturę',
-    },
+    documentLabel: { estimate: 'Podgląd oferty', invoice: 'Podgląd faktury' },
+    share: { estimate: 'Udostępnij ofertę', invoice: 'Udostępnij fakturę' },
     pdfFailed: 'Nie udało się utworzyć pliku PDF. Spróbuj ponownie.',
     shareSheetFailed: 'Nie udało się otworzyć udostępniania. Spróbuj ponownie.',
     formatLabel: 'Szablon',
     lockedFormat: '%{format}, zablokowany, dostępny w Siteslip Pro',
-    language: {
-      title: 'Język dokumentu',
-      default: 'Jak w ustawieniach',
-    },
-    caption: {
-      draft: 'Szkic',
-      validUntil: 'Ważna do %{date}',
-      expiredOn: 'Wygasła %{date}',
-    },
+    language: { title: 'Język dokumentu', default: 'Jak w ustawieniach' },
+    caption: { draft: 'Szkic', validUntil: 'Ważna do %{date}', expiredOn: 'Wygasła %{date}' },
     dates: {
       issued: 'Wystawiono',
       terms: 'Płatność',
       due: 'Termin',
       supplied: 'Data wykonania',
-      dayCount: {
-        one: '%{count} dzień',
-        few: '%{count} dni',
-        many: '%{count} dni',
-        other: '%{count} dnia',
-      },
+      dayCount: { one: '%{count} dzień', few: '%{count} dni', many: '%{count} dni', other: '%{count} dnia' },
       onReceipt: 'Od razu',
     },
-    terms: {
-      title: 'Termin płatności',
-      days: 'Liczba dni',
-      hint: 'Od 0 do %{max} dni od daty wystawienia.',
-    },
+    terms: { title: 'Termin płatności', days: 'Liczba dni', hint: 'Od 0 do %{max} dni od daty wystawienia.' },
     notices: {
       void: 'Ta faktura jest anulowana, ponieważ zlecenie wznowiono.',
       paid: 'Zapłacono %{date}.',
@@ -594,17 +536,11 @@ export const pl: Catalog = {
     name: 'Siteslip Pro',
     getPro: 'Przejdź na Siteslip Pro',
     plan: 'Plan',
-    periods: {
-      yearly: 'Roczny',
-      monthly: 'Miesięczny',
-    },
+    periods: { yearly: 'Roczny', monthly: 'Miesięczny' },
     saving: '%{percent} taniej',
     loadingPrices: 'Pobieranie cen ze sklepu',
     subscribe: 'Subskrybuj',
-    subscribeFor: {
-      yearly: 'Subskrybuj za %{price} rocznie',
-      monthly: 'Subskrybuj za %{price} miesięcznie',
-    },
+    subscribeFor: { yearly: 'Subskrybuj za %{price} rocznie', monthly: 'Subskrybuj za %{price} miesięcznie' },
     renewalTerms: 'Subskrypcja odnawia się, dopóki nie anulujesz jej w sklepie.',
     restore: 'Przywróć zakupy',
     checkAgain: 'Sprawdź ponownie',
@@ -614,18 +550,9 @@ export const pl: Catalog = {
         title: 'Miejsce na każde zlecenie',
         body: 'Aktywne zlecenia: %{activeCount} z %{limit}. Siteslip Pro znosi ten limit.',
       },
-      format: {
-        title: 'Wszystkie szablony',
-        body: 'W Siteslip Pro masz ten szablon i wszystkie pozostałe.',
-      },
-      clients: {
-        title: 'Wpisz klienta tylko raz',
-        body: 'Siteslip Pro pamięta klientów przy kolejnych zleceniach.',
-      },
-      dashboard: {
-        title: 'Miej finanse pod kontrolą',
-        body: 'Siteslip Pro pokazuje Twoje przychody i należności.',
-      },
+      format: { title: 'Wszystkie szablony', body: 'W Siteslip Pro masz ten szablon i wszystkie pozostałe.' },
+      clients: { title: 'Wpisz klienta tylko raz', body: 'Siteslip Pro pamięta klientów przy kolejnych zleceniach.' },
+      dashboard: { title: 'Miej finanse pod kontrolą', body: 'Siteslip Pro pokazuje Twoje przychody i należności.' },
       signature: {
         title: 'Z podpisem i pieczątką',
         body: 'Siteslip Pro umieszcza Twój podpis i pieczątkę na dokumentach.',
@@ -651,10 +578,7 @@ export const pl: Catalog = {
         title: 'Sklep jest niedostępny',
         body: 'Na tym telefonie nie można teraz wykupić subskrypcji. Plan bezpłatny nadal działa.',
       },
-      failed: {
-        title: 'Nie udało się wczytać cen',
-        body: 'Sklep nie odpowiada. Spróbuj za chwilę.',
-      },
+      failed: { title: 'Nie udało się wczytać cen', body: 'Sklep nie odpowiada. Spróbuj za chwilę.' },
     },
     outcomes: {
       activated: 'Subskrypcja Siteslip Pro jest aktywna.',
@@ -688,22 +612,13 @@ export const pl: Catalog = {
     subscription: {
       title: 'Subskrypcja',
       freePlan: 'Plan bezpłatny',
-      free: {
-        badge: 'Obecny plan',
-        body: 'Do %{limit} aktywnych zleceń, z pełnymi ofertami i fakturami.',
-      },
-      active: {
-        badge: 'Aktywna',
-        body: 'Wszystkie funkcje są odblokowane, także bez internetu.',
-      },
+      free: { badge: 'Obecny plan', body: 'Do %{limit} aktywnych zleceń, z pełnymi ofertami i fakturami.' },
+      active: { badge: 'Aktywna', body: 'Wszystkie funkcje są odblokowane, także bez internetu.' },
       unconfirmed: {
         badge: 'Niepotwierdzona',
         body: 'Pro wróci, gdy tylko odnowienie zostanie potwierdzone. Niczego nie usunięto.',
       },
-      expired: {
-        badge: 'Wygasła',
-        body: 'Niczego nie usunięto. Klienci, podpis i pieczątka wrócą z Pro.',
-      },
+      expired: { badge: 'Wygasła', body: 'Niczego nie usunięto. Klienci, podpis i pieczątka wrócą z Pro.' },
       paidUntil: 'Opłacona do',
       endedOn: 'Wygasła',
       manage: 'Zarządzaj w sklepie',
@@ -762,10 +677,7 @@ export const pl: Catalog = {
       },
       done: 'Usunięto klienta.',
     },
-    empty: {
-      title: 'Nie masz jeszcze klientów.',
-      body: 'Dodaj klienta lub zaimportuj go z kontaktów.',
-    },
+    empty: { title: 'Nie masz jeszcze klientów.', body: 'Dodaj klienta lub zaimportuj go z kontaktów.' },
     noResults: {
       title: 'Nie znaleziono klientów',
       body: 'Wpisz nazwę, firmę, e-mail, telefon lub adres.',
@@ -779,21 +691,9 @@ export const pl: Catalog = {
   },
   dashboard: {
     period: 'Okres',
-    units: {
-      month: 'Miesiąc',
-      quarter: 'Kwartał',
-      year: 'Rok',
-    },
-    previous: {
-      month: 'Poprzedni miesiąc',
-      quarter: 'Poprzedni kwartał',
-      year: 'Poprzedni rok',
-    },
-    next: {
-      month: 'Następny miesiąc',
-      quarter: 'Następny kwartał',
-      year: 'Następny rok',
-    },
+    units: { month: 'Miesiąc', quarter: 'Kwartał', year: 'Rok' },
+    previous: { month: 'Poprzedni miesiąc', quarter: 'Poprzedni kwartał', year: 'Poprzedni rok' },
+    next: { month: 'Następny miesiąc', quarter: 'Następny kwartał', year: 'Następny rok' },
     quarterTitle: '%{quarter}. kw. %{year}',
     yearTitle: '%{year}',
     revenueInvoiced: 'Przychód z faktur',
@@ -824,11 +724,7 @@ export const pl: Catalog = {
   },
   signature: {
     title: 'Podpis i pieczątka',
-    unreadableImage: 'Nie udało się odczytać obrazu. Nic nie zmieniono. Wybierz inny.',
-    savedImage: {
-      signature: 'Twój podpis',
-      seal: 'Twoja pieczątka',
-    },
+    savedImage: { signature: 'Twój podpis', seal: 'Twoja pieczątka' },
     pad: {
       heading: 'Podpis',
       label: 'Pole podpisu. Podpisz się palcem.',
@@ -880,11 +776,7 @@ export const pl: Catalog = {
       last: 'Ostatnia kopia',
       body: 'Zlecenia i faktury są tylko na tym telefonie. Trzymaj kopię zapasową gdzie indziej, np. w chmurze lub na poczcie.',
     },
-    counts: {
-      jobCount: 'Zlecenia',
-      invoiceCount: 'Faktury',
-      clientCount: 'Klienci',
-    },
+    counts: { jobCount: 'Zlecenia', invoiceCount: 'Faktury', clientCount: 'Klienci' },
     create: {
       action: 'Utwórz kopię teraz',
       progress: 'Tworzenie kopii zapasowej',
@@ -943,12 +835,7 @@ export const pl: Catalog = {
     },
     copies: {
       title: 'Dane zastąpione %{date}',
-      jobs: {
-        one: '%{count} zlecenie',
-        few: '%{count} zlecenia',
-        many: '%{count} zleceń',
-        other: '%{count} zlecenia',
-      },
+      jobs: { one: '%{count} zlecenie', few: '%{count} zlecenia', many: '%{count} zleceń', other: '%{count} zlecenia' },
       hint: 'Każde przywracanie zachowuje kopię zastąpionych danych. Stuknij ją, aby do nich wrócić. Liczba przechowywanych ostatnich kopii: %{limit}.',
     },
     refusals: {
@@ -998,15 +885,8 @@ export const pl: Catalog = {
         total: 'Razem',
         depositAmount: 'Zaliczka',
       },
-      rateColumns: {
-        net: 'Netto %{rate}%',
-        tax: 'VAT %{rate}%',
-      },
-      statuses: {
-        issued: 'Nieopłacona',
-        paid: 'Opłacona',
-        void: 'Anulowana',
-      },
+      rateColumns: { net: 'Netto %{rate}%', tax: 'VAT %{rate}%' },
+      statuses: { issued: 'Nieopłacona', paid: 'Opłacona', void: 'Anulowana' },
     },
   },
   storage: {

@@ -25,6 +25,7 @@ export const ptBR: Catalog = {
     search: 'Buscar',
     tryAgain: 'Tentar de novo',
     undo: 'Desfazer',
+    unreadableImage: 'Não foi possível ler a imagem. Nada foi alterado. Escolha outra.',
     tabs: { jobs: 'Serviços', clients: 'Clientes', dashboard: 'Painel', settings: 'Ajustes' },
     notFound: {
       title: 'Isso não está mais aqui',
@@ -192,7 +193,6 @@ export const ptBR: Catalog = {
       choose: 'Escolher outra imagem',
       remove: 'Remover logotipo',
       hint: 'Impresso no topo dos seus documentos',
-      unreadable: 'Não foi possível ler a imagem. Escolha outra.',
     },
   },
   settings: {
@@ -709,7 +709,6 @@ export const ptBR: Catalog = {
   },
   signature: {
     title: 'Assinatura e carimbo',
-    unreadableImage: 'Não foi possível ler a imagem. Nada foi alterado. Escolha outra.',
     savedImage: { signature: 'Sua assinatura', seal: 'Seu carimbo' },
     pad: {
       heading: 'Assinatura',

@@ -25,6 +25,7 @@ export const th: Catalog = {
     search: 'ค้นหา',
     tryAgain: 'ลองอีกครั้ง',
     undo: 'เลิกทำ',
+    unreadableImage: 'อ่านรูปนี้ไม่ได้ ข้อมูลยังเหมือนเดิม โปรดเลือกรูปอื่น',
     tabs: { jobs: 'งาน', clients: 'ลูกค้า', dashboard: 'ภาพรวม', settings: 'ตั้งค่า' },
     notFound: { title: 'ไม่พบรายการนี้แล้ว', body: 'อาจถูกลบไปแล้ว หรือลิงก์เก่าเกินไป', action: 'ไปที่แท็บงาน' },
     formats: {
@@ -175,7 +176,6 @@ export const th: Catalog = {
       choose: 'เลือกรูปอื่น',
       remove: 'ลบโลโก้',
       hint: 'แสดงที่หัวเอกสาร',
-      unreadable: 'อ่านรูปนี้ไม่ได้ โปรดเลือกรูปอื่น',
     },
   },
   settings: {
@@ -628,7 +628,6 @@ export const th: Catalog = {
   },
   signature: {
     title: 'ลายเซ็นและตราประทับ',
-    unreadableImage: 'อ่านรูปนี้ไม่ได้ ข้อมูลยังเหมือนเดิม โปรดเลือกรูปอื่น',
     savedImage: { signature: 'ลายเซ็นของคุณ', seal: 'ตราประทับของคุณ' },
     pad: {
       heading: 'ลายเซ็น',

@@ -25,12 +25,8 @@ export const tr: Catalog = {
     search: 'Ara',
     tryAgain: 'Tekrar dene',
     undo: 'Geri al',
-    tabs: {
-      jobs: 'İşler',
-      clients: 'Müşteriler',
-      dashboard: 'Özet',
-      settings: 'Ayarlar',
-    },
+    unreadableImage: 'Görsel okunamadı. Hiçbir şey değişmedi. Başka bir görsel seçin.',
+    tabs: { jobs: 'İşler', clients: 'Müşteriler', dashboard: 'Özet', settings: 'Ayarlar' },
     notFound: {
       title: 'Bu içerik artık yok',
       body: 'Silinmiş veya bağlantısı eskimiş olabilir.',
@@ -152,12 +148,7 @@ export const tr: Catalog = {
         'Hiçbiri iki kez kullanılmasın diye sıradaki numaraları girin. Diğer telefonu hâlâ kullanıyorsanız bu telefona ayrı ön ekler verin.',
       continue: 'Devam',
     },
-    sections: {
-      contact: 'Adres ve iletişim',
-      tax: 'Vergi bilgileri',
-      payment: 'Ödeme ve vade',
-      documents: 'Belgeler',
-    },
+    sections: { contact: 'Adres ve iletişim', tax: 'Vergi bilgileri', payment: 'Ödeme ve vade', documents: 'Belgeler' },
     fields: {
       name: 'İşletme adı',
       country: 'Ülke',
@@ -200,16 +191,11 @@ export const tr: Catalog = {
       choose: 'Başka görsel seç',
       remove: 'Logoyu kaldır',
       hint: 'Belgelerinizin üst kısmında yer alır',
-      unreadable: 'Görsel okunamadı. Başka bir görsel seçin.',
     },
   },
   settings: {
     profileSubtitle: 'İşletme profili · %{currency}',
-    sections: {
-      documents: 'Belgeler',
-      app: 'Uygulama',
-      account: 'Hesap',
-    },
+    sections: { documents: 'Belgeler', app: 'Uygulama', account: 'Hesap' },
     signature: 'İmza ve kaşe',
     language: {
       title: 'Dil',
@@ -219,12 +205,7 @@ export const tr: Catalog = {
       clearOverride: 'Uygulamanın dilini kullan',
       keepOverride: '%{language} kalsın',
     },
-    appearance: {
-      title: 'Görünüm',
-      system: 'Sistem',
-      light: 'Açık',
-      dark: 'Koyu',
-    },
+    appearance: { title: 'Görünüm', system: 'Sistem', light: 'Açık', dark: 'Koyu' },
     numbering: {
       title: 'Numaralandırma',
       estimate: 'Teklifler',
@@ -237,11 +218,7 @@ export const tr: Catalog = {
       notice: 'Düzenlenmiş belgelerin numarası değişmez. Kullanılmış numaralar atlanır.',
       saved: 'Kaydedildi. Sıradaki numaralar: %{estimate} ve %{invoice}.',
     },
-    subscription: {
-      title: 'Abonelik',
-      free: 'Ücretsiz',
-      until: 'Bitiş: %{date}',
-    },
+    subscription: { title: 'Abonelik', free: 'Ücretsiz', until: 'Bitiş: %{date}' },
     signOut: 'Çıkış yap',
     deleteAccount: 'Hesabı sil',
     version: 'Siteslip %{version}',
@@ -253,10 +230,7 @@ export const tr: Catalog = {
       signature: 'İmza değişikliği hesabınıza kaydedilemedi, bu yüzden diğer telefonlara aktarılmayacak.',
       seal: 'Kaşe değişikliği hesabınıza kaydedilemedi, bu yüzden diğer telefonlara aktarılmayacak.',
     },
-    backup: {
-      title: 'Önce yedekleyin',
-      body: 'Faturalarınızı yıllarca saklamanız gerekebilir.',
-    },
+    backup: { title: 'Önce yedekleyin', body: 'Faturalarınızı yıllarca saklamanız gerekebilir.' },
     eraseWarning: 'Yedeklemediğiniz işler, müşteriler ve faturalar kaybolur. Bu işlem geri alınamaz.',
     erased: 'Hesabınız silindi.',
     eraseFailed: 'Bu telefondaki veriler silinemedi. Yer açıp tekrar deneyin.',
@@ -381,15 +355,9 @@ export const tr: Catalog = {
       changesNotSent: 'Değişiklik gönderilmedi',
       invoiceNotSent: 'Fatura gönderilmedi',
       invoiceSent: 'Fatura gönderildi',
-      overdue: {
-        one: '%{count} gün gecikti',
-        other: '%{count} gün gecikti',
-      },
+      overdue: { one: '%{count} gün gecikti', other: '%{count} gün gecikti' },
     },
-    empty: {
-      title: 'Henüz iş yok.',
-      body: 'Adrese varınca “Yeni iş” düğmesine dokunun.',
-    },
+    empty: { title: 'Henüz iş yok.', body: 'Adrese varınca “Yeni iş” düğmesine dokunun.' },
     noResults: {
       title: 'Eşleşen iş yok',
       searchBody: 'İş adı, müşteri, iş adresi veya belge numarasıyla arayın.',
@@ -409,10 +377,7 @@ export const tr: Catalog = {
       cancel: 'İşi iptal et',
       delete: 'İşi sil',
     },
-    contact: {
-      call: 'Ara: %{phone}',
-      email: 'E-posta gönder: %{email}',
-    },
+    contact: { call: 'Ara: %{phone}', email: 'E-posta gönder: %{email}' },
     timeline: {
       draft: 'Taslak',
       sent: 'Teklif',
@@ -439,11 +404,7 @@ export const tr: Catalog = {
       issuedOn: 'Düzenlendi: %{date}',
       void: 'İptal',
     },
-    items: {
-      title: 'Kalemler',
-      add: 'Kalem ekle',
-      discount: '%{discount} iskonto',
-    },
+    items: { title: 'Kalemler', add: 'Kalem ekle', discount: '%{discount} iskonto' },
     totals: {
       subtotal: 'Ara toplam',
       tax: 'KDV',
@@ -501,43 +462,23 @@ export const tr: Catalog = {
     keepJob: 'İş kalsın',
   },
   preview: {
-    documentLabel: {
-      estimate: 'Teklif önizlemesi',
-      invoice: 'Fatura önizlemesi',
-    },
-    share: {
-      estimate: 'Teklifi paylaş',
-      invoice: 'Faturayı paylaş',
-    },
+    documentLabel: { estimate: 'Teklif önizlemesi', invoice: 'Fatura önizlemesi' },
+    share: { estimate: 'Teklifi paylaş', invoice: 'Faturayı paylaş' },
     pdfFailed: 'PDF oluşturulamadı. Tekrar deneyin.',
     shareSheetFailed: 'Paylaşım açılamadı. Tekrar deneyin.',
     formatLabel: 'Şablon',
     lockedFormat: '%{format}, kilitli, Siteslip Pro ile sunulur',
-    language: {
-      title: 'Belge dili',
-      default: 'Ayarlarımla aynı',
-    },
-    caption: {
-      draft: 'Taslak',
-      validUntil: '%{date} tarihine kadar geçerli',
-      expiredOn: 'Süresi doldu: %{date}',
-    },
+    language: { title: 'Belge dili', default: 'Ayarlarımla aynı' },
+    caption: { draft: 'Taslak', validUntil: '%{date} tarihine kadar geçerli', expiredOn: 'Süresi doldu: %{date}' },
     dates: {
       issued: 'Tarih',
       terms: 'Vade',
       due: 'Son ödeme',
       supplied: 'Hizmet tarihi',
-      dayCount: {
-        one: '%{count} gün',
-        other: '%{count} gün',
-      },
+      dayCount: { one: '%{count} gün', other: '%{count} gün' },
       onReceipt: 'Peşin',
     },
-    terms: {
-      title: 'Ödeme vadesi',
-      days: 'Vade (gün)',
-      hint: 'Fatura tarihinden itibaren 0 ile %{max} gün arası.',
-    },
+    terms: { title: 'Ödeme vadesi', days: 'Vade (gün)', hint: 'Fatura tarihinden itibaren 0 ile %{max} gün arası.' },
     notices: {
       void: 'İş yeniden açıldığı için bu fatura iptal edildi.',
       paid: '%{date} tarihinde ödendi.',
@@ -581,17 +522,11 @@ export const tr: Catalog = {
     name: 'Siteslip Pro',
     getPro: 'Siteslip Pro’ya geç',
     plan: 'Plan',
-    periods: {
-      yearly: 'Yıllık',
-      monthly: 'Aylık',
-    },
+    periods: { yearly: 'Yıllık', monthly: 'Aylık' },
     saving: '%{percent} tasarruf',
     loadingPrices: 'Fiyatlar mağazadan alınıyor',
     subscribe: 'Abone ol',
-    subscribeFor: {
-      yearly: 'Yıllık %{price} ile abone ol',
-      monthly: 'Aylık %{price} ile abone ol',
-    },
+    subscribeFor: { yearly: 'Yıllık %{price} ile abone ol', monthly: 'Aylık %{price} ile abone ol' },
     renewalTerms: 'Mağazadan iptal edene kadar yenilenir.',
     restore: 'Satın alınanları geri yükle',
     checkAgain: 'Tekrar kontrol et',
@@ -601,26 +536,11 @@ export const tr: Catalog = {
         title: 'Her işe yer var',
         body: 'Aktif işleriniz: %{activeCount}/%{limit}. Siteslip Pro bu sınırı kaldırır.',
       },
-      format: {
-        title: 'Tüm şablonlar',
-        body: 'Bu şablon ve diğer tüm şablonlar Siteslip Pro ile gelir.',
-      },
-      clients: {
-        title: 'Müşteriyi bir kez yazın',
-        body: 'Siteslip Pro müşterilerinizi sonraki iş için hazır tutar.',
-      },
-      dashboard: {
-        title: 'Hesabınızı bilin',
-        body: 'Siteslip Pro kazancınızı ve alacaklarınızı gösterir.',
-      },
-      signature: {
-        title: 'İmzalı, kaşeli',
-        body: 'Siteslip Pro belgelerinize imzanızı ve kaşenizi ekler.',
-      },
-      settings: {
-        title: 'Siteslip Pro',
-        body: 'Tek abonelikle daha çok iş, daha çok şablon, daha az yazma.',
-      },
+      format: { title: 'Tüm şablonlar', body: 'Bu şablon ve diğer tüm şablonlar Siteslip Pro ile gelir.' },
+      clients: { title: 'Müşteriyi bir kez yazın', body: 'Siteslip Pro müşterilerinizi sonraki iş için hazır tutar.' },
+      dashboard: { title: 'Hesabınızı bilin', body: 'Siteslip Pro kazancınızı ve alacaklarınızı gösterir.' },
+      signature: { title: 'İmzalı, kaşeli', body: 'Siteslip Pro belgelerinize imzanızı ve kaşenizi ekler.' },
+      settings: { title: 'Siteslip Pro', body: 'Tek abonelikle daha çok iş, daha çok şablon, daha az yazma.' },
     },
     benefits: {
       jobLimit: 'Sınırsız iş',
@@ -638,10 +558,7 @@ export const tr: Catalog = {
         title: 'Mağaza kullanılamıyor',
         body: 'Şu anda bu telefondan abone olunamıyor. Ücretsiz plan çalışmaya devam eder.',
       },
-      failed: {
-        title: 'Fiyatlar yüklenemedi',
-        body: 'Mağaza yanıt vermedi. Biraz sonra tekrar deneyin.',
-      },
+      failed: { title: 'Fiyatlar yüklenemedi', body: 'Mağaza yanıt vermedi. Biraz sonra tekrar deneyin.' },
     },
     outcomes: {
       activated: 'Siteslip Pro aktif.',
@@ -674,14 +591,8 @@ export const tr: Catalog = {
     subscription: {
       title: 'Abonelik',
       freePlan: 'Ücretsiz plan',
-      free: {
-        badge: 'Mevcut plan',
-        body: 'Eksiksiz teklif ve faturalarla en fazla %{limit} aktif iş.',
-      },
-      active: {
-        badge: 'Aktif',
-        body: 'Tüm özellikler internetsizken de açık.',
-      },
+      free: { badge: 'Mevcut plan', body: 'Eksiksiz teklif ve faturalarla en fazla %{limit} aktif iş.' },
+      active: { badge: 'Aktif', body: 'Tüm özellikler internetsizken de açık.' },
       unconfirmed: {
         badge: 'Onaylanmadı',
         body: 'Yenileme onaylanır onaylanmaz Pro yeniden açılır. Hiçbir şey silinmedi.',
@@ -704,10 +615,7 @@ export const tr: Catalog = {
     editClient: 'Müşteriyi düzenle',
     save: 'Müşteriyi kaydet',
     saved: 'Müşteri kaydedildi.',
-    jobCount: {
-      one: '%{count} iş',
-      other: '%{count} iş',
-    },
+    jobCount: { one: '%{count} iş', other: '%{count} iş' },
     dueBadge: '%{amount} alacak',
     amountDue: 'Alacak tutarı',
     nothingDue: 'Alacak yok',
@@ -742,10 +650,7 @@ export const tr: Catalog = {
       },
       done: 'Müşteri silindi.',
     },
-    empty: {
-      title: 'Henüz müşteri yok.',
-      body: 'Müşteri ekleyin veya kişilerinizden aktarın.',
-    },
+    empty: { title: 'Henüz müşteri yok.', body: 'Müşteri ekleyin veya kişilerinizden aktarın.' },
     noResults: {
       title: 'Müşteri bulunamadı',
       body: 'Ad, firma, e-posta, telefon numarası veya adresle arayın.',
@@ -759,21 +664,9 @@ export const tr: Catalog = {
   },
   dashboard: {
     period: 'Dönem',
-    units: {
-      month: 'Ay',
-      quarter: 'Çeyrek',
-      year: 'Yıl',
-    },
-    previous: {
-      month: 'Önceki ay',
-      quarter: 'Önceki çeyrek',
-      year: 'Önceki yıl',
-    },
-    next: {
-      month: 'Sonraki ay',
-      quarter: 'Sonraki çeyrek',
-      year: 'Sonraki yıl',
-    },
+    units: { month: 'Ay', quarter: 'Çeyrek', year: 'Yıl' },
+    previous: { month: 'Önceki ay', quarter: 'Önceki çeyrek', year: 'Önceki yıl' },
+    next: { month: 'Sonraki ay', quarter: 'Sonraki çeyrek', year: 'Sonraki yıl' },
     quarterTitle: '%{year} %{quarter}. çeyrek',
     yearTitle: '%{year}',
     revenueInvoiced: 'Faturalanan gelir',
@@ -802,11 +695,7 @@ export const tr: Catalog = {
   },
   signature: {
     title: 'İmza ve kaşe',
-    unreadableImage: 'Görsel okunamadı. Hiçbir şey değişmedi. Başka bir görsel seçin.',
-    savedImage: {
-      signature: 'İmzanız',
-      seal: 'Kaşeniz',
-    },
+    savedImage: { signature: 'İmzanız', seal: 'Kaşeniz' },
     pad: {
       heading: 'İmza',
       label: 'İmza alanı. İmzanızı parmağınızla atın.',
@@ -858,11 +747,7 @@ export const tr: Catalog = {
       last: 'Son yedek',
       body: 'İşleriniz ve faturalarınız yalnızca bu telefonda durur. Bulut depolama veya e-posta gibi başka bir yerde yedek tutun.',
     },
-    counts: {
-      jobCount: 'İşler',
-      invoiceCount: 'Faturalar',
-      clientCount: 'Müşteriler',
-    },
+    counts: { jobCount: 'İşler', invoiceCount: 'Faturalar', clientCount: 'Müşteriler' },
     create: {
       action: 'Şimdi yedekle',
       progress: 'Yedek oluşturuluyor',
@@ -914,10 +799,7 @@ export const tr: Catalog = {
     },
     copies: {
       title: '%{date} tarihinde değiştirilen veriler',
-      jobs: {
-        one: '%{count} iş',
-        other: '%{count} iş',
-      },
+      jobs: { one: '%{count} iş', other: '%{count} iş' },
       hint: 'Her geri yüklemede eski verilerin bir kopyası saklanır. Geri getirmek için birine dokunun. Son %{limit} kopya tutulur.',
     },
     refusals: {
@@ -963,23 +845,13 @@ export const tr: Catalog = {
         total: 'Genel toplam',
         depositAmount: 'Ön ödeme',
       },
-      rateColumns: {
-        net: 'Matrah %%{rate}',
-        tax: 'KDV %%{rate}',
-      },
-      statuses: {
-        issued: 'Ödenmedi',
-        paid: 'Ödendi',
-        void: 'İptal',
-      },
+      rateColumns: { net: 'Matrah %%{rate}', tax: 'KDV %%{rate}' },
+      statuses: { issued: 'Ödenmedi', paid: 'Ödendi', void: 'İptal' },
     },
   },
   storage: {
     diskFull: 'Telefonunuzda yer kalmadığı için kaydedilemedi. Yer açıp tekrar deneyin.',
-    renderError: {
-      title: 'Bu ekran gösterilemedi',
-      body: 'İşleriniz ve faturalarınız bu telefonda güvende.',
-    },
+    renderError: { title: 'Bu ekran gösterilemedi', body: 'İşleriniz ve faturalarınız bu telefonda güvende.' },
     openError: {
       diskFull: {
         title: 'Telefonunuzda yer kalmadı',

@@ -25,12 +25,8 @@ export const vi: Catalog = {
     search: 'Tìm kiếm',
     tryAgain: 'Thử lại',
     undo: 'Hoàn tác',
-    tabs: {
-      jobs: 'Công việc',
-      clients: 'Khách hàng',
-      dashboard: 'Thống kê',
-      settings: 'Cài đặt',
-    },
+    unreadableImage: 'Không đọc được ảnh này. Chưa có gì thay đổi. Hãy chọn ảnh khác.',
+    tabs: { jobs: 'Công việc', clients: 'Khách hàng', dashboard: 'Thống kê', settings: 'Cài đặt' },
     notFound: {
       title: 'Mục này không còn nữa',
       body: 'Có thể mục này đã bị xóa hoặc liên kết đã cũ.',
@@ -74,9 +70,7 @@ export const vi: Catalog = {
     ambiguousNumber: 'Ý bạn là %{integer} hay %{fraction}? Hãy nhập đúng như vậy.',
     notPositive: 'Nhập số lớn hơn 0.',
     noDecimals: 'Nhập số nguyên. Tiền tệ này không có phần thập phân.',
-    tooManyDecimals: {
-      other: 'Nhập tối đa %{count} chữ số thập phân.',
-    },
+    tooManyDecimals: { other: 'Nhập tối đa %{count} chữ số thập phân.' },
     tooManyDigits: 'Nhập tối đa %{max} chữ số.',
     integerRange: 'Nhập số nguyên từ %{min} đến %{max}.',
     percentRange: 'Nhập phần trăm từ 0 đến 100.',
@@ -110,12 +104,8 @@ export const vi: Catalog = {
       wrongCode: 'Mã không đúng. Hãy xem email mới nhất rồi nhập lại.',
       expiredCode: 'Mã đã hết hạn. Hãy gửi mã mới.',
       tooManyAttempts: 'Nhập sai quá nhiều lần. Hãy gửi mã mới.',
-      rateLimitedMinutes: {
-        other: 'Quá nhiều yêu cầu. Hãy thử lại sau %{count} phút.',
-      },
-      rateLimitedHours: {
-        other: 'Quá nhiều yêu cầu. Hãy thử lại sau %{count} giờ.',
-      },
+      rateLimitedMinutes: { other: 'Quá nhiều yêu cầu. Hãy thử lại sau %{count} phút.' },
+      rateLimitedHours: { other: 'Quá nhiều yêu cầu. Hãy thử lại sau %{count} giờ.' },
       mailUnavailable: 'Không gửi được email. Hãy kiểm tra địa chỉ hoặc thử lại sau vài phút.',
       serverUnavailable: 'Siteslip không phản hồi. Hãy kiểm tra kết nối rồi thử lại.',
       notStored: 'Điện thoại không lưu được thông tin đăng nhập. Hãy giải phóng dung lượng rồi gửi mã mới.',
@@ -198,16 +188,11 @@ export const vi: Catalog = {
       choose: 'Chọn ảnh khác',
       remove: 'Xóa logo',
       hint: 'In ở đầu chứng từ',
-      unreadable: 'Không đọc được ảnh này. Hãy chọn ảnh khác.',
     },
   },
   settings: {
     profileSubtitle: 'Hồ sơ kinh doanh · %{currency}',
-    sections: {
-      documents: 'Chứng từ',
-      app: 'Ứng dụng',
-      account: 'Tài khoản',
-    },
+    sections: { documents: 'Chứng từ', app: 'Ứng dụng', account: 'Tài khoản' },
     signature: 'Chữ ký và con dấu',
     language: {
       title: 'Ngôn ngữ',
@@ -217,12 +202,7 @@ export const vi: Catalog = {
       clearOverride: 'Dùng ngôn ngữ ứng dụng',
       keepOverride: 'Giữ %{language}',
     },
-    appearance: {
-      title: 'Giao diện',
-      system: 'Hệ thống',
-      light: 'Sáng',
-      dark: 'Tối',
-    },
+    appearance: { title: 'Giao diện', system: 'Hệ thống', light: 'Sáng', dark: 'Tối' },
     numbering: {
       title: 'Đánh số',
       estimate: 'Báo giá',
@@ -235,11 +215,7 @@ export const vi: Catalog = {
       notice: 'Chứng từ đã lập vẫn giữ nguyên số. Số đã dùng sẽ được bỏ qua.',
       saved: 'Đã lưu. Các số tiếp theo là %{estimate} và %{invoice}.',
     },
-    subscription: {
-      title: 'Gói đăng ký',
-      free: 'Miễn phí',
-      until: 'Đến %{date}',
-    },
+    subscription: { title: 'Gói đăng ký', free: 'Miễn phí', until: 'Đến %{date}' },
     signOut: 'Đăng xuất',
     deleteAccount: 'Xóa tài khoản',
     version: 'Siteslip %{version}',
@@ -251,10 +227,7 @@ export const vi: Catalog = {
       signature: 'Không lưu được thay đổi chữ ký vào tài khoản, nên các điện thoại khác sẽ không nhận được.',
       seal: 'Không lưu được thay đổi con dấu vào tài khoản, nên các điện thoại khác sẽ không nhận được.',
     },
-    backup: {
-      title: 'Hãy sao lưu trước',
-      body: 'Bạn có thể phải lưu giữ hóa đơn trong nhiều năm.',
-    },
+    backup: { title: 'Hãy sao lưu trước', body: 'Bạn có thể phải lưu giữ hóa đơn trong nhiều năm.' },
     eraseWarning: 'Công việc, khách hàng và hóa đơn chưa sao lưu sẽ bị mất. Không thể hoàn tác.',
     erased: 'Tài khoản của bạn đã được xóa.',
     eraseFailed: 'Không xóa được dữ liệu trên điện thoại này. Hãy giải phóng dung lượng rồi thử lại.',
@@ -337,9 +310,7 @@ export const vi: Catalog = {
       heading: 'Tiền cọc, thời hạn và tiền tệ',
       deposit: 'Tiền cọc đã nhận',
       terms: 'Thời hạn thanh toán (ngày)',
-      termsHint: {
-        other: 'Để trống để dùng thời hạn mặc định %{count} ngày.',
-      },
+      termsHint: { other: 'Để trống để dùng thời hạn mặc định %{count} ngày.' },
       taxNote: 'Ghi chú thuế',
       taxNoteHint: 'In cùng phần tổng tiền, ví dụ lý do không tính thuế.',
       currency: 'Tiền tệ',
@@ -379,14 +350,9 @@ export const vi: Catalog = {
       changesNotSent: 'Chưa gửi thay đổi',
       invoiceNotSent: 'Chưa gửi hóa đơn',
       invoiceSent: 'Đã gửi hóa đơn',
-      overdue: {
-        other: 'Quá hạn %{count} ngày',
-      },
+      overdue: { other: 'Quá hạn %{count} ngày' },
     },
-    empty: {
-      title: 'Chưa có công việc nào.',
-      body: 'Chạm “Công việc mới” khi bạn đến nơi.',
-    },
+    empty: { title: 'Chưa có công việc nào.', body: 'Chạm “Công việc mới” khi bạn đến nơi.' },
     noResults: {
       title: 'Không có công việc phù hợp',
       searchBody: 'Thử tìm theo tên công việc, khách hàng, địa điểm hoặc số chứng từ.',
@@ -406,10 +372,7 @@ export const vi: Catalog = {
       cancel: 'Hủy công việc',
       delete: 'Xóa công việc',
     },
-    contact: {
-      call: 'Gọi %{phone}',
-      email: 'Gửi email đến %{email}',
-    },
+    contact: { call: 'Gọi %{phone}', email: 'Gửi email đến %{email}' },
     timeline: {
       draft: 'Nháp',
       sent: 'Đã gửi',
@@ -436,11 +399,7 @@ export const vi: Catalog = {
       issuedOn: 'Lập %{date}',
       void: 'Đã hủy',
     },
-    items: {
-      title: 'Hạng mục',
-      add: 'Thêm hạng mục',
-      discount: 'Giảm %{discount}',
-    },
+    items: { title: 'Hạng mục', add: 'Thêm hạng mục', discount: 'Giảm %{discount}' },
     totals: {
       subtotal: 'Cộng tiền hàng',
       tax: 'Thuế GTGT',
@@ -459,9 +418,7 @@ export const vi: Catalog = {
     notes: 'Ghi chú cho khách hàng',
     complete: {
       title: 'Hoàn thành công việc?',
-      body: {
-        other: 'Hóa đơn sẽ được lập từ %{count} hạng mục này. Sau đó, bạn phải mở lại công việc mới sửa được.',
-      },
+      body: { other: 'Hóa đơn sẽ được lập từ %{count} hạng mục này. Sau đó, bạn phải mở lại công việc mới sửa được.' },
       invoice: 'Hóa đơn',
       due: 'Hạn thanh toán',
       confirm: 'Lập hóa đơn',
@@ -497,42 +454,23 @@ export const vi: Catalog = {
     keepJob: 'Giữ công việc',
   },
   preview: {
-    documentLabel: {
-      estimate: 'Bản xem trước báo giá',
-      invoice: 'Bản xem trước hóa đơn',
-    },
-    share: {
-      estimate: 'Chia sẻ báo giá',
-      invoice: 'Chia sẻ hóa đơn',
-    },
+    documentLabel: { estimate: 'Bản xem trước báo giá', invoice: 'Bản xem trước hóa đơn' },
+    share: { estimate: 'Chia sẻ báo giá', invoice: 'Chia sẻ hóa đơn' },
     pdfFailed: 'Không tạo được PDF. Hãy thử lại.',
     shareSheetFailed: 'Không mở được bảng chia sẻ. Hãy thử lại.',
     formatLabel: 'Mẫu',
     lockedFormat: '%{format}, đã khóa, thuộc Siteslip Pro',
-    language: {
-      title: 'Ngôn ngữ chứng từ',
-      default: 'Theo cài đặt của tôi',
-    },
-    caption: {
-      draft: 'Bản nháp',
-      validUntil: 'Có hiệu lực đến %{date}',
-      expiredOn: 'Hết hạn %{date}',
-    },
+    language: { title: 'Ngôn ngữ chứng từ', default: 'Theo cài đặt của tôi' },
+    caption: { draft: 'Bản nháp', validUntil: 'Có hiệu lực đến %{date}', expiredOn: 'Hết hạn %{date}' },
     dates: {
       issued: 'Ngày lập',
       terms: 'Thời hạn',
       due: 'Đến hạn',
       supplied: 'Ngày hoàn thành',
-      dayCount: {
-        other: '%{count} ngày',
-      },
+      dayCount: { other: '%{count} ngày' },
       onReceipt: 'Ngay khi nhận',
     },
-    terms: {
-      title: 'Thời hạn thanh toán',
-      days: 'Số ngày',
-      hint: 'Từ 0 đến %{max} ngày sau ngày lập.',
-    },
+    terms: { title: 'Thời hạn thanh toán', days: 'Số ngày', hint: 'Từ 0 đến %{max} ngày sau ngày lập.' },
     notices: {
       void: 'Hóa đơn này đã hủy vì công việc được mở lại.',
       paid: 'Đã thanh toán ngày %{date}.',
@@ -573,17 +511,11 @@ export const vi: Catalog = {
     name: 'Siteslip Pro',
     getPro: 'Nâng cấp Siteslip Pro',
     plan: 'Gói',
-    periods: {
-      yearly: 'Hằng năm',
-      monthly: 'Hằng tháng',
-    },
+    periods: { yearly: 'Hằng năm', monthly: 'Hằng tháng' },
     saving: 'Tiết kiệm %{percent}',
     loadingPrices: 'Đang lấy giá từ cửa hàng',
     subscribe: 'Đăng ký',
-    subscribeFor: {
-      yearly: 'Đăng ký với %{price}/năm',
-      monthly: 'Đăng ký với %{price}/tháng',
-    },
+    subscribeFor: { yearly: 'Đăng ký với %{price}/năm', monthly: 'Đăng ký với %{price}/tháng' },
     renewalTerms: 'Tự gia hạn cho đến khi bạn hủy trong cửa hàng.',
     restore: 'Khôi phục giao dịch mua',
     checkAgain: 'Kiểm tra lại',
@@ -593,10 +525,7 @@ export const vi: Catalog = {
         title: 'Bao nhiêu việc cũng đủ chỗ',
         body: 'Bạn có %{activeCount}/%{limit} công việc đang mở. Siteslip Pro bỏ giới hạn này.',
       },
-      format: {
-        title: 'Đủ mọi mẫu',
-        body: 'Siteslip Pro có mẫu này và tất cả các mẫu khác.',
-      },
+      format: { title: 'Đủ mọi mẫu', body: 'Siteslip Pro có mẫu này và tất cả các mẫu khác.' },
       clients: {
         title: 'Chỉ nhập khách hàng một lần',
         body: 'Siteslip Pro lưu sẵn khách hàng cho công việc tiếp theo.',
@@ -605,14 +534,8 @@ export const vi: Catalog = {
         title: 'Nắm rõ doanh thu',
         body: 'Siteslip Pro cho biết bạn đã thu bao nhiêu và còn bao nhiêu chưa thu.',
       },
-      signature: {
-        title: 'Ký tên, đóng dấu',
-        body: 'Siteslip Pro đưa chữ ký và con dấu của bạn lên chứng từ.',
-      },
-      settings: {
-        title: 'Siteslip Pro',
-        body: 'Thêm công việc, thêm mẫu, bớt nhập liệu, chỉ với một gói.',
-      },
+      signature: { title: 'Ký tên, đóng dấu', body: 'Siteslip Pro đưa chữ ký và con dấu của bạn lên chứng từ.' },
+      settings: { title: 'Siteslip Pro', body: 'Thêm công việc, thêm mẫu, bớt nhập liệu, chỉ với một gói.' },
     },
     benefits: {
       jobLimit: 'Không giới hạn công việc',
@@ -630,10 +553,7 @@ export const vi: Catalog = {
         title: 'Cửa hàng không khả dụng',
         body: 'Hiện không thể đăng ký trên điện thoại này. Gói miễn phí vẫn dùng được.',
       },
-      failed: {
-        title: 'Không tải được giá',
-        body: 'Cửa hàng không phản hồi. Hãy thử lại sau giây lát.',
-      },
+      failed: { title: 'Không tải được giá', body: 'Cửa hàng không phản hồi. Hãy thử lại sau giây lát.' },
     },
     outcomes: {
       activated: 'Đã kích hoạt Siteslip Pro.',
@@ -658,22 +578,12 @@ export const vi: Catalog = {
       signInRequired: 'Đăng nhập lại để xác nhận gia hạn.',
       unavailable: 'Việc gia hạn chưa được xác nhận. Siteslip sẽ tiếp tục thử.',
     },
-    alreadyPro: {
-      title: 'Bạn đã có Siteslip Pro',
-      body: 'Mọi tính năng đã được mở khóa.',
-      action: 'Xem gói đăng ký',
-    },
+    alreadyPro: { title: 'Bạn đã có Siteslip Pro', body: 'Mọi tính năng đã được mở khóa.', action: 'Xem gói đăng ký' },
     subscription: {
       title: 'Gói đăng ký',
       freePlan: 'Gói miễn phí',
-      free: {
-        badge: 'Gói hiện tại',
-        body: 'Tối đa %{limit} công việc đang mở, với đầy đủ báo giá và hóa đơn.',
-      },
-      active: {
-        badge: 'Đang dùng',
-        body: 'Mọi tính năng đều được mở khóa, kể cả khi không có mạng.',
-      },
+      free: { badge: 'Gói hiện tại', body: 'Tối đa %{limit} công việc đang mở, với đầy đủ báo giá và hóa đơn.' },
+      active: { badge: 'Đang dùng', body: 'Mọi tính năng đều được mở khóa, kể cả khi không có mạng.' },
       unconfirmed: {
         badge: 'Chưa xác nhận',
         body: 'Pro sẽ trở lại ngay khi việc gia hạn được xác nhận. Không có gì bị xóa.',
@@ -696,9 +606,7 @@ export const vi: Catalog = {
     editClient: 'Sửa khách hàng',
     save: 'Lưu khách hàng',
     saved: 'Đã lưu khách hàng.',
-    jobCount: {
-      other: '%{count} công việc',
-    },
+    jobCount: { other: '%{count} công việc' },
     dueBadge: 'Còn nợ %{amount}',
     amountDue: 'Số tiền còn nợ',
     nothingDue: 'Không còn nợ',
@@ -734,10 +642,7 @@ export const vi: Catalog = {
       },
       done: 'Đã xóa khách hàng.',
     },
-    empty: {
-      title: 'Chưa có khách hàng nào.',
-      body: 'Hãy thêm mới hoặc nhập từ danh bạ.',
-    },
+    empty: { title: 'Chưa có khách hàng nào.', body: 'Hãy thêm mới hoặc nhập từ danh bạ.' },
     noResults: {
       title: 'Không tìm thấy khách hàng',
       body: 'Thử tìm theo tên, công ty, email, số điện thoại hoặc địa chỉ.',
@@ -751,21 +656,9 @@ export const vi: Catalog = {
   },
   dashboard: {
     period: 'Kỳ',
-    units: {
-      month: 'Tháng',
-      quarter: 'Quý',
-      year: 'Năm',
-    },
-    previous: {
-      month: 'Tháng trước',
-      quarter: 'Quý trước',
-      year: 'Năm trước',
-    },
-    next: {
-      month: 'Tháng sau',
-      quarter: 'Quý sau',
-      year: 'Năm sau',
-    },
+    units: { month: 'Tháng', quarter: 'Quý', year: 'Năm' },
+    previous: { month: 'Tháng trước', quarter: 'Quý trước', year: 'Năm trước' },
+    next: { month: 'Tháng sau', quarter: 'Quý sau', year: 'Năm sau' },
     quarterTitle: 'Quý %{quarter}/%{year}',
     yearTitle: '%{year}',
     revenueInvoiced: 'Doanh thu theo hóa đơn',
@@ -777,9 +670,7 @@ export const vi: Catalog = {
     monthByMonth: 'Theo từng tháng',
     monthDescription: '%{month}: đã lập hóa đơn %{invoiced}, đã thu %{paid}, chưa thu %{outstanding}',
     monthSplit: 'Đã thu %{paid}, chưa thu %{outstanding}',
-    otherCurrencies: {
-      other: 'Số tiền tính bằng %{currency}. Không tính %{count} công việc dùng tiền tệ khác.',
-    },
+    otherCurrencies: { other: 'Số tiền tính bằng %{currency}. Không tính %{count} công việc dùng tiền tệ khác.' },
     empty: {
       title: 'Hoàn thành một công việc để xem doanh thu.',
       body: 'Tiền đã lập hóa đơn và tiền đã thu được cộng tại đây.',
@@ -793,11 +684,7 @@ export const vi: Catalog = {
   },
   signature: {
     title: 'Chữ ký và con dấu',
-    unreadableImage: 'Không đọc được ảnh này. Chưa có gì thay đổi. Hãy chọn ảnh khác.',
-    savedImage: {
-      signature: 'Chữ ký của bạn',
-      seal: 'Con dấu của bạn',
-    },
+    savedImage: { signature: 'Chữ ký của bạn', seal: 'Con dấu của bạn' },
     pad: {
       heading: 'Chữ ký',
       label: 'Khung ký tên. Dùng ngón tay để ký.',
@@ -849,11 +736,7 @@ export const vi: Catalog = {
       last: 'Lần sao lưu gần nhất',
       body: 'Công việc và hóa đơn chỉ nằm trên điện thoại này. Hãy giữ bản sao lưu ở nơi khác, như ổ đĩa đám mây hoặc email.',
     },
-    counts: {
-      jobCount: 'Công việc',
-      invoiceCount: 'Hóa đơn',
-      clientCount: 'Khách hàng',
-    },
+    counts: { jobCount: 'Công việc', invoiceCount: 'Hóa đơn', clientCount: 'Khách hàng' },
     create: {
       action: 'Sao lưu ngay',
       progress: 'Đang tạo bản sao lưu',
@@ -903,9 +786,7 @@ export const vi: Catalog = {
     },
     copies: {
       title: 'Dữ liệu bị thay thế ngày %{date}',
-      jobs: {
-        other: '%{count} công việc',
-      },
+      jobs: { other: '%{count} công việc' },
       hint: 'Mỗi lần khôi phục đều giữ một bản sao của dữ liệu bị thay thế. Chạm vào một bản để lấy lại. Chỉ giữ %{limit} bản gần nhất.',
     },
     refusals: {
@@ -950,15 +831,8 @@ export const vi: Catalog = {
         total: 'Tổng cộng',
         depositAmount: 'Tiền cọc',
       },
-      rateColumns: {
-        net: 'Tiền trước thuế %{rate}%',
-        tax: 'Thuế GTGT %{rate}%',
-      },
-      statuses: {
-        issued: 'Chưa thanh toán',
-        paid: 'Đã thanh toán',
-        void: 'Đã hủy',
-      },
+      rateColumns: { net: 'Tiền trước thuế %{rate}%', tax: 'Thuế GTGT %{rate}%' },
+      statuses: { issued: 'Chưa thanh toán', paid: 'Đã thanh toán', void: 'Đã hủy' },
     },
   },
   storage: {

@@ -25,17 +25,9 @@ export const zhHans: Catalog = {
     search: '搜索',
     tryAgain: '重试',
     undo: '撤销',
-    tabs: {
-      jobs: '项目',
-      clients: '客户',
-      dashboard: '统计',
-      settings: '设置',
-    },
-    notFound: {
-      title: '内容已不存在',
-      body: '可能已被删除，或链接已失效。',
-      action: '前往项目',
-    },
+    unreadableImage: '无法读取该图片，未作任何更改。请另选一张。',
+    tabs: { jobs: '项目', clients: '客户', dashboard: '统计', settings: '设置' },
+    notFound: { title: '内容已不存在', body: '可能已被删除，或链接已失效。', action: '前往项目' },
     formats: {
       intl_classic: '经典',
       intl_modern: '现代',
@@ -72,9 +64,7 @@ export const zhHans: Catalog = {
     ambiguousNumber: '您是指 %{integer} 还是 %{fraction}？请按此格式输入。',
     notPositive: '请输入大于 0 的数字。',
     noDecimals: '请输入整数金额。该币种没有小数。',
-    tooManyDecimals: {
-      other: '最多输入 %{count} 位小数。',
-    },
+    tooManyDecimals: { other: '最多输入 %{count} 位小数。' },
     tooManyDigits: '最多输入 %{max} 位数字。',
     integerRange: '请输入 %{min} 到 %{max} 之间的整数。',
     percentRange: '请输入 0 到 100 之间的百分比。',
@@ -108,12 +98,8 @@ export const zhHans: Catalog = {
       wrongCode: '验证码不正确。请查看最新邮件后重新输入。',
       expiredCode: '验证码已过期。请重新发送验证码。',
       tooManyAttempts: '错误次数过多。请重新发送验证码。',
-      rateLimitedMinutes: {
-        other: '请求过于频繁。请 %{count} 分钟后重试。',
-      },
-      rateLimitedHours: {
-        other: '请求过于频繁。请 %{count} 小时后重试。',
-      },
+      rateLimitedMinutes: { other: '请求过于频繁。请 %{count} 分钟后重试。' },
+      rateLimitedHours: { other: '请求过于频繁。请 %{count} 小时后重试。' },
       mailUnavailable: '邮件发送失败。请检查邮箱地址，或几分钟后重试。',
       serverUnavailable: 'Siteslip 没有响应。请检查网络后重试。',
       notStored: '此手机无法保存登录信息。请清理存储空间后重新发送验证码。',
@@ -147,12 +133,7 @@ export const zhHans: Catalog = {
       numberingBody: '请输入下一个编号，避免重号。如果另一部手机仍在使用，请为此手机设置不同的前缀。',
       continue: '继续',
     },
-    sections: {
-      contact: '地址和联系方式',
-      tax: '税务信息',
-      payment: '付款和期限',
-      documents: '单据',
-    },
+    sections: { contact: '地址和联系方式', tax: '税务信息', payment: '付款和期限', documents: '单据' },
     fields: {
       name: '商家名称',
       country: '国家或地区',
@@ -195,16 +176,11 @@ export const zhHans: Catalog = {
       choose: '选择其他图片',
       remove: '移除标志',
       hint: '显示在单据顶部',
-      unreadable: '无法读取该图片。请另选一张。',
     },
   },
   settings: {
     profileSubtitle: '商家信息 · %{currency}',
-    sections: {
-      documents: '单据',
-      app: '应用',
-      account: '账号',
-    },
+    sections: { documents: '单据', app: '应用', account: '账号' },
     signature: '签名和印章',
     language: {
       title: '语言',
@@ -214,12 +190,7 @@ export const zhHans: Catalog = {
       clearOverride: '使用应用语言',
       keepOverride: '保留%{language}',
     },
-    appearance: {
-      title: '外观',
-      system: '跟随系统',
-      light: '浅色',
-      dark: '深色',
-    },
+    appearance: { title: '外观', system: '跟随系统', light: '浅色', dark: '深色' },
     numbering: {
       title: '单据编号',
       estimate: '报价单',
@@ -232,11 +203,7 @@ export const zhHans: Catalog = {
       notice: '已开具的单据编号不变。用过的编号会自动跳过。',
       saved: '已保存。接下来的编号为 %{estimate} 和 %{invoice}。',
     },
-    subscription: {
-      title: '订阅',
-      free: '免费版',
-      until: '有效期至%{date}',
-    },
+    subscription: { title: '订阅', free: '免费版', until: '有效期至%{date}' },
     signOut: '退出登录',
     deleteAccount: '删除账号',
     version: 'Siteslip %{version}',
@@ -248,10 +215,7 @@ export const zhHans: Catalog = {
       signature: '签名的更改未能保存到账号，不会同步到其他手机。',
       seal: '印章的更改未能保存到账号，不会同步到其他手机。',
     },
-    backup: {
-      title: '请先备份',
-      body: '账单可能需要保存多年。',
-    },
+    backup: { title: '请先备份', body: '账单可能需要保存多年。' },
     eraseWarning: '未备份的项目、客户和账单将会丢失。此操作无法撤销。',
     erased: '您的账号已删除。',
     eraseFailed: '无法清除此手机上的数据。请清理存储空间后重试。',
@@ -332,20 +296,13 @@ export const zhHans: Catalog = {
       heading: '定金、期限和币种',
       deposit: '已收定金',
       terms: '账单付款期限（天）',
-      termsHint: {
-        other: '留空则使用默认的 %{count} 天。',
-      },
+      termsHint: { other: '留空则使用默认的 %{count} 天。' },
       taxNote: '税务说明',
       taxNoteHint: '显示在总计旁，如免税原因。',
       currency: '币种',
       notConverted: '价格未从 %{oldCurrency} 换算为 %{newCurrency}。请逐条检查明细。',
     },
-    totals: {
-      subtotal: '小计 %{amount}',
-      tax: '税额 %{amount}',
-      taxAtRate: '税额（%{rate}）%{amount}',
-      total: '总计',
-    },
+    totals: { subtotal: '小计 %{amount}', tax: '税额 %{amount}', taxAtRate: '税额（%{rate}）%{amount}', total: '总计' },
     recovery: {
       offer: '对“%{title}”的更改尚未保存。',
       offerUntitled: '您之前填写的项目尚未保存。',
@@ -373,14 +330,9 @@ export const zhHans: Catalog = {
       changesNotSent: '更改未发送',
       invoiceNotSent: '账单未发送',
       invoiceSent: '账单已发送',
-      overdue: {
-        other: '逾期 %{count} 天',
-      },
+      overdue: { other: '逾期 %{count} 天' },
     },
-    empty: {
-      title: '还没有项目。',
-      body: '到达现场后，点按“新建项目”。',
-    },
+    empty: { title: '还没有项目。', body: '到达现场后，点按“新建项目”。' },
     noResults: {
       title: '没有匹配的项目',
       searchBody: '试试搜索项目名称、客户、施工地点或单据编号。',
@@ -400,10 +352,7 @@ export const zhHans: Catalog = {
       cancel: '取消项目',
       delete: '删除项目',
     },
-    contact: {
-      call: '拨打 %{phone}',
-      email: '发邮件至 %{email}',
-    },
+    contact: { call: '拨打 %{phone}', email: '发邮件至 %{email}' },
     timeline: {
       draft: '草稿',
       sent: '已报价',
@@ -430,11 +379,7 @@ export const zhHans: Catalog = {
       issuedOn: '%{date}开具',
       void: '作废',
     },
-    items: {
-      title: '明细',
-      add: '添加明细',
-      discount: '减 %{discount}',
-    },
+    items: { title: '明细', add: '添加明细', discount: '减 %{discount}' },
     totals: {
       subtotal: '小计',
       tax: '税额',
@@ -453,18 +398,13 @@ export const zhHans: Catalog = {
     notes: '给客户的备注',
     complete: {
       title: '标为已完工？',
-      body: {
-        other: '将按这 %{count} 条明细生成账单。之后须重新打开项目才能编辑。',
-      },
+      body: { other: '将按这 %{count} 条明细生成账单。之后须重新打开项目才能编辑。' },
       invoice: '账单',
       due: '付款到期日',
       confirm: '生成账单',
       decline: '暂不',
     },
-    needsItem: {
-      title: '请先添加明细',
-      body: '账单根据项目明细生成，此项目还没有明细。',
-    },
+    needsItem: { title: '请先添加明细', body: '账单根据项目明细生成，此项目还没有明细。' },
     markPaid: {
       title: '标为已付款？',
       body: '此操作无法撤销。已付款的项目不能重新打开，账单也不能修改。',
@@ -478,10 +418,7 @@ export const zhHans: Catalog = {
       confirm: '作废账单并重新打开',
       decline: '保留账单',
     },
-    cancel: {
-      title: '取消此项目？',
-      body: '已取消的项目不能编辑或重新打开，但仍可查看单据和复制项目。',
-    },
+    cancel: { title: '取消此项目？', body: '已取消的项目不能编辑或重新打开，但仍可查看单据和复制项目。' },
     delete: {
       title: '删除此项目？',
       body: '其明细和单据将从此手机上删除。此操作无法撤销。',
@@ -490,42 +427,23 @@ export const zhHans: Catalog = {
     keepJob: '保留项目',
   },
   preview: {
-    documentLabel: {
-      estimate: '报价单预览',
-      invoice: '账单预览',
-    },
-    share: {
-      estimate: '分享报价单',
-      invoice: '分享账单',
-    },
+    documentLabel: { estimate: '报价单预览', invoice: '账单预览' },
+    share: { estimate: '分享报价单', invoice: '分享账单' },
     pdfFailed: '无法生成 PDF。请重试。',
     shareSheetFailed: '无法打开分享。请重试。',
     formatLabel: '模板',
     lockedFormat: '%{format}，已锁定，Siteslip Pro 专享',
-    language: {
-      title: '单据语言',
-      default: '跟随我的设置',
-    },
-    caption: {
-      draft: '草稿',
-      validUntil: '有效期至%{date}',
-      expiredOn: '已于%{date}过期',
-    },
+    language: { title: '单据语言', default: '跟随我的设置' },
+    caption: { draft: '草稿', validUntil: '有效期至%{date}', expiredOn: '已于%{date}过期' },
     dates: {
       issued: '开单日期',
       terms: '付款期限',
       due: '到期日',
       supplied: '完工日期',
-      dayCount: {
-        other: '%{count} 天',
-      },
+      dayCount: { other: '%{count} 天' },
       onReceipt: '见单即付',
     },
-    terms: {
-      title: '付款期限',
-      days: '付款天数',
-      hint: '开单日期后 0 到 %{max} 天。',
-    },
+    terms: { title: '付款期限', days: '付款天数', hint: '开单日期后 0 到 %{max} 天。' },
     notices: {
       void: '项目已重新打开，此账单已作废。',
       paid: '已于%{date}付款。',
@@ -548,10 +466,7 @@ export const zhHans: Catalog = {
       },
       replaceImage: '重新添加',
     },
-    renderError: {
-      title: '无法显示预览',
-      body: '项目已保存。请重试，或选择其他模板。',
-    },
+    renderError: { title: '无法显示预览', body: '项目已保存。请重试，或选择其他模板。' },
     question: {
       title: '发送了吗？',
       body: {
@@ -566,17 +481,11 @@ export const zhHans: Catalog = {
     name: 'Siteslip Pro',
     getPro: '开通 Siteslip Pro',
     plan: '方案',
-    periods: {
-      yearly: '包年',
-      monthly: '包月',
-    },
+    periods: { yearly: '包年', monthly: '包月' },
     saving: '省 %{percent}',
     loadingPrices: '正在从应用商店获取价格',
     subscribe: '订阅',
-    subscribeFor: {
-      yearly: '以每年 %{price} 订阅',
-      monthly: '以每月 %{price} 订阅',
-    },
+    subscribeFor: { yearly: '以每年 %{price} 订阅', monthly: '以每月 %{price} 订阅' },
     renewalTerms: '自动续订，直到您在应用商店取消。',
     restore: '恢复购买',
     checkAgain: '重新检查',
@@ -586,26 +495,11 @@ export const zhHans: Catalog = {
         title: '项目再多也装得下',
         body: '您有 %{activeCount} 个未完成项目，上限为 %{limit} 个。Siteslip Pro 不限数量。',
       },
-      format: {
-        title: '模板随心选',
-        body: '开通 Siteslip Pro，即可使用此模板及其他所有模板。',
-      },
-      clients: {
-        title: '客户只需填一次',
-        body: 'Siteslip Pro 帮您保存客户，下次直接选用。',
-      },
-      dashboard: {
-        title: '收入心中有数',
-        body: 'Siteslip Pro 让您看清赚了多少、还有多少未收。',
-      },
-      signature: {
-        title: '签名盖章，一步到位',
-        body: 'Siteslip Pro 会在单据上加上您的签名和印章。',
-      },
-      settings: {
-        title: 'Siteslip Pro',
-        body: '一份订阅，更多项目、更多模板、更少输入。',
-      },
+      format: { title: '模板随心选', body: '开通 Siteslip Pro，即可使用此模板及其他所有模板。' },
+      clients: { title: '客户只需填一次', body: 'Siteslip Pro 帮您保存客户，下次直接选用。' },
+      dashboard: { title: '收入心中有数', body: 'Siteslip Pro 让您看清赚了多少、还有多少未收。' },
+      signature: { title: '签名盖章，一步到位', body: 'Siteslip Pro 会在单据上加上您的签名和印章。' },
+      settings: { title: 'Siteslip Pro', body: '一份订阅，更多项目、更多模板、更少输入。' },
     },
     benefits: {
       jobLimit: '项目数量不限',
@@ -615,18 +509,9 @@ export const zhHans: Catalog = {
       signature: '您的签名和印章',
     },
     planProblems: {
-      offline: {
-        title: '未连接网络',
-        body: '联网后可查看价格并订阅。项目无需联网也能使用。',
-      },
-      storeUnavailable: {
-        title: '应用商店不可用',
-        body: '此手机暂时无法订阅。免费版可照常使用。',
-      },
-      failed: {
-        title: '无法加载价格',
-        body: '应用商店没有响应。请稍后重试。',
-      },
+      offline: { title: '未连接网络', body: '联网后可查看价格并订阅。项目无需联网也能使用。' },
+      storeUnavailable: { title: '应用商店不可用', body: '此手机暂时无法订阅。免费版可照常使用。' },
+      failed: { title: '无法加载价格', body: '应用商店没有响应。请稍后重试。' },
     },
     outcomes: {
       activated: 'Siteslip Pro 已开通。',
@@ -650,30 +535,14 @@ export const zhHans: Catalog = {
       signInRequired: '请重新登录以确认续订。',
       unavailable: '续订尚未确认。Siteslip 会继续尝试。',
     },
-    alreadyPro: {
-      title: '您已开通 Siteslip Pro',
-      body: '所有功能均已解锁。',
-      action: '查看订阅',
-    },
+    alreadyPro: { title: '您已开通 Siteslip Pro', body: '所有功能均已解锁。', action: '查看订阅' },
     subscription: {
       title: '订阅',
       freePlan: '免费版',
-      free: {
-        badge: '当前方案',
-        body: '最多 %{limit} 个未完成项目，报价单和账单功能完整。',
-      },
-      active: {
-        badge: '生效中',
-        body: '所有功能均已解锁，离线也能使用。',
-      },
-      unconfirmed: {
-        badge: '待确认',
-        body: '续订确认后，Pro 会立即恢复。数据均未删除。',
-      },
-      expired: {
-        badge: '已到期',
-        body: '数据均未删除。重新开通 Pro 后，客户、签名和印章即可恢复使用。',
-      },
+      free: { badge: '当前方案', body: '最多 %{limit} 个未完成项目，报价单和账单功能完整。' },
+      active: { badge: '生效中', body: '所有功能均已解锁，离线也能使用。' },
+      unconfirmed: { badge: '待确认', body: '续订确认后，Pro 会立即恢复。数据均未删除。' },
+      expired: { badge: '已到期', body: '数据均未删除。重新开通 Pro 后，客户、签名和印章即可恢复使用。' },
       paidUntil: '有效期至',
       endedOn: '到期日期',
       manage: '在应用商店管理',
@@ -688,9 +557,7 @@ export const zhHans: Catalog = {
     editClient: '编辑客户',
     save: '保存客户',
     saved: '客户已保存。',
-    jobCount: {
-      other: '%{count} 个项目',
-    },
+    jobCount: { other: '%{count} 个项目' },
     dueBadge: '待收 %{amount}',
     amountDue: '待收金额',
     nothingDue: '无待收款',
@@ -719,20 +586,11 @@ export const zhHans: Catalog = {
       action: '删除客户',
       title: '删除“%{name}”？',
       body: '该客户将从列表中删除。此操作无法撤销。',
-      bodyWithJobs: {
-        other: '该客户的 %{count} 个项目及其中的客户名称会保留。此操作无法撤销。',
-      },
+      bodyWithJobs: { other: '该客户的 %{count} 个项目及其中的客户名称会保留。此操作无法撤销。' },
       done: '客户已删除。',
     },
-    empty: {
-      title: '还没有客户。',
-      body: '新建一位，或从通讯录导入。',
-    },
-    noResults: {
-      title: '未找到客户',
-      body: '试试搜索名称、公司、邮箱、电话或地址。',
-      action: '显示全部客户',
-    },
+    empty: { title: '还没有客户。', body: '新建一位，或从通讯录导入。' },
+    noResults: { title: '未找到客户', body: '试试搜索名称、公司、邮箱、电话或地址。', action: '显示全部客户' },
     teaser: {
       title: '客户信息，随手可查',
       body: '保存一次，一键新建项目，谁没付款一目了然。',
@@ -741,21 +599,9 @@ export const zhHans: Catalog = {
   },
   dashboard: {
     period: '时间范围',
-    units: {
-      month: '月',
-      quarter: '季度',
-      year: '年',
-    },
-    previous: {
-      month: '上个月',
-      quarter: '上一季度',
-      year: '上一年',
-    },
-    next: {
-      month: '下个月',
-      quarter: '下一季度',
-      year: '下一年',
-    },
+    units: { month: '月', quarter: '季度', year: '年' },
+    previous: { month: '上个月', quarter: '上一季度', year: '上一年' },
+    next: { month: '下个月', quarter: '下一季度', year: '下一年' },
     quarterTitle: '%{year}年第%{quarter}季度',
     yearTitle: '%{year}年',
     revenueInvoiced: '已开单收入',
@@ -767,14 +613,8 @@ export const zhHans: Catalog = {
     monthByMonth: '每月情况',
     monthDescription: '%{month}：已开单 %{invoiced}，已收 %{paid}，待收 %{outstanding}',
     monthSplit: '已收 %{paid}，待收 %{outstanding}',
-    otherCurrencies: {
-      other: '金额以 %{currency} 计。其他币种的 %{count} 个项目未计入。',
-    },
-    empty: {
-      title: '项目完工后即可查看收入。',
-      body: '开单金额和收款金额会汇总在这里。',
-      action: '前往项目',
-    },
+    otherCurrencies: { other: '金额以 %{currency} 计。其他币种的 %{count} 个项目未计入。' },
+    empty: { title: '项目完工后即可查看收入。', body: '开单金额和收款金额会汇总在这里。', action: '前往项目' },
     teaser: {
       title: '生意如何，一看便知',
       body: '按月、季度或年查看已开单、已收和待收金额。',
@@ -783,11 +623,7 @@ export const zhHans: Catalog = {
   },
   signature: {
     title: '签名和印章',
-    unreadableImage: '无法读取该图片，未作任何更改。请另选一张。',
-    savedImage: {
-      signature: '您的签名',
-      seal: '您的印章',
-    },
+    savedImage: { signature: '您的签名', seal: '您的印章' },
     pad: {
       heading: '签名',
       label: '签名板。请用手指签名。',
@@ -839,11 +675,7 @@ export const zhHans: Catalog = {
       last: '上次备份',
       body: '项目和账单只保存在此手机上。请在云盘、邮箱等其他地方保留一份备份。',
     },
-    counts: {
-      jobCount: '项目',
-      invoiceCount: '账单',
-      clientCount: '客户',
-    },
+    counts: { jobCount: '项目', invoiceCount: '账单', clientCount: '客户' },
     create: {
       action: '立即备份',
       progress: '正在创建备份',
@@ -872,12 +704,8 @@ export const zhHans: Catalog = {
       localOnly: {
         other: '此手机上有 %{count} 份账单不在备份中。导出的 CSV 仍会包含这些账单，但对应项目会被替换，请勿重复开单。',
       },
-      sharedNumbers: {
-        other: '有 %{count} 个编号在此手机和备份中对应不同的账单。导出的 CSV 会将两者都列出。',
-      },
-      updated: {
-        other: '有 %{count} 份账单在备份后已付款、作废或更改日期。这些更改会保留。',
-      },
+      sharedNumbers: { other: '有 %{count} 个编号在此手机和备份中对应不同的账单。导出的 CSV 会将两者都列出。' },
+      updated: { other: '有 %{count} 份账单在备份后已付款、作废或更改日期。这些更改会保留。' },
       continue: '继续',
       numbersTitle: '确认接下来的编号',
       numbersBody: '如果您在%{date}之后用其他手机发送过报价单或账单，请将编号调到大于最后使用的编号。',
@@ -888,9 +716,7 @@ export const zhHans: Catalog = {
     },
     copies: {
       title: '%{date}被替换的数据',
-      jobs: {
-        other: '%{count} 个项目',
-      },
+      jobs: { other: '%{count} 个项目' },
       hint: '每次恢复都会为被替换的数据留一份副本，点按即可找回。保留最近 %{limit} 份。',
     },
     refusals: {
@@ -908,9 +734,7 @@ export const zhHans: Catalog = {
     reminder: '部分账单已有 30 天未备份。',
     csv: {
       section: '导出给会计',
-      count: {
-        other: '将 %{count} 份账单导出为表格，按税率列出不含税金额和税额，包含已作废的账单。',
-      },
+      count: { other: '将 %{count} 份账单导出为表格，按税率列出不含税金额和税额，包含已作废的账单。' },
       empty: '此期间没有开具账单。请选择其他时间范围。',
       action: '导出 CSV',
       progress: '正在导出账单',
@@ -933,36 +757,20 @@ export const zhHans: Catalog = {
         total: '总计',
         depositAmount: '定金',
       },
-      rateColumns: {
-        net: '不含税金额（%{rate}%）',
-        tax: '税额（%{rate}%）',
-      },
-      statuses: {
-        issued: '未付款',
-        paid: '已付款',
-        void: '作废',
-      },
+      rateColumns: { net: '不含税金额（%{rate}%）', tax: '税额（%{rate}%）' },
+      statuses: { issued: '未付款', paid: '已付款', void: '作废' },
     },
   },
   storage: {
     diskFull: '手机存储空间不足，无法保存。请清理空间后重试。',
-    renderError: {
-      title: '无法显示此页面',
-      body: '项目和账单仍安全保存在此手机上。',
-    },
+    renderError: { title: '无法显示此页面', body: '项目和账单仍安全保存在此手机上。' },
     openError: {
       diskFull: {
         title: '手机存储空间不足',
         body: 'Siteslip 需要少量空间才能打开项目。请删除一些照片、视频或其他应用后重试。',
       },
-      newerDatabase: {
-        title: '请更新 Siteslip 以继续',
-        body: '您的项目由更新版本的应用保存。请到应用商店安装更新。',
-      },
-      unknown: {
-        title: '无法打开您的项目',
-        body: '请重试或重启手机。如仍无法解决，请将 Siteslip 更新到最新版本。',
-      },
+      newerDatabase: { title: '请更新 Siteslip 以继续', body: '您的项目由更新版本的应用保存。请到应用商店安装更新。' },
+      unknown: { title: '无法打开您的项目', body: '请重试或重启手机。如仍无法解决，请将 Siteslip 更新到最新版本。' },
       keepApp: '数据均未删除。请勿卸载 Siteslip 或清除其数据，否则项目会丢失。',
     },
   },

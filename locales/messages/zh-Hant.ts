@@ -25,17 +25,9 @@ export const zhHant: Catalog = {
     search: '搜尋',
     tryAgain: '再試一次',
     undo: '復原',
-    tabs: {
-      jobs: '案件',
-      clients: '客戶',
-      dashboard: '統計',
-      settings: '設定',
-    },
-    notFound: {
-      title: '內容已不存在',
-      body: '可能已被刪除，或連結已失效。',
-      action: '前往案件',
-    },
+    unreadableImage: '無法讀取這張圖片，資料未變更。請另選一張。',
+    tabs: { jobs: '案件', clients: '客戶', dashboard: '統計', settings: '設定' },
+    notFound: { title: '內容已不存在', body: '可能已被刪除，或連結已失效。', action: '前往案件' },
     formats: {
       intl_classic: '經典',
       intl_modern: '現代',
@@ -72,9 +64,7 @@ export const zhHant: Catalog = {
     ambiguousNumber: '您是指 %{integer} 還是 %{fraction}？請依此格式輸入。',
     notPositive: '請輸入大於 0 的數字。',
     noDecimals: '請輸入整數金額。此幣別沒有小數。',
-    tooManyDecimals: {
-      other: '最多可輸入 %{count} 位小數。',
-    },
+    tooManyDecimals: { other: '最多可輸入 %{count} 位小數。' },
     tooManyDigits: '最多可輸入 %{max} 位數。',
     integerRange: '請輸入 %{min} 到 %{max} 之間的整數。',
     percentRange: '請輸入 0 到 100 之間的百分比。',
@@ -108,12 +98,8 @@ export const zhHant: Catalog = {
       wrongCode: '驗證碼不正確。請查看最新的郵件後重新輸入。',
       expiredCode: '驗證碼已過期。請重新傳送驗證碼。',
       tooManyAttempts: '錯誤次數過多。請重新傳送驗證碼。',
-      rateLimitedMinutes: {
-        other: '要求次數過多。請於 %{count} 分鐘後再試。',
-      },
-      rateLimitedHours: {
-        other: '要求次數過多。請於 %{count} 小時後再試。',
-      },
+      rateLimitedMinutes: { other: '要求次數過多。請於 %{count} 分鐘後再試。' },
+      rateLimitedHours: { other: '要求次數過多。請於 %{count} 小時後再試。' },
       mailUnavailable: '無法寄出郵件。請檢查地址，或過幾分鐘再試。',
       serverUnavailable: 'Siteslip 沒有回應。請檢查網路後再試一次。',
       notStored: '這支手機無法儲存登入資訊。請釋出空間後重新傳送驗證碼。',
@@ -147,12 +133,7 @@ export const zhHant: Catalog = {
       numberingBody: '請輸入下一個編號，以免重複。如果另一支手機仍在使用，請為這支手機設定不同的字首。',
       continue: '繼續',
     },
-    sections: {
-      contact: '地址與聯絡方式',
-      tax: '稅務資料',
-      payment: '付款與期限',
-      documents: '單據',
-    },
+    sections: { contact: '地址與聯絡方式', tax: '稅務資料', payment: '付款與期限', documents: '單據' },
     fields: {
       name: '商家名稱',
       country: '國家或地區',
@@ -195,16 +176,11 @@ export const zhHant: Catalog = {
       choose: '選擇其他圖片',
       remove: '移除標誌',
       hint: '顯示在單據頂端',
-      unreadable: '無法讀取這張圖片。請另選一張。',
     },
   },
   settings: {
     profileSubtitle: '商家資料 · %{currency}',
-    sections: {
-      documents: '單據',
-      app: 'App',
-      account: '帳號',
-    },
+    sections: { documents: '單據', app: 'App', account: '帳號' },
     signature: '簽名與印章',
     language: {
       title: '語言',
@@ -214,12 +190,7 @@ export const zhHant: Catalog = {
       clearOverride: '使用 App 的語言',
       keepOverride: '保留%{language}',
     },
-    appearance: {
-      title: '外觀',
-      system: '系統',
-      light: '淺色',
-      dark: '深色',
-    },
+    appearance: { title: '外觀', system: '系統', light: '淺色', dark: '深色' },
     numbering: {
       title: '單據編號',
       estimate: '報價單',
@@ -232,11 +203,7 @@ export const zhHant: Catalog = {
       notice: '已開立的單據編號不變。用過的編號會自動略過。',
       saved: '已儲存。接下來的編號為 %{estimate} 和 %{invoice}。',
     },
-    subscription: {
-      title: '訂閱',
-      free: '免費',
-      until: '有效至%{date}',
-    },
+    subscription: { title: '訂閱', free: '免費', until: '有效至%{date}' },
     signOut: '登出',
     deleteAccount: '刪除帳號',
     version: 'Siteslip %{version}',
@@ -248,10 +215,7 @@ export const zhHant: Catalog = {
       signature: '簽名的變更無法儲存到帳號，因此不會同步到其他手機。',
       seal: '印章的變更無法儲存到帳號，因此不會同步到其他手機。',
     },
-    backup: {
-      title: '請先備份',
-      body: '請款單可能需要保存多年。',
-    },
+    backup: { title: '請先備份', body: '請款單可能需要保存多年。' },
     eraseWarning: '未備份的案件、客戶和請款單將會遺失。此操作無法復原。',
     erased: '您的帳號已刪除。',
     eraseFailed: '無法清除這支手機的資料。請釋出空間後再試一次。',
@@ -332,20 +296,13 @@ export const zhHant: Catalog = {
       heading: '訂金、期限與幣別',
       deposit: '已收訂金',
       terms: '請款單付款天數',
-      termsHint: {
-        other: '留空則使用預設的 %{count} 天。',
-      },
+      termsHint: { other: '留空則使用預設的 %{count} 天。' },
       taxNote: '稅務說明',
       taxNoteHint: '顯示在總計旁，例如免稅原因。',
       currency: '幣別',
       notConverted: '價格並未從 %{oldCurrency} 換算為 %{newCurrency}。請逐一檢查品項。',
     },
-    totals: {
-      subtotal: '小計 %{amount}',
-      tax: '稅額 %{amount}',
-      taxAtRate: '稅額（%{rate}）%{amount}',
-      total: '總計',
-    },
+    totals: { subtotal: '小計 %{amount}', tax: '稅額 %{amount}', taxAtRate: '稅額（%{rate}）%{amount}', total: '總計' },
     recovery: {
       offer: '「%{title}」的變更尚未儲存。',
       offerUntitled: '您先前填寫的案件尚未儲存。',
@@ -373,14 +330,9 @@ export const zhHant: Catalog = {
       changesNotSent: '變更未傳送',
       invoiceNotSent: '請款單未傳送',
       invoiceSent: '請款單已傳送',
-      overdue: {
-        other: '逾期 %{count} 天',
-      },
+      overdue: { other: '逾期 %{count} 天' },
     },
-    empty: {
-      title: '還沒有案件。',
-      body: '抵達現場後，點一下「新增案件」。',
-    },
+    empty: { title: '還沒有案件。', body: '抵達現場後，點一下「新增案件」。' },
     noResults: {
       title: '沒有相符的案件',
       searchBody: '試試搜尋案名、客戶、施工地點或單據編號。',
@@ -400,10 +352,7 @@ export const zhHant: Catalog = {
       cancel: '取消案件',
       delete: '刪除案件',
     },
-    contact: {
-      call: '撥打 %{phone}',
-      email: '寄信至 %{email}',
-    },
+    contact: { call: '撥打 %{phone}', email: '寄信至 %{email}' },
     timeline: {
       draft: '草稿',
       sent: '已報價',
@@ -430,11 +379,7 @@ export const zhHant: Catalog = {
       issuedOn: '%{date}開立',
       void: '作廢',
     },
-    items: {
-      title: '品項',
-      add: '新增品項',
-      discount: '折抵 %{discount}',
-    },
+    items: { title: '品項', add: '新增品項', discount: '折抵 %{discount}' },
     totals: {
       subtotal: '小計',
       tax: '稅額',
@@ -453,18 +398,13 @@ export const zhHant: Catalog = {
     notes: '給客戶的備註',
     complete: {
       title: '要標示為已完工嗎？',
-      body: {
-        other: '將依這 %{count} 個品項開立請款單。之後須重啟案件才能編輯。',
-      },
+      body: { other: '將依這 %{count} 個品項開立請款單。之後須重啟案件才能編輯。' },
       invoice: '請款單',
       due: '付款期限',
       confirm: '開立請款單',
       decline: '還不要',
     },
-    needsItem: {
-      title: '請先新增品項',
-      body: '請款單是依案件的品項開立，這個案件還沒有品項。',
-    },
+    needsItem: { title: '請先新增品項', body: '請款單是依案件的品項開立，這個案件還沒有品項。' },
     markPaid: {
       title: '要標示為已付款嗎？',
       body: '此操作無法復原。已付款的案件無法重啟，請款單也無法修改。',
@@ -478,10 +418,7 @@ export const zhHant: Catalog = {
       confirm: '作廢請款單並重啟',
       decline: '保留請款單',
     },
-    cancel: {
-      title: '要取消這個案件嗎？',
-      body: '已取消的案件無法編輯或重啟，但仍可查看單據及複製案件。',
-    },
+    cancel: { title: '要取消這個案件嗎？', body: '已取消的案件無法編輯或重啟，但仍可查看單據及複製案件。' },
     delete: {
       title: '要刪除這個案件嗎？',
       body: '品項和單據將從這支手機刪除。此操作無法復原。',
@@ -490,42 +427,23 @@ export const zhHant: Catalog = {
     keepJob: '保留案件',
   },
   preview: {
-    documentLabel: {
-      estimate: '報價單預覽',
-      invoice: '請款單預覽',
-    },
-    share: {
-      estimate: '分享報價單',
-      invoice: '分享請款單',
-    },
+    documentLabel: { estimate: '報價單預覽', invoice: '請款單預覽' },
+    share: { estimate: '分享報價單', invoice: '分享請款單' },
     pdfFailed: '無法製作 PDF。請再試一次。',
     shareSheetFailed: '無法開啟分享。請再試一次。',
     formatLabel: '版型',
     lockedFormat: '%{format}，已鎖定，Siteslip Pro 專屬',
-    language: {
-      title: '單據語言',
-      default: '與我的設定相同',
-    },
-    caption: {
-      draft: '草稿',
-      validUntil: '有效期限至%{date}',
-      expiredOn: '已於%{date}過期',
-    },
+    language: { title: '單據語言', default: '與我的設定相同' },
+    caption: { draft: '草稿', validUntil: '有效期限至%{date}', expiredOn: '已於%{date}過期' },
     dates: {
       issued: '開立日期',
       terms: '付款條件',
       due: '付款期限',
       supplied: '完工日期',
-      dayCount: {
-        other: '%{count} 天',
-      },
+      dayCount: { other: '%{count} 天' },
       onReceipt: '收到即付',
     },
-    terms: {
-      title: '付款條件',
-      days: '付款天數',
-      hint: '開立日期後 0 到 %{max} 天。',
-    },
+    terms: { title: '付款條件', days: '付款天數', hint: '開立日期後 0 到 %{max} 天。' },
     notices: {
       void: '案件已重啟，這份請款單已作廢。',
       paid: '已於%{date}付款。',
@@ -548,10 +466,7 @@ export const zhHant: Catalog = {
       },
       replaceImage: '重新加入',
     },
-    renderError: {
-      title: '無法顯示預覽',
-      body: '案件已儲存。請再試一次，或選擇其他版型。',
-    },
+    renderError: { title: '無法顯示預覽', body: '案件已儲存。請再試一次，或選擇其他版型。' },
     question: {
       title: '傳送了嗎？',
       body: {
@@ -566,17 +481,11 @@ export const zhHant: Catalog = {
     name: 'Siteslip Pro',
     getPro: '升級 Siteslip Pro',
     plan: '方案',
-    periods: {
-      yearly: '年繳',
-      monthly: '月繳',
-    },
+    periods: { yearly: '年繳', monthly: '月繳' },
     saving: '省 %{percent}',
     loadingPrices: '正在從商店取得價格',
     subscribe: '訂閱',
-    subscribeFor: {
-      yearly: '以每年 %{price} 訂閱',
-      monthly: '以每月 %{price} 訂閱',
-    },
+    subscribeFor: { yearly: '以每年 %{price} 訂閱', monthly: '以每月 %{price} 訂閱' },
     renewalTerms: '自動續訂，直到您在商店取消為止。',
     restore: '回復購買項目',
     checkAgain: '重新檢查',
@@ -586,26 +495,11 @@ export const zhHant: Catalog = {
         title: '案件再多也放得下',
         body: '您有 %{activeCount} 個未完成案件，上限為 %{limit} 個。Siteslip Pro 不限數量。',
       },
-      format: {
-        title: '版型任您選',
-        body: '升級 Siteslip Pro，即可使用此版型及其他所有版型。',
-      },
-      clients: {
-        title: '客戶只要輸入一次',
-        body: 'Siteslip Pro 幫您儲存客戶，下次直接選用。',
-      },
-      dashboard: {
-        title: '收入一目了然',
-        body: 'Siteslip Pro 讓您看清楚賺了多少、還有多少未收。',
-      },
-      signature: {
-        title: '簽名蓋章，一次搞定',
-        body: 'Siteslip Pro 會在單據加上您的簽名和印章。',
-      },
-      settings: {
-        title: 'Siteslip Pro',
-        body: '一份訂閱，更多案件、更多版型、更少輸入。',
-      },
+      format: { title: '版型任您選', body: '升級 Siteslip Pro，即可使用此版型及其他所有版型。' },
+      clients: { title: '客戶只要輸入一次', body: 'Siteslip Pro 幫您儲存客戶，下次直接選用。' },
+      dashboard: { title: '收入一目了然', body: 'Siteslip Pro 讓您看清楚賺了多少、還有多少未收。' },
+      signature: { title: '簽名蓋章，一次搞定', body: 'Siteslip Pro 會在單據加上您的簽名和印章。' },
+      settings: { title: 'Siteslip Pro', body: '一份訂閱，更多案件、更多版型、更少輸入。' },
     },
     benefits: {
       jobLimit: '案件數量不限',
@@ -615,18 +509,9 @@ export const zhHant: Catalog = {
       signature: '您的簽名與印章',
     },
     planProblems: {
-      offline: {
-        title: '目前沒有網路',
-        body: '連上網路即可查看價格並訂閱。案件不需網路也能使用。',
-      },
-      storeUnavailable: {
-        title: '無法使用商店',
-        body: '這支手機目前無法訂閱。免費方案可照常使用。',
-      },
-      failed: {
-        title: '無法載入價格',
-        body: '商店沒有回應。請稍後再試。',
-      },
+      offline: { title: '目前沒有網路', body: '連上網路即可查看價格並訂閱。案件不需網路也能使用。' },
+      storeUnavailable: { title: '無法使用商店', body: '這支手機目前無法訂閱。免費方案可照常使用。' },
+      failed: { title: '無法載入價格', body: '商店沒有回應。請稍後再試。' },
     },
     outcomes: {
       activated: 'Siteslip Pro 已啟用。',
@@ -650,30 +535,14 @@ export const zhHant: Catalog = {
       signInRequired: '請重新登入以確認續訂。',
       unavailable: '續訂尚未確認。Siteslip 會繼續嘗試。',
     },
-    alreadyPro: {
-      title: '您已訂閱 Siteslip Pro',
-      body: '所有功能皆已解鎖。',
-      action: '查看訂閱',
-    },
+    alreadyPro: { title: '您已訂閱 Siteslip Pro', body: '所有功能皆已解鎖。', action: '查看訂閱' },
     subscription: {
       title: '訂閱',
       freePlan: '免費方案',
-      free: {
-        badge: '目前方案',
-        body: '最多 %{limit} 個未完成案件，報價單與請款單功能完整。',
-      },
-      active: {
-        badge: '使用中',
-        body: '所有功能皆已解鎖，離線也能使用。',
-      },
-      unconfirmed: {
-        badge: '尚未確認',
-        body: '續訂確認後，Pro 會立即恢復。資料都沒有刪除。',
-      },
-      expired: {
-        badge: '已到期',
-        body: '資料都沒有刪除。重新訂閱 Pro 後，客戶、簽名和印章即可繼續使用。',
-      },
+      free: { badge: '目前方案', body: '最多 %{limit} 個未完成案件，報價單與請款單功能完整。' },
+      active: { badge: '使用中', body: '所有功能皆已解鎖，離線也能使用。' },
+      unconfirmed: { badge: '尚未確認', body: '續訂確認後，Pro 會立即恢復。資料都沒有刪除。' },
+      expired: { badge: '已到期', body: '資料都沒有刪除。重新訂閱 Pro 後，客戶、簽名和印章即可繼續使用。' },
       paidUntil: '有效期限',
       endedOn: '到期日',
       manage: '前往商店管理',
@@ -688,9 +557,7 @@ export const zhHant: Catalog = {
     editClient: '編輯客戶',
     save: '儲存客戶',
     saved: '已儲存客戶。',
-    jobCount: {
-      other: '%{count} 個案件',
-    },
+    jobCount: { other: '%{count} 個案件' },
     dueBadge: '未收 %{amount}',
     amountDue: '未收金額',
     nothingDue: '無未收款',
@@ -719,20 +586,11 @@ export const zhHant: Catalog = {
       action: '刪除客戶',
       title: '要刪除「%{name}」嗎？',
       body: '這位客戶將從列表中刪除。此操作無法復原。',
-      bodyWithJobs: {
-        other: '這位客戶的 %{count} 個案件及其中的客戶名稱會保留。此操作無法復原。',
-      },
+      bodyWithJobs: { other: '這位客戶的 %{count} 個案件及其中的客戶名稱會保留。此操作無法復原。' },
       done: '已刪除客戶。',
     },
-    empty: {
-      title: '還沒有客戶。',
-      body: '新增一位，或從聯絡人匯入。',
-    },
-    noResults: {
-      title: '找不到客戶',
-      body: '試試搜尋名稱、公司、電子郵件、電話或地址。',
-      action: '顯示所有客戶',
-    },
+    empty: { title: '還沒有客戶。', body: '新增一位，或從聯絡人匯入。' },
+    noResults: { title: '找不到客戶', body: '試試搜尋名稱、公司、電子郵件、電話或地址。', action: '顯示所有客戶' },
     teaser: {
       title: '客戶資料，隨手可查',
       body: '儲存一次，點一下就能新增案件，誰沒付款一清二楚。',
@@ -741,21 +599,9 @@ export const zhHant: Catalog = {
   },
   dashboard: {
     period: '期間',
-    units: {
-      month: '月',
-      quarter: '季',
-      year: '年',
-    },
-    previous: {
-      month: '上個月',
-      quarter: '上一季',
-      year: '上一年',
-    },
-    next: {
-      month: '下個月',
-      quarter: '下一季',
-      year: '下一年',
-    },
+    units: { month: '月', quarter: '季', year: '年' },
+    previous: { month: '上個月', quarter: '上一季', year: '上一年' },
+    next: { month: '下個月', quarter: '下一季', year: '下一年' },
     quarterTitle: '%{year}年第%{quarter}季',
     yearTitle: '%{year}年',
     revenueInvoiced: '已請款收入',
@@ -767,14 +613,8 @@ export const zhHant: Catalog = {
     monthByMonth: '每月概況',
     monthDescription: '%{month}：已請款 %{invoiced}，已收 %{paid}，未收 %{outstanding}',
     monthSplit: '已收 %{paid}，未收 %{outstanding}',
-    otherCurrencies: {
-      other: '金額以 %{currency} 計。其他幣別的 %{count} 個案件未計入。',
-    },
-    empty: {
-      title: '案件完工後即可查看收入。',
-      body: '請款和收款金額會加總在這裡。',
-      action: '前往案件',
-    },
+    otherCurrencies: { other: '金額以 %{currency} 計。其他幣別的 %{count} 個案件未計入。' },
+    empty: { title: '案件完工後即可查看收入。', body: '請款和收款金額會加總在這裡。', action: '前往案件' },
     teaser: {
       title: '生意好不好，一看就知道',
       body: '依月、季或年查看已請款、已收和未收金額。',
@@ -783,11 +623,7 @@ export const zhHant: Catalog = {
   },
   signature: {
     title: '簽名與印章',
-    unreadableImage: '無法讀取這張圖片，資料未變更。請另選一張。',
-    savedImage: {
-      signature: '您的簽名',
-      seal: '您的印章',
-    },
+    savedImage: { signature: '您的簽名', seal: '您的印章' },
     pad: {
       heading: '簽名',
       label: '簽名板。請用手指簽名。',
@@ -839,11 +675,7 @@ export const zhHant: Catalog = {
       last: '上次備份',
       body: '案件和請款單只存在這支手機。請在雲端硬碟、電子郵件等其他地方保留一份備份。',
     },
-    counts: {
-      jobCount: '案件',
-      invoiceCount: '請款單',
-      clientCount: '客戶',
-    },
+    counts: { jobCount: '案件', invoiceCount: '請款單', clientCount: '客戶' },
     create: {
       action: '立即備份',
       progress: '正在建立備份',
@@ -872,12 +704,8 @@ export const zhHant: Catalog = {
       localOnly: {
         other: '這支手機有 %{count} 份請款單不在備份中。匯出的 CSV 仍會包含它們，但對應的案件會被取代，請勿重複請款。',
       },
-      sharedNumbers: {
-        other: '有 %{count} 個編號在這支手機和備份中對應不同的請款單。匯出的 CSV 會將兩者都列出。',
-      },
-      updated: {
-        other: '有 %{count} 份請款單在備份後已付款、作廢或更改日期。這些變更會保留。',
-      },
+      sharedNumbers: { other: '有 %{count} 個編號在這支手機和備份中對應不同的請款單。匯出的 CSV 會將兩者都列出。' },
+      updated: { other: '有 %{count} 份請款單在備份後已付款、作廢或更改日期。這些變更會保留。' },
       continue: '繼續',
       numbersTitle: '確認接下來的編號',
       numbersBody: '如果您在%{date}之後曾用其他手機傳送報價單或請款單，請將編號調到大於最後使用的編號。',
@@ -888,9 +716,7 @@ export const zhHant: Catalog = {
     },
     copies: {
       title: '%{date}被取代的資料',
-      jobs: {
-        other: '%{count} 個案件',
-      },
+      jobs: { other: '%{count} 個案件' },
       hint: '每次還原都會為被取代的資料留一份副本，點一下即可找回。保留最近 %{limit} 份。',
     },
     refusals: {
@@ -908,9 +734,7 @@ export const zhHant: Catalog = {
     reminder: '部分請款單已 30 天未備份。',
     csv: {
       section: '匯出給會計師',
-      count: {
-        other: '將 %{count} 份請款單匯出為試算表，依稅率列出未稅金額與稅額，包含已作廢的請款單。',
-      },
+      count: { other: '將 %{count} 份請款單匯出為試算表，依稅率列出未稅金額與稅額，包含已作廢的請款單。' },
       empty: '這段期間沒有開立請款單。請選擇其他期間。',
       action: '匯出 CSV',
       progress: '正在匯出請款單',
@@ -933,32 +757,19 @@ export const zhHant: Catalog = {
         total: '總計',
         depositAmount: '訂金',
       },
-      rateColumns: {
-        net: '未稅金額（%{rate}%）',
-        tax: '稅額（%{rate}%）',
-      },
-      statuses: {
-        issued: '未付款',
-        paid: '已付款',
-        void: '作廢',
-      },
+      rateColumns: { net: '未稅金額（%{rate}%）', tax: '稅額（%{rate}%）' },
+      statuses: { issued: '未付款', paid: '已付款', void: '作廢' },
     },
   },
   storage: {
     diskFull: '手機儲存空間不足，無法儲存。請釋出空間後再試一次。',
-    renderError: {
-      title: '無法顯示這個畫面',
-      body: '案件和請款單仍安全保存在這支手機。',
-    },
+    renderError: { title: '無法顯示這個畫面', body: '案件和請款單仍安全保存在這支手機。' },
     openError: {
       diskFull: {
         title: '手機儲存空間不足',
         body: 'Siteslip 需要一點空間才能開啟案件。請刪除部分照片、影片或其他 App 後再試一次。',
       },
-      newerDatabase: {
-        title: '請更新 Siteslip 以繼續',
-        body: '您的案件是由較新版本的 App 儲存。請到商店安裝更新。',
-      },
+      newerDatabase: { title: '請更新 Siteslip 以繼續', body: '您的案件是由較新版本的 App 儲存。請到商店安裝更新。' },
       unknown: {
         title: '無法開啟您的案件',
         body: '請再試一次或重新啟動手機。若仍無法解決，請將 Siteslip 更新到最新版本。',

@@ -4,7 +4,7 @@ import { listClients, saveClient } from '@/db/clients';
 import { listEditorDrafts } from '@/db/editorDrafts';
 import { countActiveJobs } from '@/db/jobList';
 import { getJob } from '@/db/jobRecords';
-import { storage } from '@/locales/messages/en/storage';
+import { en } from '@/locales/messages/en';
 
 import { fillLine, pressButton, typeInto } from '../../support/editor';
 import { addCompletedJob, addJob, buildClient, buildLine } from '../../support/factories';
@@ -55,7 +55,7 @@ describe('saving', () => {
     await typeInto('Job title', 'Kitchen rewire');
     await app.simulate({ isDiskFull: true });
     await pressButton('Save');
-    expect(await screen.findByText(storage.diskFull)).toBeOnTheScreen();
+    expect(await screen.findByText(en.storage.diskFull)).toBeOnTheScreen();
     await app.simulate({ isDiskFull: false });
     expect(await saveAndReadJob(app)).toMatchObject({ title: 'Kitchen rewire' });
   });

@@ -5,7 +5,7 @@ import { getProfile } from '@/db/profile';
 import { TEST_CREDENTIALS } from '@/dev/memory/fakeApi';
 import { saveSession } from '@/services/session';
 
-import { mountApp, preparePhone, renderApp } from '../support/renderApp';
+import { mountApp, preparePhone, renderApp } from '../../support/renderApp';
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 

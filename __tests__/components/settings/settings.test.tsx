@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { getProfile, updateProfile } from '@/db/profile';
 import { createTranslator } from '@/locales/translator';
 
-import { mountApp, renderApp } from '../support/renderApp';
+import { mountApp, renderApp } from '../../support/renderApp';
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const chooseOption = async (name) => fireEvent.press(await screen.findByRole('radio', { name }));

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { getBranding } from '@/db/branding';
 import { getProfile } from '@/db/profile';
 
-import { renderApp } from '../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const renderProfile = () => renderApp({ path: '/settings/profile' });
