@@ -1,11 +1,10 @@
-import { and, count, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { count, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import uuid from 'react-native-uuid';
 
 import { toTimestamp } from '@/domain/calendarDate';
 import { type ClientInput, clientSchema, toClientFormValues } from '@/domain/forms/client';
 import { parseInput } from '@/domain/forms/fields';
 import { type JobClient, toJobClient } from '@/domain/forms/job';
-import { ACTIVE_STATUSES } from '@/domain/jobStatus';
 import { fromMinorUnits, type Money } from '@/domain/money';
 import type { Timestamp } from '@/domain/primitives';
 import { RuleError } from '@/domain/ruleError';
@@ -104,15 +103,14 @@ export function listClients(
   };
 }
 
-/** Copies a client's changed details onto their active jobs, except where a job has a value of its own. */
-function updateActiveJobs(transaction: Database, previous: Client, current: Client, now: Date): void {
+/**
+ * Copies a client's changed details onto their jobs, except where a job has a value of its own. Finished jobs follow
+ * too, because they can be reopened or duplicated. Their documents print from snapshots and do not change.
+ */
+function updateClientJobs(transaction: Database, previous: Client, current: Client, now: Date): void {
   const previousDetails = toJobClient(previous);
-  const activeJobs = transaction
-    .select({ id: jobs.id })
-    .from(jobs)
-    .where(and(eq(jobs.clientId, current.id), inArray(jobs.status, ACTIVE_STATUSES)))
-    .all();
-  for (const { id } of activeJobs) {
+  const clientJobs = transaction.select({ id: jobs.id }).from(jobs).where(eq(jobs.clientId, current.id)).all();
+  for (const { id } of clientJobs) {
     const job = requireJob(transaction, id);
     const inheritedDetails = Object.entries(toJobClient(current)).filter(
       ([field]) => job[field as keyof JobClient] === previousDetails[field as keyof JobClient],
@@ -135,7 +133,7 @@ export function saveClient(database: Database, clientId: string | null, input: C
     if (!previous) throw new RuleError('clientNotFound', { clientId });
     const current = { ...previous, ...details };
     transaction.update(clients).set(toClientRow(current)).where(eq(clients.id, clientId)).run();
-    updateActiveJobs(transaction, previous, current, now);
+    updateClientJobs(transaction, previous, current, now);
     return clientId;
   });
 }

@@ -1,7 +1,8 @@
 import { deleteClient, getClientSummary, listClients, saveClient } from '@/db/clients';
-import { markJobPaid } from '@/db/invoices';
+import { markJobPaid, reopenJob } from '@/db/invoices';
 import { listJobs } from '@/db/jobList';
 import { getJob } from '@/db/jobRecords';
+import { duplicateJob } from '@/db/jobs';
 
 import { addCompletedJob, addJob, buildClient, getRefusalCode, NOW, openAccount } from '../support/factories';
 
@@ -61,10 +62,24 @@ test("a client's jobs exclude those of other clients", () => {
   expect(listJobs(database, { clientId }).jobs).toMatchObject([{ id: jobId }]);
 });
 
-test('an edit reaches active jobs, except for details typed on the job', () => {
+test("an edit reaches the client's jobs, except for details typed on the job", () => {
   const jobId = addJob(database, { clientId, clientPhone: '555-0199' });
   saveClient(database, clientId, buildClient({ name: 'Renamed Bakery', phone: '555-0100' }), NOW);
   expect(getJob(database, jobId)).toMatchObject({ clientName: 'Renamed Bakery', clientPhone: '555-0199' });
+});
+
+test('a job that is reopened after its client moved has the new address', () => {
+  const jobId = addCompletedJob(database, { clientId });
+  saveClient(database, clientId, buildClient({ address: '2 Second Street' }), NOW);
+  reopenJob(database, jobId, NOW);
+  expect(getJob(database, jobId).clientAddress).toBe('2 Second Street');
+});
+
+test('a duplicate of a job that was paid before its client moved has the new address', () => {
+  const jobId = addCompletedJob(database, { clientId });
+  markJobPaid(database, jobId, '2027-03-05', NOW);
+  saveClient(database, clientId, buildClient({ address: '2 Second Street' }), NOW);
+  expect(getJob(database, duplicateJob(database, jobId, NOW)).clientAddress).toBe('2 Second Street');
 });
 
 test("deleting a client keeps their jobs and the client's name on them", () => {
