@@ -3,6 +3,7 @@ import uuid from 'react-native-uuid';
 import type { AssetKind } from '@/domain/assets';
 
 import type { Account } from './account';
+import { createAccountLock } from './accountLock';
 
 export interface QueuedChange {
   /** Tells a change apart from a newer one that replaced it while it was being sent. */
@@ -17,7 +18,7 @@ export interface AssetQueue {
   etags: Partial<Record<AssetKind, string>>;
 }
 
-const lastTaskByAccount = new WeakMap<Account, Promise<unknown>>();
+const runExclusive = createAccountLock();
 
 export function getAssetQueueKey(accountId: string): string {
   return `assetQueue.${accountId}`;
@@ -36,13 +37,8 @@ export function lockAssetQueue<Result>(
   account: Account,
   runTask: (queue: AssetQueue) => Result | Promise<Result>,
 ): Promise<Result> {
-  const task = (lastTaskByAccount.get(account) ?? Promise.resolve()).then(async () => {
+  return runExclusive(account, async () => {
     const json = await account.adapters.keyValueStore.getItem(getAssetQueueKey(account.accountId));
     return runTask(json ? (JSON.parse(json) as AssetQueue) : { changes: {}, etags: {} });
   });
-  lastTaskByAccount.set(
-    account,
-    task.catch(() => undefined),
-  );
-  return task;
 }

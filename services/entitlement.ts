@@ -15,6 +15,7 @@ import { isRenewalDue, isStoreCheckDue } from '@/domain/subscription';
 
 import type { Account } from './account';
 import { sendAccountRequest } from './accountApi';
+import { createAccountLock } from './accountLock';
 
 /** The server will never accept the receipt for this account. */
 export type ReceiptRefusal = 'ownedByAnotherAccount' | 'invalidReceipt';
@@ -29,7 +30,7 @@ const REFUSALS_BY_STATUS: Partial<Record<number, ReceiptRefusal>> = {
   422: 'invalidReceipt',
 };
 
-const lastTasksByAccount = new WeakMap<Account, Promise<unknown>>();
+const runExclusive = createAccountLock();
 
 export function isReceiptRefusal(problem: VerificationProblem | null): problem is ReceiptRefusal {
   return problem === 'ownedByAnotherAccount' || problem === 'invalidReceipt';
@@ -46,9 +47,7 @@ function enqueueTask(
   account: Account,
   task: () => Promise<VerificationProblem | null>,
 ): Promise<VerificationProblem | null> {
-  const result = (lastTasksByAccount.get(account) ?? Promise.resolve()).then(task).catch(getProblem);
-  lastTasksByAccount.set(account, result);
-  return result;
+  return runExclusive(account, task).catch(getProblem);
 }
 
 async function requestEntitlement(account: Account, request: AxiosRequestConfig): Promise<Entitlement> {
@@ -83,10 +82,13 @@ async function updateEntitlement(account: Account): Promise<VerificationProblem 
 
 /** Has the server verify `receipt`, which is kept for `refreshEntitlement` until it is answered. Never rejects. */
 export function verifyReceipt(account: Account, receipt: Receipt): Promise<VerificationProblem | null> {
-  return enqueueTask(account, () => {
+  try {
+    // Stored before the lock is taken, because an earlier check can hold it for as long as its requests take.
     savePendingReceipt(account.database, receipt);
-    return sendReceipt(account, receipt);
-  });
+  } catch {
+    // On a full disk the server still records the purchase, and a later check reads it from there.
+  }
+  return enqueueTask(account, () => sendReceipt(account, receipt));
 }
 
 /**

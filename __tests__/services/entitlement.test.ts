@@ -80,6 +80,15 @@ describe('purchaseProduct', () => {
     await Promise.all(tasks);
     expect(hasPro()).toBe(true);
   });
+
+  test('keeps the receipt while an earlier refresh is still running', async () => {
+    const { account, adapters } = await openPhone();
+    adapters.billing.getEntitlement = () => new Promise(() => undefined);
+    void refreshEntitlement(account);
+    void purchaseProduct(account, PRODUCT_IDS.yearly);
+    await new Promise(setImmediate);
+    expect(listPendingReceipts(account.database)).toHaveLength(1);
+  });
 });
 
 describe('restorePurchases', () => {
