@@ -89,6 +89,14 @@ test('an expiry locks the open app while offline, and reconnecting picks up the 
   expect(await screen.findByText('Sample Bakery')).toBeOnTheScreen();
 });
 
+test('the Jobs list asks for a sign-in when an expired token blocks a renewal', async () => {
+  const app = await renderApp({ tier: 'pro' });
+  await app.adapters.tokenStore.writeToken('expired-token');
+  await app.simulate({ now: (await app.query(getEntitlement)).expiresAt });
+  await advanceTime(15 * 60_000);
+  expect(await screen.findByText('Sign in again to confirm your renewal.')).toBeOnTheScreen();
+});
+
 test("the subscription screen links to the phone's store", async () => {
   const app = await renderApp({ tier: 'pro', path: '/settings/subscription' });
   await pressButton(/Manage in the store/);
