@@ -2,8 +2,8 @@ import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } 
 
 import type { Adapters } from '@/adapters';
 import { finishErasures, scheduleErasure } from '@/services/accountDeletion';
-import { signOut } from '@/services/authentication';
-import { loadSession, saveSession, type Session } from '@/services/session';
+import { signIn, signOut, type SignInResult } from '@/services/authentication';
+import { loadSession, type Session } from '@/services/session';
 
 import { useAdapters } from './AdaptersContext';
 import { createRequiredContext } from './createRequiredContext';
@@ -11,7 +11,7 @@ import { createRequiredContext } from './createRequiredContext';
 interface SessionValue {
   /** Null while signed out. */
   session: Session | null;
-  startSession(session: Session, token: string): Promise<void>;
+  startSession(result: SignInResult): Promise<void>;
   /** Signs out, also offline. The account's data stays on the phone. */
   endSession(): Promise<void>;
   /** Ends the session of `accountId` and erases its data. Call it only once the server has deleted the account. */
@@ -46,9 +46,8 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const value = useMemo(
     (): SessionValue => ({
       session: session ?? null,
-      async startSession(newSession, token) {
-        await saveSession(adapters, newSession, token);
-        setSession(newSession);
+      async startSession(result) {
+        setSession(await signIn(adapters, result));
       },
       async endSession() {
         await signOut(adapters);

@@ -13,6 +13,7 @@ export async function readAccountToken({ accountId, adapters }: Account): Promis
   });
   // A sign-in stores its token before its session, so the session is read second.
   const session = await loadSession(adapters);
+  if (session?.accountId === accountId && session.isDeleted) throw new ApiError('account_deleted', 401);
   if (!token || session?.accountId !== accountId) throw new ApiError('unauthorized', 401);
   return token;
 }

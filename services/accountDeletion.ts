@@ -4,7 +4,7 @@ import { ApiError } from '@/api/client';
 import { getAccountDirectory, getGeneratedDirectory, type Account } from './account';
 import { sendAccountRequest } from './accountApi';
 import { getAssetQueueKey } from './assetQueue';
-import { clearSession, loadSession } from './session';
+import { clearSession, loadSession, removeLocalAccount } from './session';
 
 const PENDING_ERASURES_KEY = 'pendingErasures';
 
@@ -64,6 +64,7 @@ export async function finishErasures(adapters: Adapters): Promise<void> {
     await adapters.files.clearCache();
     await adapters.keyValueStore.removeItem(getAssetQueueKey(accountId));
     await clearDeletionRequest({ accountId, adapters });
+    await removeLocalAccount(adapters, accountId);
     const pendingIds = await listPendingErasures(adapters);
     await savePendingErasures(
       adapters,

@@ -3,7 +3,7 @@ import { sendRequest, type ApiSchemas } from '@/api/client';
 import type { Language } from '@/domain/languages';
 
 import type { Account } from './account';
-import { clearSession, type Session } from './session';
+import { clearSession, findLocalAccountId, saveSession, type Session } from './session';
 
 export interface SignInResult {
   session: Session;
@@ -25,8 +25,20 @@ export async function verifySignInCode({ apiUrl }: Adapters, email: string, code
 }
 
 /** Revokes `token` in the background. If the server is unreachable, the token stays valid until it expires. */
-export function revokeToken({ apiUrl }: Adapters, token: string): void {
+function revokeToken({ apiUrl }: Adapters, token: string): void {
   sendRequest({ apiUrl, token }, { method: 'DELETE', url: '/auth/session' }).catch(() => undefined);
+}
+
+/**
+ * Stores and returns the session of a sign-in. When the address named another account on this phone, that account was
+ * deleted while the phone was signed out. It opens instead, or its data could be neither backed up nor erased.
+ */
+export async function signIn(adapters: Adapters, { session, token }: SignInResult): Promise<Session> {
+  const accountId = (await findLocalAccountId(adapters, session.email)) ?? session.accountId;
+  const openedSession = accountId === session.accountId ? session : { ...session, accountId, isDeleted: true };
+  await saveSession(adapters, openedSession, token);
+  if (openedSession.isDeleted) revokeToken(adapters, token);
+  return openedSession;
 }
 
 /** Forgets the session and its token without waiting for the server. */

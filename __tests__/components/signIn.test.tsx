@@ -1,11 +1,14 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
+import initSqlJs from 'sql.js';
 
-import { createErrorReply, TEST_SIGN_IN_CODE } from '@/dev/memory/fakeApi';
+import { getProfile } from '@/db/profile';
+import { createErrorReply, TEST_SESSION, TEST_SIGN_IN_CODE } from '@/dev/memory/fakeApi';
+import { signOut } from '@/services/authentication';
 import { loadSession } from '@/services/session';
 
-import { pressButton } from '../support/jobScreens';
-import { renderApp } from '../support/renderApp';
+import { chooseOption, pressButton } from '../support/jobScreens';
+import { mountApp, preparePhone, renderApp } from '../support/renderApp';
 
 async function submitEmail(email = 'owner@example.com') {
   await pressButton('Sign in with email');
@@ -23,6 +26,22 @@ function listRequests(app, route) {
 }
 
 afterEach(() => jest.restoreAllMocks());
+
+test('acceptance check 1: a new user signs in, saves a profile in yen and sees the empty Jobs tab', async () => {
+  // Compiling the WebAssembly takes real time, which the fake timers of a rendered app do not wait for.
+  await initSqlJs();
+  const app = await renderApp({ data: 'signedOut' });
+  await submitEmail();
+  await enterCode(TEST_SIGN_IN_CODE);
+  fireEvent.changeText(await screen.findByLabelText('Business name'), 'Sample Electric');
+  await pressButton(/^Currency/);
+  fireEvent.changeText(await screen.findByLabelText('Search'), 'JPY');
+  await chooseOption(/JPY/);
+  await pressButton('Save');
+  expect(await screen.findByText('No jobs yet.')).toBeOnTheScreen();
+  expect(screen.getByText('Tap New job when you arrive.')).toBeOnTheScreen();
+  expect(await app.query(getProfile)).toMatchObject({ currency: 'JPY' });
+});
 
 test('a pasted full-width code signs in with the normalized address', async () => {
   const app = await renderApp({ data: 'signedOut' });
@@ -88,4 +107,35 @@ test('the back button returns to the address, and continuing keeps the mailed co
   await pressButton('Send code');
   expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen();
   expect(listRequests(app, 'POST /auth/code')).toHaveLength(1);
+});
+
+describe('an account that was deleted while this phone was signed out', () => {
+  const NEW_SESSION = { ...TEST_SESSION, accountId: '8a41d7c0-52be-4f19-a6d3-07c9e1f4b268' };
+
+  async function signInWithSameAddress() {
+    const adapters = await preparePhone();
+    await signOut(adapters);
+    adapters.api.setReply('POST /auth/session', { status: 201, body: NEW_SESSION });
+    const app = await mountApp(adapters);
+    await submitEmail();
+    await enterCode(TEST_SIGN_IN_CODE);
+    return app;
+  }
+
+  test('offers a backup of its data at the next sign-in', async () => {
+    const app = await signInWithSameAddress();
+    expect(await screen.findByText('This account was deleted')).toBeOnTheScreen();
+    expect(await app.query(getProfile)).not.toBeNull();
+  });
+
+  test('gives way to the new account once it is erased', async () => {
+    const app = await signInWithSameAddress();
+    await pressButton(/^Erase/);
+    await pressButton(/^Erase/);
+    await submitEmail();
+    await enterCode(TEST_SIGN_IN_CODE);
+    await screen.findByLabelText('Business name');
+    expect(await loadSession(app.adapters)).toMatchObject({ accountId: NEW_SESSION.accountId });
+    expect(await app.query(getProfile)).toBeNull();
+  });
 });

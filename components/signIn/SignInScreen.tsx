@@ -17,7 +17,7 @@ export function SignInScreen(): ReactNode {
   const [mailedEmail, setMailedEmail] = useState('');
   const requests = useSignIn({
     offlineText: t('auth.offline'),
-    onVerified: ({ session, token }) => startSession(session, token),
+    onVerified: startSession,
   });
 
   function showStep(nextStep: Step): void {
