@@ -1,9 +1,8 @@
-import { and, between, count, desc, eq, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, type SQL } from 'drizzle-orm';
 
 import type { BadgeFields, Job } from '@/domain/job';
 import { isActiveStatus, JOB_STATUSES, type JobStatus } from '@/domain/jobStatus';
 import { fromMinorUnits } from '@/domain/money';
-import type { DateRange } from '@/domain/period';
 import type { DecimalString } from '@/domain/primitives';
 
 import type { Database } from './database';
@@ -17,8 +16,6 @@ export interface JobFilter {
   /** `completed` gives the unpaid jobs. */
   status?: JobStatus | null;
   clientId?: string;
-  /** Keeps the jobs whose invoice was issued in the range. */
-  issuedIn?: DateRange;
 }
 
 export interface JobListQuery extends JobFilter {
@@ -81,12 +78,8 @@ function countGroups(database: Database, condition: SQL | undefined, status: Job
 
 /** Runs one query for the counts, and one for each group that the page reaches. */
 export function listJobs(database: Database, query: JobListQuery = {}): JobListPage {
-  const { clientId, issuedIn, collapsedStatuses = [], offset = 0, limit = DEFAULT_PAGE_SIZE } = query;
-  const condition = and(
-    clientId ? eq(jobs.clientId, clientId) : undefined,
-    issuedIn && between(jobs.invoiceIssueDate, issuedIn.startDate, issuedIn.endDate),
-    matchSearch(jobs.searchText, query.search),
-  );
+  const { clientId, collapsedStatuses = [], offset = 0, limit = DEFAULT_PAGE_SIZE } = query;
+  const condition = and(clientId ? eq(jobs.clientId, clientId) : undefined, matchSearch(jobs.searchText, query.search));
   const groups = countGroups(database, condition, query.status);
 
   const summaries: JobSummary[] = [];

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { deleteClient, getClientSummary, listClients, saveClient, type ClientSummary } from '@/db/clients';
 import type { ClientInput } from '@/domain/forms/client';
-import { RuleError } from '@/domain/ruleError';
+import { isRuleError } from '@/domain/ruleError';
 
 import { openPaywall } from './navigation';
 import { useAccountAction, type ActionResult } from './useAccountAction';
@@ -31,7 +31,7 @@ export function useSaveClient(clientId: string | null): (input: ClientInput) => 
   const { showError } = useToast();
 
   function handleError(error: unknown): void {
-    if (error instanceof RuleError && error.code === 'clientsLocked') openPaywall('clients');
+    if (isRuleError(error, 'clientsLocked')) openPaywall('clients');
     else showError(error);
   }
 

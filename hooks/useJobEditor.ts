@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { useLocalization } from '@/context/LocalizationContext';
 import { saveJob } from '@/db/jobs';
 import { toJobFormValues, type JobInput } from '@/domain/forms/job';
-import { RuleError } from '@/domain/ruleError';
+import { isRuleError } from '@/domain/ruleError';
 
 import { openPaywall } from './navigation';
 import { useAccountAction } from './useAccountAction';
@@ -57,7 +57,7 @@ export function useJobEditor({ jobId, job, draft }: EditorSource): JobEditorStat
   const isSaveStarted = useRef(false);
 
   function showRefusal(error: unknown): void {
-    if (error instanceof RuleError && error.code === 'jobLimitReached') openPaywall('jobLimit');
+    if (isRuleError(error, 'jobLimitReached')) openPaywall('jobLimit');
     else showError(error);
   }
 

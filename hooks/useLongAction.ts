@@ -1,9 +1,9 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { ProgressListener } from '@/domain/batches';
 import type { Account } from '@/services/account';
 
-import { useAccountAction } from './useAccountAction';
+import { useExclusiveAction } from './useExclusiveAction';
 
 /** Work that ends sooner shows no progress, which would only flash. */
 const PROGRESS_DELAY_MS = 300;
@@ -23,24 +23,23 @@ interface LongAction extends LongActionState {
 }
 
 export function useLongAction(): LongAction {
-  const runAction = useAccountAction();
-  const isLocked = useRef(false);
-  const [phase, setPhase] = useState<'idle' | 'starting' | 'slow'>('idle');
+  const { isRunning, runAction } = useExclusiveAction();
+  const [isSlow, setIsSlow] = useState(false);
   const [fraction, setFraction] = useState(0);
 
   return {
-    isRunning: phase !== 'idle',
-    progress: phase === 'slow' ? fraction : null,
+    isRunning,
+    progress: isRunning && isSlow ? fraction : null,
     async runLongAction(action, onError) {
-      if (isLocked.current) return null;
-      isLocked.current = true;
-      setFraction(0);
-      setPhase('starting');
-      const timer = setTimeout(() => setPhase('slow'), PROGRESS_DELAY_MS);
-      const result = await runAction((account, now) => action(account, now, setFraction), { onError });
-      clearTimeout(timer);
-      setPhase('idle');
-      isLocked.current = false;
+      const result = await runAction(
+        (account, now) => {
+          setFraction(0);
+          setIsSlow(false);
+          const timer = setTimeout(() => setIsSlow(true), PROGRESS_DELAY_MS);
+          return action(account, now, setFraction).finally(() => clearTimeout(timer));
+        },
+        { onError },
+      );
       return result.ok ? result.value : null;
     },
   };

@@ -1,11 +1,11 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { Account } from '@/services/account';
 import { isReceiptRefusal } from '@/services/entitlement';
 import { purchaseProduct, restorePurchases, type PurchaseOutcome } from '@/services/purchases';
 
-import { useAccountAction } from './useAccountAction';
 import { useEntitlementCheck } from './useEntitlementCheck';
+import { useExclusiveAction } from './useExclusiveAction';
 
 const APPROVAL_POLL_INTERVAL_MS = 15_000;
 
@@ -21,12 +21,10 @@ export interface Purchase {
 
 /** Runs one store action at a time. */
 export function usePurchase(): Purchase {
-  const runAction = useAccountAction();
+  const { isRunning, runAction } = useExclusiveAction();
   const { data: checkProblem, refetch } = useEntitlementCheck();
-  const [runningAction, setRunningAction] = useState<StoreAction | null>(null);
+  const [lastAction, setLastAction] = useState<StoreAction | null>(null);
   const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
-  // A second tap can arrive before the render that disables the buttons.
-  const isRunning = useRef(false);
 
   // The store sends no event when a pending purchase is approved.
   useEffect(() => {
@@ -39,13 +37,11 @@ export function usePurchase(): Purchase {
     action: StoreAction,
     callStore: (account: Account) => Promise<PurchaseOutcome>,
   ): Promise<void> {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    setRunningAction(action);
-    setOutcome(null);
-    const result = await runAction(callStore);
-    isRunning.current = false;
-    setRunningAction(null);
+    const result = await runAction((account) => {
+      setLastAction(action);
+      setOutcome(null);
+      return callStore(account);
+    });
     if (!result.ok) return;
     setOutcome(result.value);
     // The check finds what blocks the verification, and starts its retries.
@@ -54,7 +50,7 @@ export function usePurchase(): Purchase {
 
   const isWaiting = outcome === 'pending' || outcome === 'unconfirmed';
   return {
-    runningAction,
+    runningAction: isRunning ? lastAction : null,
     outcome: isWaiting && isReceiptRefusal(checkProblem) ? checkProblem : outcome,
     buyProduct: (productId) => void runStoreAction('purchase', (account) => purchaseProduct(account, productId)),
     restorePurchases: () => void runStoreAction('restore', restorePurchases),

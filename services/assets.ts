@@ -1,7 +1,7 @@
 import uuid from 'react-native-uuid';
 
 import { getBranding, setAssetPath } from '@/db/branding';
-import { ASSET_KINDS, type AssetKind } from '@/domain/assets';
+import type { AssetKind } from '@/domain/assets';
 
 import type { Account } from './account';
 import { createQueuedChange, lockAssetQueue, saveAssetQueue } from './assetQueue';
@@ -11,11 +11,6 @@ export async function writeAssetFile(account: Account, kind: AssetKind, pngBase6
   const path = `${account.directory}/images/${kind}-${uuid.v4()}.png`;
   await account.adapters.files.writeBase64(path, pngBase64);
   return path;
-}
-
-/** Returns null when the file is missing, as it can be after the phone is restored from a system backup. */
-export async function readAssetUri({ adapters: { files } }: Account, path: string): Promise<string | null> {
-  return (await files.hasFile(path)) ? `data:image/png;base64,${await files.readBase64(path)}` : null;
 }
 
 /** Stores the image on the phone, or removes it for a null `pngBase64`. A failure leaves the previous image. */
@@ -56,11 +51,11 @@ export function removeAsset(account: Account, kind: AssetKind): Promise<void> {
 }
 
 /** Queues each of `kinds` as the database now has it. Call it right after a restore commits. */
-export async function queueAllAssets(account: Account, kinds: readonly AssetKind[] = ASSET_KINDS): Promise<void> {
+export async function queueAssets(account: Account, kinds: readonly AssetKind[]): Promise<void> {
   await lockAssetQueue(account, (queue) => {
     const branding = getBranding(account.database);
     for (const kind of kinds) queue.changes[kind] = createQueuedChange(branding[`${kind}Path`] !== null);
     return saveAssetQueue(account, queue);
   });
-  account.events.emit({ type: 'assetQueued', kinds: ASSET_KINDS });
+  account.events.emit({ type: 'assetQueued', kinds });
 }

@@ -9,7 +9,8 @@ export interface DocumentImages {
   unreadableKinds: AssetKind[];
 }
 
-async function readDataUri(files: FileStore, path: string): Promise<string | null> {
+/** Returns null when the file is missing or is not an image. */
+export async function readDataUri(files: FileStore, path: string): Promise<string | null> {
   const base64 = await files.readBase64(path).catch(() => '');
   const mimeType = getImageMimeType(base64);
   return mimeType && `data:${mimeType};base64,${base64}`;

@@ -9,7 +9,7 @@ import type { Backup } from '@/domain/backup/schema';
 import { type ProgressListener, runInBatches, scaleProgress, yieldToEventLoop } from '@/domain/batches';
 
 import type { Account } from './account';
-import { queueAllAssets, writeAssetFile } from './assets';
+import { queueAssets, writeAssetFile } from './assets';
 import { deleteAllPdfs } from './jobFiles';
 import { deleteOldestCopies, type ReplacedCopy, writeReplacedCopy } from './replacedCopies';
 
@@ -77,7 +77,7 @@ export async function restoreBackup(
   onProgress?.(1);
   // The data is restored, so none of these may report the restore as failed.
   await Promise.allSettled([
-    queueAllAssets(account, replacedKinds),
+    queueAssets(account, replacedKinds),
     deleteFiles(account, replacedPaths),
     deleteAllPdfs(account),
     deleteOldestCopies(account),

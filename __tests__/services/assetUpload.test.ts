@@ -1,7 +1,8 @@
 import { REQUEST_TIMEOUT_MS } from '@/api/client';
 import { getBranding } from '@/db/branding';
 import { createErrorReply, TEST_CREDENTIALS } from '@/dev/memory/fakeApi';
-import { queueAllAssets, removeAsset, replaceLocalAsset, saveAsset } from '@/services/assets';
+import { ASSET_KINDS } from '@/domain/assets';
+import { queueAssets, removeAsset, replaceLocalAsset, saveAsset } from '@/services/assets';
 import { startAssetSync } from '@/services/assetSync';
 import { saveSession } from '@/services/session';
 
@@ -160,7 +161,7 @@ test("never sends with another account's token", async () => {
 test('after a restore, makes every kind on the server match the phone', async () => {
   await phone.changeServerImage('seal', 'replaced seal');
   await replaceLocalAsset(phone.account, 'logo', createImage('restored logo'));
-  await queueAllAssets(phone.account);
+  await queueAssets(phone.account, ASSET_KINDS);
   await advanceTime();
   expect(await phone.readServerImage('logo')).toBe('restored logo');
   expect(await phone.readServerImage('seal')).toBeNull();

@@ -6,8 +6,6 @@ export const signInEmailSchema = z.object({
   email: optionalEmailField.transform((email, context) => email?.toLowerCase() ?? rejectValue(context, 'required')),
 });
 
-export type SignInEmailFormValues = z.input<typeof signInEmailSchema>;
-
 export const SIGN_IN_CODE_LENGTH = 6;
 
 const COMPLETE_CODE = new RegExp(`\\d{${SIGN_IN_CODE_LENGTH}}(?!\\d)`);
