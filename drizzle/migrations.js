@@ -1,16 +1,12 @@
 // This file is required for Expo/React Native SQLite migrations - https://orm.drizzle.team/quick-sqlite/expo
 
 import journal from './meta/_journal.json';
-import m0000 from './0000_create_tables.sql';
-import m0001 from './0001_job_payment_terms.sql';
-import m0002 from './0002_register_duplicate_index.sql';
+import m0000 from './0000_create_schema.sql';
 
   export default {
     journal,
     migrations: {
-      m0000,
-m0001,
-m0002
+      m0000
     }
   }
   

@@ -13,6 +13,7 @@ import { documents } from '@/db/schema';
 import { createSqlJsClient } from '@/dev/sqlJsClient';
 import { JOB_STATUSES } from '@/domain/jobStatus';
 import { getStorageFault } from '@/domain/storageFault';
+import migrations from '@/drizzle/migrations';
 import { renderDocument } from '@/templates/renderDocument';
 
 import { backUpPhone, openPhone, restoreText } from '../support/backups';
@@ -38,6 +39,20 @@ function dumpRows(sqlite) {
   );
 }
 
+/** Adds a migration as a later release would, until the test ends. Its first statement changes stored values. */
+function addPendingMigration() {
+  const { entries } = migrations.journal;
+  const entry = { ...entries.at(-1), idx: 9999, when: entries.at(-1).when + 1 };
+  const statements = ["update jobs set title = ''", 'create table added as select * from documents'];
+  jest.replaceProperty(migrations.journal, 'entries', [...entries, entry]);
+  jest.replaceProperty(migrations, 'migrations', {
+    ...migrations.migrations,
+    m9999: statements.join('--> statement-breakpoint'),
+  });
+}
+
+afterEach(() => jest.restoreAllMocks());
+
 const getOpenFault = (sqlite) => openDatabase(createSqlJsClient(sqlite)).then(() => null, getStorageFault);
 
 describe('a database of the first schema', () => {
@@ -56,10 +71,11 @@ describe('a database of the first schema', () => {
 
   test.each([
     ['diskFull', 'PRAGMA max_page_count = 1'],
-    ['unknown', 'create index __new_invoice_register on jobs (title)'],
+    ['unknown', 'create index added on jobs (title)'],
     ['newerDatabase', "insert into __drizzle_migrations (hash, created_at) values ('', 9999999999999)"],
   ])('is unchanged when opening fails as %s', async (expectedFault, faultStatement) => {
     const sqlite = await loadFirstSchema();
+    addPendingMigration();
     sqlite.exec(faultStatement);
     const expectedRows = dumpRows(sqlite);
     expect(await getOpenFault(sqlite)).toBe(expectedFault);

@@ -77,7 +77,8 @@ CREATE TABLE `estimate_register` (
 );
 --> statement-breakpoint
 CREATE TABLE `invoice_register` (
-	`invoice_number` text PRIMARY KEY NOT NULL,
+	`invoice_number` text NOT NULL,
+	`duplicate_index` integer DEFAULT 0 NOT NULL,
 	`status` text NOT NULL,
 	`title` text NOT NULL,
 	`issue_date` text NOT NULL,
@@ -94,7 +95,8 @@ CREATE TABLE `invoice_register` (
 	`total` text NOT NULL,
 	`deposit_amount` text,
 	`created_at` text NOT NULL,
-	`updated_at` text NOT NULL
+	`updated_at` text NOT NULL,
+	PRIMARY KEY(`invoice_number`, `duplicate_index`)
 );
 --> statement-breakpoint
 CREATE INDEX `invoice_register_by_issue_date` ON `invoice_register` (`issue_date`,`invoice_number`);--> statement-breakpoint
@@ -121,6 +123,7 @@ CREATE TABLE `jobs` (
 	`tax_note` text,
 	`currency` text NOT NULL,
 	`deposit_amount` text,
+	`payment_terms_days` integer,
 	`total_minor_units` integer NOT NULL,
 	`balance_minor_units` integer NOT NULL,
 	`format_id` text NOT NULL,

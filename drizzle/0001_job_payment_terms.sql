@@ -1,1 +1,0 @@
-ALTER TABLE `jobs` ADD `payment_terms_days` integer;
