@@ -3,6 +3,7 @@ import { desc, eq, inArray, isNull, or } from 'drizzle-orm';
 import { toTimestamp } from '@/domain/calendarDate';
 import type { EditorDraft } from '@/domain/editorDraft';
 import { ACTIVE_STATUSES } from '@/domain/jobStatus';
+import { RuleError } from '@/domain/ruleError';
 
 import type { Database } from './database';
 import { editorDrafts, jobs } from './schema';
@@ -24,6 +25,11 @@ export function listEditorDrafts(database: Database): EditorDraft[] {
 /** A null `jobId` names the job that has never been saved. */
 export function getEditorDraft(database: Database, jobId: string | null): EditorDraft | null {
   return listEditorDrafts(database).find((draft) => draft.jobId === jobId) ?? null;
+}
+
+/** A document made now would lack the draft's edits, and saving the draft would undo a change to the job's fields. */
+export function assertNoEditorDraft(database: Database, jobId: string): void {
+  if (getEditorDraft(database, jobId)) throw new RuleError('unsavedChanges');
 }
 
 /** Stores the values unvalidated. `saveJob` deletes the draft. */

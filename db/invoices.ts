@@ -18,6 +18,7 @@ import { createInvoiceSnapshot } from '@/domain/snapshots';
 
 import { type Database, runTransaction } from './database';
 import { listDocuments, requireCurrentInvoice, type StoredDocument, updateDocument } from './documentRecords';
+import { assertNoEditorDraft } from './editorDrafts';
 import { toRegisterEntry, updateRegisterEntry } from './invoiceRegister';
 import { requireJob, updateJob } from './jobRecords';
 import { allocateDocumentNumber, getNextDocumentNumber } from './numbering';
@@ -30,6 +31,7 @@ function mayHaveReachedClient(document: StoredDocument): boolean {
 }
 
 function buildInvoice(database: Database, job: Job, documentNumber: string, now: Date): InvoiceSnapshot {
+  assertNoEditorDraft(database, job.id);
   if (job.lineItems.length === 0) throw new RuleError('lineItemRequired');
   return createInvoiceSnapshot(job, requireProfile(database), {
     documentNumber,

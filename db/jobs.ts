@@ -13,7 +13,7 @@ import { calculateTotals } from '@/domain/totals';
 
 import { getClient } from './clients';
 import { type Database, runTransaction } from './database';
-import { deleteEditorDraft } from './editorDrafts';
+import { assertNoEditorDraft, deleteEditorDraft } from './editorDrafts';
 import { getStoredAllowance } from './entitlement';
 import { updateRegisterEntry } from './invoiceRegister';
 import { countActiveJobs } from './jobList';
@@ -70,6 +70,7 @@ export function duplicateJob(database: Database, jobId: string, now: Date): stri
 export function setJobDeposit(database: Database, jobId: string, amount: DecimalString | null, now: Date): void {
   runTransaction(database, (transaction) => {
     const job = requireJob(transaction, jobId, 'edit');
+    assertNoEditorDraft(transaction, jobId);
     const schema = createDepositSchema('.', calculateTotals(job.lineItems, job.currency).total, job.currency);
     updateJob(transaction, job, parseInput(schema, { depositAmount: amount ?? '' }), now);
   });

@@ -10,6 +10,7 @@ import { hasSameContent } from '@/domain/snapshots';
 
 import { type Database, runTransaction } from './database';
 import { type StoredDocument, updateDocument } from './documentRecords';
+import { assertNoEditorDraft } from './editorDrafts';
 import { requireJob, updateJob } from './jobRecords';
 import { allocateDocumentNumber } from './numbering';
 import { type DocumentPreview, type DocumentTarget, getDocumentPreview, resolveDocument } from './preview';
@@ -47,6 +48,7 @@ export function prepareShare(
       updateJob(transaction, job, { estimateNumber }, now);
     }
     const preview = getDocumentPreview(transaction, target, appLanguage, now);
+    if (preview.canEditJob) assertNoEditorDraft(transaction, job.id);
     if (preview.snapshot.lineItems.length === 0) throw new RuleError('lineItemRequired');
     return preview;
   });
@@ -57,7 +59,10 @@ function storePrintedDocument(transaction: Database, printed: DocumentPreview, n
   const { jobId, snapshot, documentId } = printed;
   const target = { jobId, kind: snapshot.kind, documentId: documentId ?? undefined };
   const current = resolveDocument(transaction, requireJob(transaction, jobId), target, now);
-  if (documentId && current.stored) return current.stored;
+  if (documentId && current.stored) {
+    if (current.stored.voidedAt && !printed.isVoid) throw new RuleError('documentChanged');
+    return current.stored;
+  }
 
   const { documentNumber } = snapshot;
   if (documentNumber === null || snapshot.kind !== 'estimate' || current.snapshot.kind !== 'estimate') {

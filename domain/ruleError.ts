@@ -13,7 +13,8 @@ export type RuleErrorCode =
   | 'jobNotFound'
   | 'lineItemRequired'
   | 'profileRequired'
-  | 'taxNumberRequired';
+  | 'taxNumberRequired'
+  | 'unsavedChanges';
 
 /** An action that the product's rules refuse. Nothing was written. */
 export class RuleError extends Error {

@@ -1,5 +1,6 @@
 import { getEditorDraft, listEditorDrafts, saveEditorDraft } from '@/db/editorDrafts';
-import { cancelJob, saveJob } from '@/db/jobs';
+import { completeJob } from '@/db/invoices';
+import { cancelJob, saveJob, setJobDeposit } from '@/db/jobs';
 import { prepareShare } from '@/db/sharing';
 import { createJobSchema, toJobFormValues } from '@/domain/forms/job';
 
@@ -20,6 +21,21 @@ test('an edit made before the process is killed is recovered and shared', async 
   const restarted = await restart();
   saveJob(restarted, jobId, createJobSchema('.').parse(getEditorDraft(restarted, jobId).values), NOW);
   expect(prepareShare(restarted, { jobId, kind: 'estimate' }, 'en', NOW).snapshot.totals.total).toBe('240.00');
+});
+
+test.each([
+  ['sharing the estimate', (jobId) => prepareShare(database, { jobId, kind: 'estimate' }, 'en', NOW)],
+  ['completing the job', (jobId) => completeJob(database, jobId, 'en', NOW)],
+  ['recording a deposit', (jobId) => setJobDeposit(database, jobId, '50', NOW)],
+])('%s is refused while the job has a recovered edit', (_name, runAction) => {
+  const jobId = addJob(database);
+  saveDraft(jobId, { lineItems: [buildLine({ quantity: '3' })] });
+  expect(getRefusalCode(() => runAction(jobId))).toBe('unsavedChanges');
+});
+
+test("another job's recovered edit does not block an invoice", () => {
+  saveDraft(addJob(database));
+  expect(getRefusalCode(() => completeJob(database, addJob(database), 'en', NOW))).toBeNull();
 });
 
 test('invalid text in an open line item sheet is recovered as typed', async () => {

@@ -193,3 +193,10 @@ test("a job's own payment terms set the due date of its invoice", () => {
   const jobId = addCompletedJob(database, { paymentTermsDays: 0 });
   expect(getJob(database, jobId)).toMatchObject({ invoiceIssueDate: '2027-03-05', dueDate: '2027-03-05' });
 });
+
+test('a PDF of an invoice that was voided while it printed is not shared', () => {
+  const jobId = addCompletedJob(database);
+  const printed = prepareShare(database, { jobId, kind: 'invoice' }, 'en', NOW);
+  reopenJob(database, jobId, NOW);
+  expect(getRefusalCode(() => recordShare(database, printed, null, NOW))).toBe('documentChanged');
+});

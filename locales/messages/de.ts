@@ -58,6 +58,7 @@ export const de: Catalog = {
     lineItemRequired: 'Fügen Sie zuerst mindestens eine Position hinzu.',
     profileRequired: 'Legen Sie zuerst Ihr Firmenprofil an.',
     taxNumberRequired: 'Diese Vorlage benötigt Ihre Steuernummer. Tragen Sie sie im Firmenprofil ein.',
+    unsavedChanges: 'Es gibt ungespeicherte Änderungen. Zuerst unter „Bearbeiten“ speichern oder verwerfen.',
   },
   validation: {
     required: 'Füllen Sie dieses Feld aus.',

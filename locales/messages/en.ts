@@ -55,6 +55,7 @@ export const en = {
     lineItemRequired: 'Add at least one line item first.',
     profileRequired: 'Set up your business profile first.',
     taxNumberRequired: 'This format needs your tax number. Add it to your business profile.',
+    unsavedChanges: 'There are unsaved changes. Tap Edit to save or discard them first.',
   } satisfies Record<RuleErrorCode, string>,
   validation: {
     required: 'Fill in this field.',

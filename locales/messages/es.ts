@@ -55,6 +55,7 @@ export const es: Catalog = {
     lineItemRequired: 'Añade primero al menos un concepto.',
     profileRequired: 'Completa primero el perfil del negocio.',
     taxNumberRequired: 'Esta plantilla necesita tu NIF. Añádelo al perfil del negocio.',
+    unsavedChanges: 'Hay cambios sin guardar. Toca Editar para guardarlos o descartarlos primero.',
   },
   validation: {
     required: 'Rellena este campo.',

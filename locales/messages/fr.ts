@@ -56,6 +56,8 @@ export const fr: Catalog = {
     lineItemRequired: 'Ajoutez d’abord au moins une ligne.',
     profileRequired: 'Remplissez d’abord votre profil d’entreprise.',
     taxNumberRequired: 'Ce modèle exige votre numéro de TVA. Ajoutez-le à votre profil d’entreprise.',
+    unsavedChanges:
+      'Des modifications ne sont pas encore enregistrées. Appuyez sur Modifier pour les enregistrer ou les abandonner.',
   },
   validation: {
     required: 'Remplissez ce champ.',

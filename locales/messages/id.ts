@@ -55,6 +55,7 @@ export const id: Catalog = {
     lineItemRequired: 'Tambahkan minimal satu item dulu.',
     profileRequired: 'Isi profil usaha Anda dulu.',
     taxNumberRequired: 'Format ini memerlukan nomor pajak. Tambahkan di profil usaha Anda.',
+    unsavedChanges: 'Ada perubahan yang belum disimpan. Ketuk Edit untuk menyimpan atau membuangnya dahulu.',
   },
   validation: {
     required: 'Isi kolom ini.',

@@ -55,6 +55,7 @@ export const it: Catalog = {
     lineItemRequired: 'Aggiungi prima almeno una voce.',
     profileRequired: 'Compila prima il profilo aziendale.',
     taxNumberRequired: 'Questo modello richiede la tua partita IVA. Aggiungila al profilo aziendale.',
+    unsavedChanges: 'Ci sono modifiche non salvate. Tocca Modifica per salvarle o scartarle.',
   },
   validation: {
     required: 'Compila questo campo.',

@@ -51,6 +51,7 @@ export const ja: Catalog = {
     lineItemRequired: '先に明細を1件以上追加してください。',
     profileRequired: '先に事業者情報を設定してください。',
     taxNumberRequired: 'この書式には登録番号が必要です。事業者情報に入力してください。',
+    unsavedChanges: '未保存の変更があります。先に「編集」で保存するか破棄してください。',
   },
   validation: {
     required: 'この項目を入力してください。',

@@ -55,6 +55,7 @@ export const ko: Catalog = {
     lineItemRequired: '먼저 품목을 하나 이상 추가하세요.',
     profileRequired: '먼저 사업자 정보를 입력하세요.',
     taxNumberRequired: '이 양식에는 사업자등록번호가 필요합니다. 사업자 정보에 추가하세요.',
+    unsavedChanges: '저장하지 않은 변경 사항이 있습니다. 먼저 편집에서 저장하거나 삭제하세요.',
   },
   validation: {
     required: '필수 입력 항목입니다.',

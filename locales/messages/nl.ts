@@ -55,6 +55,7 @@ export const nl: Catalog = {
     lineItemRequired: 'Voeg eerst minstens één regel toe.',
     profileRequired: 'Vul eerst je bedrijfsprofiel in.',
     taxNumberRequired: 'Voor dit sjabloon is je btw-nummer nodig. Voeg het toe aan je bedrijfsprofiel.',
+    unsavedChanges: 'Er zijn niet-opgeslagen wijzigingen. Tik op Bewerken om ze eerst op te slaan of te verwerpen.',
   },
   validation: {
     required: 'Vul dit veld in.',

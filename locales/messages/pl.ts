@@ -55,6 +55,7 @@ export const pl: Catalog = {
     lineItemRequired: 'Najpierw dodaj co najmniej jedną pozycję.',
     profileRequired: 'Najpierw uzupełnij profil firmy.',
     taxNumberRequired: 'Ten szablon wymaga numeru podatkowego. Dodaj go w profilu firmy.',
+    unsavedChanges: 'Są niezapisane zmiany. Stuknij Edytuj, aby je najpierw zapisać lub odrzucić.',
   },
   validation: {
     required: 'Wypełnij to pole.',

@@ -55,6 +55,7 @@ export const ptBR: Catalog = {
     lineItemRequired: 'Adicione pelo menos um item primeiro.',
     profileRequired: 'Preencha o perfil da empresa primeiro.',
     taxNumberRequired: 'Este modelo exige seu CPF/CNPJ. Adicione-o ao perfil da empresa.',
+    unsavedChanges: 'Há alterações não salvas. Toque em Editar para salvá-las ou descartá-las primeiro.',
   },
   validation: {
     required: 'Preencha este campo.',

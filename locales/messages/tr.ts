@@ -55,6 +55,7 @@ export const tr: Catalog = {
     lineItemRequired: 'Önce en az bir kalem ekleyin.',
     profileRequired: 'Önce işletme profilinizi oluşturun.',
     taxNumberRequired: 'Bu şablon için vergi numaranız gerekli. İşletme profilinize ekleyin.',
+    unsavedChanges: 'Kaydedilmemiş değişiklikler var. Önce Düzenle’ye dokunup bunları kaydedin veya silin.',
   },
   validation: {
     required: 'Bu alanı doldurun.',

@@ -56,6 +56,7 @@ export const vi: Catalog = {
     lineItemRequired: 'Hãy thêm ít nhất một hạng mục trước.',
     profileRequired: 'Hãy điền hồ sơ kinh doanh trước.',
     taxNumberRequired: 'Mẫu này cần mã số thuế. Hãy thêm vào hồ sơ kinh doanh.',
+    unsavedChanges: 'Có thay đổi chưa được lưu. Hãy nhấn Sửa để lưu hoặc bỏ các thay đổi đó trước.',
   },
   validation: {
     required: 'Hãy điền ô này.',

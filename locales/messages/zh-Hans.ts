@@ -50,6 +50,7 @@ export const zhHans: Catalog = {
     lineItemRequired: '请先添加至少一条明细。',
     profileRequired: '请先填写商家信息。',
     taxNumberRequired: '此模板需要税号。请在商家信息中添加。',
+    unsavedChanges: '有尚未保存的更改。请先点按“编辑”，保存或放弃这些更改。',
   },
   validation: {
     required: '请填写此项。',

@@ -50,6 +50,7 @@ export const zhHant: Catalog = {
     lineItemRequired: '請先新增至少一個品項。',
     profileRequired: '請先填寫商家資料。',
     taxNumberRequired: '此版型需要稅籍編號。請在商家資料中新增。',
+    unsavedChanges: '有尚未儲存的變更。請先點一下「編輯」，儲存或捨棄這些變更。',
   },
   validation: {
     required: '請填寫此欄位。',
