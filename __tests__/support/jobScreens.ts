@@ -13,6 +13,16 @@ export async function chooseOption(name: string | RegExp) {
   await act(() => jest.advanceTimersByTimeAsync(1));
 }
 
+export async function typeInto(label: string, text: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+/** Types into the open line item sheet. The keys of `texts` are the fields' labels. */
+export async function fillLine(texts: Record<string, string>) {
+  for (const [label, text] of Object.entries(texts)) await typeInto(label, text);
+}
+
 export async function findPreviewHtml(label: string | RegExp = /^(Estimate|Invoice) preview$/): Promise<string> {
   return (await screen.findByLabelText(label)).props.html;
 }

@@ -1,13 +1,12 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { getNumbering } from '@/db/numbering';
 import { getProfile } from '@/db/profile';
 import { TEST_CREDENTIALS } from '@/dev/memory/fakeApi';
 import { saveSession } from '@/services/session';
 
+import { chooseOption, pressButton, typeInto } from '../../support/jobScreens';
 import { mountApp, preparePhone, renderApp } from '../../support/renderApp';
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function renderReturningUser() {
   const adapters = await preparePhone({ data: 'noProfile' });
@@ -17,7 +16,7 @@ async function renderReturningUser() {
 
 test("first run needs only a name, and takes the rest from the phone's region", async () => {
   const app = await renderApp({ data: 'noProfile', region: 'FR', language: 'en' });
-  fireEvent.changeText(screen.getByLabelText('Business name'), 'Électricité Démo');
+  await typeInto('Business name', 'Électricité Démo');
   await pressButton('Save');
   await screen.findByRole('tab', { name: 'Jobs' });
   expect(await app.query(getProfile)).toMatchObject({ name: 'Électricité Démo', currency: 'EUR', taxLabel: 'TVA' });
@@ -31,9 +30,9 @@ test('an empty business name is refused at its field', async () => {
 
 test('an invalid field in a collapsed section is revealed', async () => {
   await renderApp({ data: 'noProfile' });
-  fireEvent.changeText(screen.getByLabelText('Business name'), 'Brightline');
+  await typeInto('Business name', 'Brightline');
   await pressButton('Address and contact');
-  fireEvent.changeText(screen.getByLabelText('Email'), 'office@');
+  await typeInto('Email', 'office@');
   await pressButton('Address and contact');
   await pressButton('Save');
   expect(await screen.findByText('Enter an email address like name@example.com.')).toBeOnTheScreen();
@@ -41,10 +40,10 @@ test('an invalid field in a collapsed section is revealed', async () => {
 
 test('choosing a country brings its currency and keeps what was typed', async () => {
   await renderApp({ data: 'noProfile' });
-  fireEvent.changeText(screen.getByLabelText('Business name'), 'Brightline');
+  await typeInto('Business name', 'Brightline');
   await pressButton(/^Country/);
-  fireEvent.changeText(await screen.findByLabelText('Search'), 'japa');
-  fireEvent.press(screen.getByRole('radio', { name: /Japan/ }));
+  await typeInto('Search', 'japa');
+  await chooseOption(/Japan/);
   expect(await screen.findByText('JPY · Japanese Yen')).toBeOnTheScreen();
   expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Brightline');
 });
@@ -57,8 +56,8 @@ test('a new installation of an existing account cannot go on without the next nu
 
 test('a new installation of an existing account stores the next numbers', async () => {
   const app = await renderReturningUser();
-  fireEvent.changeText(screen.getByLabelText('Next estimate number'), '43');
-  fireEvent.changeText(screen.getByLabelText('Next invoice number'), '32');
+  await typeInto('Next estimate number', '43');
+  await typeInto('Next invoice number', '32');
   await pressButton('Continue');
   await screen.findByLabelText('Business name');
   expect(await app.query(getNumbering)).toMatchObject({ estimate: { nextNumber: 43 }, invoice: { nextNumber: 32 } });

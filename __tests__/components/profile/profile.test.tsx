@@ -1,16 +1,16 @@
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 
 import { getBranding } from '@/db/branding';
 import { getProfile } from '@/db/profile';
 
+import { pressButton, typeInto } from '../../support/jobScreens';
 import { renderApp } from '../../support/renderApp';
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const renderProfile = () => renderApp({ path: '/settings/profile' });
 
 test('saving stores the changes', async () => {
   const app = await renderProfile();
-  fireEvent.changeText(screen.getByLabelText('Default tax rate'), '8,5');
+  await typeInto('Default tax rate', '8,5');
   await pressButton('Save');
   await screen.findByText('Business profile saved.');
   expect(await app.query(getProfile)).toMatchObject({ defaultTaxRate: '8.5' });
@@ -18,7 +18,7 @@ test('saving stores the changes', async () => {
 
 test('leaving with unsaved changes asks first', async () => {
   await renderProfile();
-  fireEvent.changeText(screen.getByLabelText('Business name'), 'Renamed');
+  await typeInto('Business name', 'Renamed');
   await pressButton('Back');
   expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
 });
@@ -26,7 +26,7 @@ test('leaving with unsaved changes asks first', async () => {
 test('a failed save keeps the form', async () => {
   const app = await renderProfile();
   await app.simulate({ isDiskFull: true });
-  fireEvent.changeText(screen.getByLabelText('Business name'), 'Renamed');
+  await typeInto('Business name', 'Renamed');
   await pressButton('Save');
   await screen.findByText(/try again/i);
   expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Renamed');

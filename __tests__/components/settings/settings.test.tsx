@@ -1,12 +1,11 @@
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 
 import { getProfile, updateProfile } from '@/db/profile';
 import { createTranslator } from '@/locales/translator';
 
+import { chooseOption, pressButton, typeInto } from '../../support/jobScreens';
 import { mountApp, renderApp } from '../../support/renderApp';
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const chooseOption = async (name) => fireEvent.press(await screen.findByRole('radio', { name }));
 const translateFrench = createTranslator('fr');
 
 test('the chosen appearance is applied again after a restart', async () => {
@@ -58,8 +57,8 @@ test('the qualified format without a tax number leads to that field', async () =
 
 test('new numbering is confirmed with the next numbers', async () => {
   await renderApp({ path: '/settings/numbering' });
-  fireEvent.changeText(screen.getByLabelText('Invoice prefix'), '2027-');
-  fireEvent.changeText(screen.getByLabelText('Next invoice number'), '42');
+  await typeInto('Invoice prefix', '2027-');
+  await typeInto('Next invoice number', '42');
   await pressButton('Save');
   expect(await screen.findByText(/and 2027-0042\./)).toBeOnTheScreen();
 });
