@@ -23,7 +23,7 @@ export function ClientCard({ formState }: { formState: JobFormState }): ReactNod
   const { canUseClients } = useAllowance();
   const { form, isClientExpanded: isExpanded, setIsClientExpanded, revealField } = formState;
   const { control } = form;
-  const { pickClient, saveTypedClient } = useJobClient(formState);
+  const { pickClient, unlinkClient, saveTypedClient } = useJobClient(formState);
   const [isPicking, setIsPicking] = useState(false);
   const [clientId, name] = useWatch({ control, name: ['clientId', 'clientName'] });
   const details = useWatch({ control, name: CLIENT_DETAIL_FIELDS });
@@ -44,7 +44,7 @@ export function ClientCard({ formState }: { formState: JobFormState }): ReactNod
               autoCorrect={false}
               className="flex-1"
               // Another name is another client.
-              onChangeText={() => clientId !== null && form.setValue('clientId', null, { shouldDirty: true })}
+              onChangeText={unlinkClient}
               onNext={() => form.setFocus(isExpanded ? 'clientEmail' : 'siteAddress')}
             />
             <View className="flex-row pr-1 pt-1">

@@ -116,6 +116,18 @@ describe('saved clients', () => {
     expect(await saveAndReadJob(app)).toMatchObject({ clientId: null, clientName: 'Corner Books' });
   });
 
+  test("another name does not keep the saved client's details", async () => {
+    const client = buildClient({ address: '1 First Street', taxNumber: '12-3456789' });
+    const app = await renderApp({
+      tier: 'pro',
+      seed: (database, now) => saveClient(database, null, client, now),
+      path: (clientId) => `/jobs/new?clientId=${clientId}`,
+    });
+    await typeInto('Job title', 'Kitchen rewire');
+    await typeInto('Client name', 'Corner Books');
+    expect(await saveAndReadJob(app)).toMatchObject({ clientAddress: null, clientTaxNumber: null });
+  });
+
   test('a typed client is saved in one tap and linked to the job', async () => {
     const app = await renderApp({ tier: 'pro', path: '/jobs/new' });
     await typeInto('Job title', 'Kitchen rewire');
