@@ -17,6 +17,8 @@ export default defineConfig({
     viewport: PHONE_VIEWPORT,
     deviceScaleFactor: 2,
     hasTouch: true,
+    // Sheets appear at once. Playwright scrolls a rising sheet's clipped container to reach a button, and the tap misses.
+    contextOptions: { reducedMotion: 'reduce' },
     locale: 'en-US',
     timezoneId: 'UTC',
     actionTimeout: 20_000,
