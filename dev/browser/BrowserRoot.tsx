@@ -7,6 +7,7 @@ import { createDevControls } from '../devControls';
 import { loadSavedSimulation } from '../savedSimulation';
 import { applyStartingState } from '../seedAccount';
 import { createBrowserAdapters } from './adapters';
+import { installFontScale, setFontScale } from './fontScale';
 import { installPhoneApis } from './phoneApis';
 import { PhonePreview } from './PhonePreview';
 import { waitForDatabaseSaves } from './storage';
@@ -15,11 +16,12 @@ const MIN_PREVIEW_WIDTH = 760;
 
 async function prepareBrowser(): Promise<Adapters> {
   installPhoneApis();
+  installFontScale();
   const simulation = await loadSavedSimulation();
   const adapters = createBrowserAdapters(simulation);
   const start = await window.takeSiteslipStart?.();
   if (start) await applyStartingState(adapters, simulation, start.state, start.credentials);
-  window.siteslipControls = { ...createDevControls(adapters, simulation), waitForDatabaseSaves };
+  window.siteslipControls = { ...createDevControls(adapters, simulation), waitForDatabaseSaves, setFontScale };
   window.parent.dispatchEvent(new Event('siteslipready'));
   return adapters;
 }

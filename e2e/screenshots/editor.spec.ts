@@ -32,10 +32,12 @@ describeInLanguages(() => {
     await tapButton(app, 'editor.item.addAnother');
     await fillLine(app, { quantity: '6', unit: 'h', unitPrice: '85', discount: '10', description: 'Lab' });
     await app.captureScreen('editor-item');
+    await app.captureLargeText('editor-item');
     await fillLine(app, { description: 'Labor' });
     await tapButton(app, 'common.done');
     await expect(page.getByRole('dialog')).toBeHidden();
     await app.captureScreen('editor');
+    await app.captureLargeText('editor');
     await tapButton(app, 'editor.payment.heading');
     await fillField(app, 'editor.payment.deposit', '200');
     await page.getByRole('button', { name: `${t('editor.payment.currency')}, USD` }).tap();

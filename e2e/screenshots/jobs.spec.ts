@@ -6,6 +6,7 @@ describeInLanguages(() => {
     await app.open({ data: 'sampleData' });
     await expect(page.getByText('Kitchen rewire').first()).toBeVisible();
     await app.captureScreen('jobs');
+    await app.captureLargeText('jobs');
     await page.getByRole('radio', { name: t('jobs.statuses.completed') }).tap();
     await app.captureScreen('jobs-completed');
     await page.getByRole('searchbox').fill('zzz');
@@ -24,13 +25,17 @@ describeInLanguages(() => {
     await app.open({ data: 'sampleData', tier: 'pro' });
     await openJob(page, 'Kitchen rewire');
     await app.captureScreen('job-in-progress');
+    await app.captureLargeText('job-in-progress');
     await tapButton(page, t('job.actions.complete'));
     await app.captureScreen('job-complete-sheet');
+    await app.captureLargeText('job-complete-sheet');
     await tapButton(page, t('job.complete.confirm'));
     await page.getByRole('radio', { name: t('common.formats.intl_modern') }).tap();
     await app.captureScreen('invoice-preview');
+    await app.captureLargeText('invoice-preview');
     await tapButton(page, t('job.actions.markPaid'));
     await app.captureScreen('job-mark-paid-sheet');
+    await app.captureLargeText('job-mark-paid-sheet');
     await tapButton(page, t('job.markPaid.confirm'));
     await app.captureScreen('invoice-preview-paid');
     await tapButton(page, t('common.back'));
@@ -46,9 +51,11 @@ describeInLanguages(() => {
     await page.keyboard.press('Escape');
     await tapButton(page, t('job.actions.previewEstimate'));
     await app.captureScreen('estimate-preview');
+    await app.captureLargeText('estimate-preview');
     await tapButton(page, t('preview.share.estimate'));
     await expect(page.getByText(t('preview.question.title'))).toBeVisible({ timeout: 45_000 });
     await app.captureScreen('share-question');
+    await app.captureLargeText('share-question');
   });
 });
 
@@ -64,6 +71,7 @@ test('deposit', async ({ app, page, t }) => {
   await tapButton(page, t('common.save'));
   await page.getByText('Power is off').scrollIntoViewIfNeeded();
   await app.captureScreen('job-totals');
+  await app.captureLargeText('job-totals');
 });
 
 test('cancelling and deleting', async ({ app, page, t }) => {

@@ -10,7 +10,7 @@ import { createTranslator, type Translate } from '@/locales/translator';
 
 import { createCredentials } from './accounts';
 import { PHONE } from './environment';
-import { captureScreen, checkAccessibility, emulatePhone } from './screens';
+import { captureLargeText, captureScreen, checkAccessibility, emulatePhone } from './screens';
 
 export interface OpenOptions extends StartingState {
   /** The phone's appearance. Defaults to `light`. */
@@ -87,5 +87,10 @@ export class AppDriver {
   /** Saves four images under `output/screenshots/<language>/`, and checks accessibility. */
   captureScreen(name: string) {
     return captureScreen(this.page, `${this.language}/${name}`);
+  }
+
+  /** Saves two images with 200% text under `output/screenshots/<language>/`. */
+  captureLargeText(name: string) {
+    return captureLargeText(this.page, `${this.language}/${name}`);
   }
 }

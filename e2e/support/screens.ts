@@ -7,6 +7,7 @@ const OUTPUT_DIRECTORY = 'output/screenshots';
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 /** Rules about a web page's title and a keyboard's scrolling, which a phone app does not have. */
 const WEB_ONLY_RULES = ['document-title', 'scrollable-region-focusable'];
+const LARGE_FONT_SCALE = 2;
 const QUIET_PERIOD_MS = 200;
 const MAX_SETTLE_MS = 3000;
 
@@ -69,4 +70,21 @@ export async function captureScreen(page: Page, name: string) {
     }
   }
   if (wasDark) await page.emulateMedia({ colorScheme: 'dark' });
+}
+
+function setFontScale(page: Page, scale: number) {
+  return page.evaluate((newScale) => window.siteslipControls!.setFontScale(newScale), scale);
+}
+
+/** Saves the current state with 200% text as `<name>-large-<390|320>.png`, then restores the text size. */
+export async function captureLargeText(page: Page, name: string) {
+  await setFontScale(page, LARGE_FONT_SCALE);
+  for (const phone of [SMALL_PHONE, PHONE]) {
+    await emulatePhone(page, phone);
+    await waitUntilSettled(page);
+    const path = `${OUTPUT_DIRECTORY}/${name}-large-${phone.viewport.width}.png`;
+    await page.screenshot({ path, animations: 'disabled' });
+  }
+  await setFontScale(page, 1);
+  await waitUntilSettled(page);
 }
