@@ -1,4 +1,5 @@
-const UNSAFE_CHARACTERS = /[\u0000-\u001f\u007f-\u009f/\\:*?"<>|%#\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+// expo-file-system leaves square brackets unescaped in a URI, which Android then refuses to parse.
+const UNSAFE_CHARACTERS = /[\u0000-\u001f\u007f-\u009f/\\:*?"<>|%#[\]\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 // At 4 bytes each in UTF-8, this many characters and an extension fit the 255 bytes that file systems allow.
 const MAX_CHARACTER_COUNT = 60;
 const FALLBACK_NAME = 'Siteslip';

@@ -33,6 +33,7 @@ describe('file names', () => {
     [['請求書', '2027/0001', null], '請求書 2027 0001.pdf'],
     [['../../notes', 'a\\b:c\n50%#?'], 'notes a b c 50.pdf'],
     [['Acme Inc.'], 'Acme Inc.pdf'],
+    [['Invoice', 'Acme [North]'], 'Invoice Acme North.pdf'],
     [['///'], 'Siteslip.pdf'],
   ])('%j becomes %s', (parts, expected) => {
     expect(createFileName(parts, 'pdf')).toBe(expected);
