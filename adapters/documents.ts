@@ -28,6 +28,6 @@ export interface HtmlViewProps {
   /** A complete document. It is shown with scripts and navigation off, and can be zoomed. */
   html: string;
   accessibilityLabel: string;
-  /** Called when the view's process fails and the document is no longer shown. */
+  /** Called when the document cannot be shown. */
   onError(): void;
 }

@@ -1,11 +1,22 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { WebView } from 'react-native-webview';
 
 import type { HtmlViewProps } from '../documents';
 
+const MAX_RESTART_COUNT = 3;
+
 export function DeviceHtmlView({ html, accessibilityLabel, onError }: HtmlViewProps): ReactNode {
+  const [restartCount, setRestartCount] = useState(0);
+
+  // The system ends the web process to free memory while the user is in another app, such as the one shared to.
+  function restartWebView(): void {
+    if (restartCount < MAX_RESTART_COUNT) setRestartCount(restartCount + 1);
+    else onError();
+  }
+
   return (
     <WebView
+      key={restartCount}
       source={{ html }}
       accessibilityLabel={accessibilityLabel}
       style={{ backgroundColor: 'transparent' }}
@@ -20,8 +31,8 @@ export function DeviceHtmlView({ html, accessibilityLabel, onError }: HtmlViewPr
       setBuiltInZoomControls
       setDisplayZoomControls={false}
       onError={onError}
-      onContentProcessDidTerminate={onError}
-      onRenderProcessGone={onError}
+      onContentProcessDidTerminate={restartWebView}
+      onRenderProcessGone={restartWebView}
     />
   );
 }
