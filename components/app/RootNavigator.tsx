@@ -19,6 +19,7 @@ function RootStack({ stage }: { stage: 'signIn' | 'setup' | 'main' }): ReactNode
       <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
         <Stack.Protected guard={stage === 'main'}>
           <Stack.Screen name="(main)" />
+          <Stack.Screen name="+not-found" />
         </Stack.Protected>
         <Stack.Protected guard={stage === 'setup'}>
           <Stack.Screen name="setup" />
