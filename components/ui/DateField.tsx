@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { DatePickerProps } from '@/adapters/pickers';
 import { useAdapters } from '@/context/AdaptersContext';
@@ -6,6 +7,7 @@ import { useLocalization } from '@/context/LocalizationContext';
 import { toCalendarDate } from '@/domain/calendarDate';
 import type { CalendarDate } from '@/domain/primitives';
 
+import { Button } from './Button';
 import { SelectField, type SelectFieldProps } from './SelectField';
 import { Sheet } from './Sheet';
 
@@ -15,27 +17,31 @@ interface DateFieldProps
   onChange(date: CalendarDate): void;
 }
 
+/** iOS reports every turn of the calendar's month and year wheels as a selection, so the date waits for Done. */
+function CalendarSheet({ value, onSelect, ...pickerProps }: DatePickerProps): ReactNode {
+  const { DatePicker } = useAdapters();
+  const { t } = useLocalization();
+  const [selectedDate, setSelectedDate] = useState(value);
+  return (
+    <Sheet
+      title={pickerProps.accessibilityLabel}
+      footer={<Button label={t('common.done')} onPress={() => onSelect(selectedDate)} />}
+      onClose={pickerProps.onDismiss}
+    >
+      {/* The calendar has a fixed width, which leaves no room for the page margin on a 320 pt screen. */}
+      <View className="-mx-4 items-center">
+        <DatePicker {...pickerProps} value={selectedDate} onSelect={setSelectedDate} />
+      </View>
+    </Sheet>
+  );
+}
+
 /** A field that opens the phone's date picker. */
 export function DateField({ value, minimumDate, maximumDate, onChange, ...fieldProps }: DateFieldProps): ReactNode {
   const { DatePicker, isDatePickerDialog, clock } = useAdapters();
   const { formatter, language } = useLocalization();
   const [isOpen, setIsOpen] = useState(false);
-  const closePicker = (): void => setIsOpen(false);
-
-  const picker = (
-    <DatePicker
-      value={value}
-      minimumDate={minimumDate}
-      maximumDate={maximumDate}
-      language={language}
-      accessibilityLabel={fieldProps.label}
-      onDismiss={closePicker}
-      onSelect={(date) => {
-        closePicker();
-        onChange(date);
-      }}
-    />
-  );
+  const Picker = isDatePickerDialog ? DatePicker : CalendarSheet;
 
   return (
     <>
@@ -45,11 +51,19 @@ export function DateField({ value, minimumDate, maximumDate, onChange, ...fieldP
         onPress={() => setIsOpen(true)}
         {...fieldProps}
       />
-      {isOpen && isDatePickerDialog && picker}
-      {isOpen && !isDatePickerDialog && (
-        <Sheet title={fieldProps.label} onClose={closePicker}>
-          {picker}
-        </Sheet>
+      {isOpen && (
+        <Picker
+          value={value}
+          minimumDate={minimumDate}
+          maximumDate={maximumDate}
+          language={language}
+          accessibilityLabel={fieldProps.label}
+          onDismiss={() => setIsOpen(false)}
+          onSelect={(date) => {
+            setIsOpen(false);
+            onChange(date);
+          }}
+        />
       )}
     </>
   );

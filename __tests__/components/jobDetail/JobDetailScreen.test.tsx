@@ -80,6 +80,7 @@ test('Mark paid saves the chosen date', async () => {
   await pressButton('Mark paid');
   await pressButton(/^Paid on/);
   fireEvent((await screen.findAllByLabelText('Paid on')).at(-1), 'select', '2027-03-12');
+  await pressButton('Done');
   await pressButton('Confirm payment');
   expect((await app.getDetail()).job).toMatchObject({ status: 'paid', paidDate: '2027-03-12' });
 });

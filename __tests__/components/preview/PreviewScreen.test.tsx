@@ -139,7 +139,16 @@ describe('an invoice', () => {
     await renderPreview('invoice');
     await pressButton('Due, Apr 14');
     fireEvent((await screen.findAllByLabelText('Due')).at(-1), 'select', '2027-03-22');
+    await pressButton('Done');
     expect(await screen.findByRole('button', { name: 'Terms, 7 days' })).toBeOnTheScreen();
+  });
+
+  test('keeps its due date when the calendar is closed without Done', async () => {
+    await renderPreview('invoice');
+    await pressButton('Due, Apr 14');
+    fireEvent((await screen.findAllByLabelText('Due')).at(-1), 'select', '2027-03-22');
+    await pressButton('Close');
+    expect(await screen.findByRole('button', { name: 'Due, Apr 14' })).toBeOnTheScreen();
   });
 
   test('without payment instructions leads to their field', async () => {
