@@ -46,7 +46,6 @@ export function ClientDetailFields({ form: { control, setFocus } }: { form: JobF
         rowIcon="home-outline"
         autoCapitalize="words"
         multiline
-        onNext={() => setFocus('clientTaxNumber')}
       />
       <Divider />
       <FormField
