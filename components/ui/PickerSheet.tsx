@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import { useLocalization } from '@/context/LocalizationContext';
 import { normalizeSearchText } from '@/domain/search';
@@ -9,6 +9,9 @@ import { Row, type RowProps } from './Row';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+
+/** More than a screen's worth. */
+const FIRST_RENDER_ROW_COUNT = 20;
 
 export interface PickerOption<Value> extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'trailing'> {
   value: Value;
@@ -38,6 +41,9 @@ function OptionList<Value>({
   const matches = options.filter((option) =>
     normalizeSearchText(`${option.title} ${option.subtitle ?? ''}`).includes(query),
   );
+  // The rest follow in a render that can be interrupted, so hundreds of rows delay neither opening nor typing.
+  const isFirstRender = useDeferredValue<string | null>(query, null) !== query;
+  const renderedMatches = isFirstRender ? matches.slice(0, FIRST_RENDER_ROW_COUNT) : matches;
 
   return (
     <>
@@ -48,7 +54,7 @@ function OptionList<Value>({
         </Text>
       ) : (
         <RowGroup role="radiogroup" aria-label={title}>
-          {matches.map(({ value: optionValue, trailing, ...rowProps }) => (
+          {renderedMatches.map(({ value: optionValue, trailing, ...rowProps }) => (
             <Row
               key={String(optionValue)}
               {...rowProps}
