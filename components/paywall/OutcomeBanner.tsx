@@ -1,5 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 
 import type { Tone } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
@@ -25,12 +24,6 @@ const STYLES: Record<Exclude<PurchaseOutcome, 'unconfirmed'>, { tone: Tone; icon
 /** The result of a purchase or a restore. `VerificationBanner` shows an unconfirmed one, which outlasts the screen. */
 export function OutcomeBanner({ outcome }: { outcome: PurchaseOutcome | null }): ReactNode {
   const { t } = useLocalization();
-  const banner = outcome && outcome !== 'unconfirmed' && { ...STYLES[outcome], text: t(`pro.outcomes.${outcome}`) };
-  const text = banner ? banner.text : null;
-
-  useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
-
-  return banner && <Banner {...banner} />;
+  if (!outcome || outcome === 'unconfirmed') return null;
+  return <Banner {...STYLES[outcome]} text={t(`pro.outcomes.${outcome}`)} isAnnounced />;
 }

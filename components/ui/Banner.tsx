@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useLocalization } from '@/context/LocalizationContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { TONES, type Tone } from './Badge';
 import { Icon, type IconName } from './Icon';
@@ -12,6 +13,8 @@ interface BannerProps {
   text: string;
   tone?: Tone;
   icon?: IconName;
+  /** Has screen readers speak the text when it appears. On by default for the `danger` tone. */
+  isAnnounced?: boolean;
   action?: { label: string; onPress(): void };
   onDismiss?(): void;
 }
@@ -21,11 +24,13 @@ export function Banner({
   text,
   tone = 'info',
   icon = 'information-circle',
+  isAnnounced = tone === 'danger',
   action,
   onDismiss,
 }: BannerProps): ReactNode {
   const { t } = useLocalization();
   const { className, color } = TONES[tone];
+  useAnnouncement(isAnnounced ? text : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

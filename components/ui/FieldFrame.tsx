@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { Text } from './Text';
 
 export function getFieldClassName({ hasError, isFocused }: { hasError: boolean; isFocused?: boolean }): string {
@@ -18,6 +20,7 @@ export function FieldMessage({
   hint?: string;
   isInRow?: boolean;
 }): ReactNode {
+  useAnnouncement(error);
   if (!error && !hint) return null;
   return (
     <View className={isInRow ? '-mt-1.5 pb-2.5 pl-[50px] pr-3' : 'px-1 pt-1.5'}>

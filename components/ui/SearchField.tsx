@@ -6,7 +6,7 @@ import { useLocalization } from '@/context/LocalizationContext';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { InsideSheetContext } from './SheetHost';
+import { SheetContentContext } from './SheetScrollView';
 
 const MAX_QUERY_LENGTH = 200;
 
@@ -18,7 +18,7 @@ interface SearchFieldProps {
 
 export function SearchField({ placeholder, value, onChangeText }: SearchFieldProps): ReactNode {
   const { t } = useLocalization();
-  const Input = useContext(InsideSheetContext) ? BottomSheetTextInput : TextInput;
+  const Input = useContext(SheetContentContext) ? BottomSheetTextInput : TextInput;
   return (
     <View className="flex-row items-center gap-2 rounded-field bg-surface-muted pl-3.5">
       <Icon name="search" size={19} color="textMuted" />

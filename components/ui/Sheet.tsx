@@ -1,21 +1,24 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
-import { useContext, useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useContext, useEffect, useId, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { AccessibilityInfo, Keyboard, Pressable, StyleSheet, View, type Text as NativeText } from 'react-native';
 import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalization } from '@/context/LocalizationContext';
 import { useBackButton } from '@/hooks/useBackButton';
 
-import { InsideSheetContext, OpenSheetIdsContext, RegisterSheetContext } from './SheetHost';
+import { OpenSheetIdsContext, RegisterSheetContext } from './SheetHost';
 import { FooterContext, SheetBackground, SheetFooter, SheetHandle } from './SheetParts';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const TRANSITION_MS = 200;
 const TOP_GAP = 12;
 const FULL_HEIGHT = ['100%'];
+// The sheet follows only vertical drags. On Android it would otherwise take sideways ones from a row of chips.
+const DRAG_THRESHOLD: [number, number] = [-10, 10];
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -47,12 +50,19 @@ function SheetOverlay({
   const insets = useSafeAreaInsets();
   const registerSheet = useContext(RegisterSheetContext);
   const sheetId = useId();
+  const titleRef = useRef<NativeText>(null);
   // Only the top sheet answers the back button and is read by screen readers.
   const isCovered = useContext(OpenSheetIdsContext).slice(0, -1).includes(sheetId);
 
   useEffect(() => registerSheet(sheetId), [registerSheet, sheetId]);
   useEffect(() => Keyboard.dismiss(), []);
   useBackButton(onClose, !isCovered);
+
+  function handleOpened(): void {
+    // A sheet is not a native modal, so screen readers do not move to it by themselves.
+    if (titleRef.current) AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    onOpened?.();
+  }
 
   return (
     <View
@@ -85,25 +95,23 @@ function SheetOverlay({
             snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
             enableDynamicSizing={!isFullHeight}
             enablePanDownToClose={canSwipeToClose}
+            activeOffsetY={DRAG_THRESHOLD}
             keyboardBlurBehavior="restore"
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
             footerComponent={footer ? SheetFooter : undefined}
-            onChange={(index) => index === 0 && onOpened?.()}
+            onChange={(index) => index === 0 && handleOpened()}
             onClose={onClose}
           >
-            {/* Without a footer, the adjustment would add the library's placeholder height of -999. */}
-            <BottomSheetScrollView enableFooterMarginAdjustment={Boolean(footer)} keyboardShouldPersistTaps="handled">
-              <View className="gap-3 px-4" style={{ paddingBottom: footer ? 0 : Math.max(insets.bottom, 16) }}>
-                <View className="flex-row items-center justify-between gap-3">
-                  <Text role="heading" size="title" weight="bold" className="shrink">
-                    {title}
-                  </Text>
-                  {titleAccessory}
-                </View>
-                <InsideSheetContext value>{children}</InsideSheetContext>
+            <SheetScrollView hasFooter={Boolean(footer)}>
+              <View className="flex-row items-center justify-between gap-3">
+                <Text ref={titleRef} accessible role="heading" size="title" weight="bold" className="shrink">
+                  {title}
+                </Text>
+                {titleAccessory}
               </View>
-            </BottomSheetScrollView>
+              {children}
+            </SheetScrollView>
           </BottomSheet>
         </FooterContext>
       </Animated.View>
@@ -117,10 +125,12 @@ function SheetOverlay({
  * of a text input must live inside the content (a `FormField` does), or typing lags by a render.
  */
 export function Sheet(props: SheetProps): ReactNode {
+  // The portal's host matches unkeyed sheets by position, so the next sheet would inherit a closed one's state.
+  const sheetKey = useId();
   if (!useIsFocused()) return null;
   return (
     <Portal>
-      <SheetOverlay {...props} />
+      <SheetOverlay key={sheetKey} {...props} />
     </Portal>
   );
 }

@@ -2,9 +2,6 @@ import { PortalProvider } from '@gorhom/portal';
 import { createContext, useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-/** True for the content of a sheet. */
-export const InsideSheetContext = createContext(false);
-
 /** Records a sheet as open, and returns the function that records it as closed. */
 export const RegisterSheetContext = createContext<(sheetId: string) => () => void>(() => () => undefined);
 

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
 const SIZE_CLASSES = {
   display: 'text-display tracking-[-0.6px]',
@@ -37,6 +37,7 @@ export interface TextProps extends NativeTextProps {
   color?: TextColor;
   /** Uses tabular figures, so that amounts line up and do not shift as they change. */
   isNumeric?: boolean;
+  ref?: Ref<NativeText>;
 }
 
 /** All text in the app. Use `className` for layout only; size, weight and colour are props. */
@@ -53,7 +54,8 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={`${SIZE_CLASSES[size]} ${WEIGHT_CLASSES[weight]} ${COLOR_CLASSES[color]} ${className}`}
-      style={[isNumeric && TABULAR_FIGURES, style]}
+      // NativeWind resolves the classes again, in a second render, whenever this prop's identity changes.
+      style={StyleSheet.compose(isNumeric ? TABULAR_FIGURES : undefined, style)}
       {...props}
     />
   );

@@ -1,12 +1,12 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useContext, useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useLocalization } from '@/context/LocalizationContext';
 
 import { FieldMessage, getFieldClassName } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
-import { InsideSheetContext } from './SheetHost';
+import { SheetContentContext } from './SheetScrollView';
 import { Text } from './Text';
 import { useColors } from './theme';
 
@@ -42,17 +42,23 @@ export function TextField({
   const { t } = useLocalization();
   const colors = useColors();
   const inputRef = useRef<TextInput>(null);
+  const fieldRef = useRef<View>(null);
+  const sheetContent = useContext(SheetContentContext);
   const [isFocused, setIsFocused] = useState(false);
   // A sheet rises above the keyboard only for its own input component.
-  const Input = (useContext(InsideSheetContext) ? BottomSheetTextInput : TextInput) as typeof TextInput;
+  const Input = (sheetContent ? BottomSheetTextInput : TextInput) as typeof TextInput;
   // iOS number pads have no return key; this label adds one above the pad.
   const returnKeyLabel = inputProps.returnKeyType === 'next' ? t('common.next') : t('common.done');
   const frameClassName = getFieldClassName({ hasError: Boolean(error), isFocused });
 
   useImperativeHandle(ref, () => inputRef.current as TextInput);
 
+  useEffect(() => {
+    if (isFocused && fieldRef.current) return sheetContent?.keepFieldVisible(fieldRef.current);
+  }, [isFocused, sheetContent]);
+
   return (
-    <View className={className}>
+    <View ref={fieldRef} className={className}>
       <Pressable
         accessible={false}
         tabIndex={-1}

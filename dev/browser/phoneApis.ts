@@ -1,4 +1,4 @@
-import { BackHandler, TextInput } from 'react-native';
+import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
 
 type BackListener = () => boolean | null | undefined;
 
@@ -49,6 +49,8 @@ export function installPhoneApis(): void {
   installMultilineFields();
   keepCoveredScreensLaidOut();
   restoreEmptyFieldColor();
+  // A browser has no screen reader cursor apart from the keyboard focus.
+  AccessibilityInfo.sendAccessibilityEvent = () => undefined;
   // BottomSheetTextInput calls this method on blur; react-native-web has only the deprecated name.
   TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField as never;
 }

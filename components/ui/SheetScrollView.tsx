@@ -1,0 +1,58 @@
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { createContext, useCallback, useMemo, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** The height of the title and its gap, so that focusing the first field scrolls nothing. */
+const SPACE_ABOVE_FOCUSED_FIELD = 40;
+
+interface SheetContent {
+  /** Keeps `field` clear of the keyboard and the footer until the returned function is called. */
+  keepFieldVisible(field: View): () => void;
+}
+
+/** Null outside the content of a sheet. */
+export const SheetContentContext = createContext<SheetContent | null>(null);
+
+/** A sheet's scrolling content. The library shortens it for the keyboard, but does not scroll to the focused field. */
+export function SheetScrollView({ hasFooter, children }: PropsWithChildren<{ hasFooter: boolean }>): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
+  const focusedFieldRef = useRef<View>(null);
+
+  // The scroll view clamps the offset, so content that fits stays still.
+  const scrollToFocusedField = useCallback(() => {
+    if (!contentRef.current) return;
+    focusedFieldRef.current?.measureLayout(contentRef.current, (_left, top) =>
+      scrollRef.current?.scrollTo({ y: Math.max(top - SPACE_ABOVE_FOCUSED_FIELD, 0) }),
+    );
+  }, []);
+
+  const sheetContent = useMemo(
+    (): SheetContent => ({
+      keepFieldVisible(field) {
+        focusedFieldRef.current = field;
+        scrollToFocusedField();
+        return () => {
+          if (focusedFieldRef.current === field) focusedFieldRef.current = null;
+        };
+      },
+    }),
+    [scrollToFocusedField],
+  );
+
+  return (
+    <BottomSheetScrollView
+      ref={scrollRef}
+      // Without a footer, the adjustment would add the library's placeholder height of -999.
+      enableFooterMarginAdjustment={hasFooter}
+      keyboardShouldPersistTaps="handled"
+      onLayout={scrollToFocusedField}
+    >
+      <View ref={contentRef} className="gap-3 px-4" style={{ paddingBottom: hasFooter ? 0 : Math.max(bottom, 16) }}>
+        <SheetContentContext value={sheetContent}>{children}</SheetContentContext>
+      </View>
+    </BottomSheetScrollView>
+  );
+}
