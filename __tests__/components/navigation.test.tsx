@@ -1,18 +1,17 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 
 import { TEST_SIGN_IN_CODE } from '@/dev/memory/fakeApi';
 
-import { fillLine, pressButton, typeInto } from '../support/editor';
+import { fillLine, pressButton, typeInto } from '../support/jobScreens';
 import { renderApp } from '../support/renderApp';
 
 async function signIn() {
   await pressButton('Sign in with email');
   await typeInto('Email address', 'owner@example.com');
   await pressButton('Send code');
-  const codeField = await screen.findByLabelText('6-digit code');
-  await act(async () => fireEvent.changeText(codeField, TEST_SIGN_IN_CODE));
+  await typeInto('6-digit code', TEST_SIGN_IN_CODE);
 }
 
 describe('a link that starts the app', () => {

@@ -11,7 +11,7 @@ import { injectData } from 'react-native-css-interop/dist/runtime/native/styles'
 
 import palette from '@/components/ui/palette.json';
 
-import { pressButton } from '../../support/editor';
+import { pressButton } from '../../support/jobScreens';
 import { renderApp } from '../../support/renderApp';
 
 function toRgba(hex) {
