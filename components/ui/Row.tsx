@@ -7,7 +7,7 @@ import { Text } from './Text';
 export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-expanded'> {
   title: string;
   subtitle?: string | null;
-  /** Muted text at the end of the row, such as a setting's current value. */
+  /** Muted text at the end of the row, such as a setting's current value. It moves under a title that leaves no room. */
   value?: string | null;
   icon?: IconName;
   /** Replaces the icon, for an avatar or a tile. */
@@ -38,21 +38,23 @@ export function Row({
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />)}
-      <View className="shrink grow">
-        <Text weight={isEmphasized ? 'semibold' : 'regular'} color={isDestructive ? 'danger' : 'text'}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text size="detail" color="textMuted">
-            {subtitle}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="max-w-full">
+          <Text weight={isEmphasized ? 'semibold' : 'regular'} color={isDestructive ? 'danger' : 'text'}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text size="detail" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text size="detail" color="textMuted" className="max-w-full">
+            {value}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text size="detail" color="textMuted" className="max-w-[40%] shrink-0 text-right">
-          {value}
-        </Text>
-      ) : null}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
     </>
