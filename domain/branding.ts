@@ -34,3 +34,11 @@ export function selectImagePaths(branding: Branding, kind: DocumentKind, allowan
   if (sealPath && hasSeal && allowance.canUseSignatureAndSeal) paths.seal = sealPath;
   return paths;
 }
+
+/** Whether a signature or a seal prints on estimates, on invoices or on both. */
+export function isSignatureOrSealPrinted(branding: Branding, allowance: Allowance): boolean {
+  return (['estimate', 'invoice'] as const).some((kind) => {
+    const { signature, seal } = selectImagePaths(branding, kind, allowance);
+    return Boolean(signature ?? seal);
+  });
+}

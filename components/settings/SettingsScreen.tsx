@@ -22,6 +22,7 @@ import { useProfile } from '@/hooks/useProfile';
 import { AppearanceRow } from './AppearanceRow';
 import { DefaultFormatRow } from './DefaultFormatRow';
 import { LanguageRow } from './LanguageRow';
+import { SignatureRow } from './SignatureRow';
 import { SignOutRow } from './SignOutRow';
 import { SubscriptionRow } from './SubscriptionRow';
 
@@ -29,7 +30,7 @@ export function SettingsScreen(): ReactNode {
   const { t } = useLocalization();
   const { system } = useAdapters();
   const { name, currency } = useProfile();
-  const { isPro, canUseSignatureAndSeal } = useAllowance();
+  const { isPro } = useAllowance();
   const logoUri = useAssetUri('logo');
   const numbering = useNumbering();
 
@@ -58,13 +59,7 @@ export function SettingsScreen(): ReactNode {
               hasChevron
               onPress={() => router.push('/settings/numbering')}
             />
-            <Row
-              icon="ribbon-outline"
-              title={t('settings.signature')}
-              trailing={!canUseSignatureAndSeal && <Badge label={t('common.pro')} tone="warning" />}
-              hasChevron
-              onPress={() => router.push('/settings/signature')}
-            />
+            <SignatureRow />
           </RowGroup>
         </Section>
         <Section title={t('settings.sections.app')}>

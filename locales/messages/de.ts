@@ -26,7 +26,7 @@ export const de: Catalog = {
     tryAgain: 'Erneut versuchen',
     undo: 'Rückgängig',
     unreadableImage: 'Das Bild konnte nicht gelesen werden. Es wurde nichts geändert. Wählen Sie ein anderes.',
-    tabs: { jobs: 'Aufträge', clients: 'Kunden', dashboard: 'Übersicht', settings: 'Optionen' },
+    tabs: { jobs: 'Aufträge', clients: 'Kunden', dashboard: 'Übersicht', settings: 'Einstellungen' },
     notFound: {
       title: 'Nicht mehr vorhanden',
       body: 'Der Eintrag wurde vielleicht gelöscht oder der Link ist veraltet.',
@@ -145,7 +145,7 @@ export const de: Catalog = {
     setup: {
       title: 'Ihre Firma',
       body: 'Diese Angaben stehen auf Ihren Angeboten und Rechnungen. Für den Anfang genügt der Name.',
-      formatLocked: 'Diese Vorlage gehört zu Siteslip Pro. Sie können sie später unter „Optionen“ wählen.',
+      formatLocked: 'Diese Vorlage gehört zu Siteslip Pro. Sie können sie später unter „Einstellungen“ wählen.',
     },
     returning: {
       title: 'Willkommen zurück',
@@ -210,6 +210,7 @@ export const de: Catalog = {
     profileSubtitle: 'Firmenprofil · %{currency}',
     sections: { documents: 'Dokumente', app: 'App', account: 'Konto' },
     signature: 'Unterschrift & Stempel',
+    signatureStatus: { on: 'An', off: 'Aus' },
     language: {
       title: 'Sprache',
       system: 'Wie das Handy',

@@ -200,6 +200,7 @@ export const en = {
     profileSubtitle: 'Business profile · %{currency}',
     sections: { documents: 'Documents', app: 'App', account: 'Account' },
     signature: 'Signature & stamp',
+    signatureStatus: { on: 'On', off: 'Off' },
     language: {
       title: 'Language',
       system: 'Same as phone',

@@ -201,6 +201,7 @@ export const es: Catalog = {
     profileSubtitle: 'Perfil del negocio · %{currency}',
     sections: { documents: 'Documentos', app: 'App', account: 'Cuenta' },
     signature: 'Firma y sello',
+    signatureStatus: { on: 'Sí', off: 'No' },
     language: {
       title: 'Idioma',
       system: 'Igual que el teléfono',

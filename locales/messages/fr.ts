@@ -204,6 +204,7 @@ export const fr: Catalog = {
     profileSubtitle: 'Profil d’entreprise · %{currency}',
     sections: { documents: 'Documents', app: 'App', account: 'Compte' },
     signature: 'Signature et cachet',
+    signatureStatus: { on: 'Oui', off: 'Non' },
     language: {
       title: 'Langue',
       system: 'Comme le téléphone',

@@ -195,6 +195,7 @@ export const id: Catalog = {
     profileSubtitle: 'Profil usaha · %{currency}',
     sections: { documents: 'Dokumen', app: 'Aplikasi', account: 'Akun' },
     signature: 'Tanda tangan & stempel',
+    signatureStatus: { on: 'Aktif', off: 'Nonaktif' },
     language: {
       title: 'Bahasa',
       system: 'Ikuti ponsel',

@@ -201,6 +201,7 @@ export const it: Catalog = {
     profileSubtitle: 'Profilo aziendale · %{currency}',
     sections: { documents: 'Documenti', app: 'App', account: 'Account' },
     signature: 'Firma e timbro',
+    signatureStatus: { on: 'Sì', off: 'No' },
     language: {
       title: 'Lingua',
       system: 'Come il telefono',

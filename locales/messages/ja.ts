@@ -185,6 +185,7 @@ export const ja: Catalog = {
     profileSubtitle: '事業者情報・%{currency}',
     sections: { documents: '書類', app: 'アプリ', account: 'アカウント' },
     signature: '署名・印影',
+    signatureStatus: { on: 'オン', off: 'オフ' },
     language: {
       title: '言語',
       system: '端末と同じ',

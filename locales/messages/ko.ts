@@ -189,6 +189,7 @@ export const ko: Catalog = {
     profileSubtitle: '사업자 정보 · %{currency}',
     sections: { documents: '문서', app: '앱', account: '계정' },
     signature: '서명 및 도장',
+    signatureStatus: { on: '켜짐', off: '꺼짐' },
     language: {
       title: '언어',
       system: '휴대폰과 동일',

@@ -201,6 +201,7 @@ export const nl: Catalog = {
     profileSubtitle: 'Bedrijfsprofiel · %{currency}',
     sections: { documents: 'Documenten', app: 'App', account: 'Account' },
     signature: 'Handtekening en stempel',
+    signatureStatus: { on: 'Aan', off: 'Uit' },
     language: {
       title: 'Taal',
       system: 'Zelfde als telefoon',

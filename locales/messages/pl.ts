@@ -209,6 +209,7 @@ export const pl: Catalog = {
     profileSubtitle: 'Profil firmy · %{currency}',
     sections: { documents: 'Dokumenty', app: 'Aplikacja', account: 'Konto' },
     signature: 'Podpis i pieczątka',
+    signatureStatus: { on: 'Wł.', off: 'Wył.' },
     language: {
       title: 'Język',
       system: 'Jak w telefonie',

@@ -200,6 +200,7 @@ export const ptBR: Catalog = {
     profileSubtitle: 'Perfil da empresa · %{currency}',
     sections: { documents: 'Documentos', app: 'App', account: 'Conta' },
     signature: 'Assinatura e carimbo',
+    signatureStatus: { on: 'Sim', off: 'Não' },
     language: {
       title: 'Idioma',
       system: 'Igual ao celular',

@@ -183,6 +183,7 @@ export const th: Catalog = {
     profileSubtitle: 'ข้อมูลธุรกิจ · %{currency}',
     sections: { documents: 'เอกสาร', app: 'แอป', account: 'บัญชี' },
     signature: 'ลายเซ็นและตราประทับ',
+    signatureStatus: { on: 'เปิด', off: 'ปิด' },
     language: {
       title: 'ภาษา',
       system: 'ตามภาษาของเครื่อง',

@@ -198,6 +198,7 @@ export const tr: Catalog = {
     profileSubtitle: 'İşletme profili · %{currency}',
     sections: { documents: 'Belgeler', app: 'Uygulama', account: 'Hesap' },
     signature: 'İmza ve kaşe',
+    signatureStatus: { on: 'Açık', off: 'Kapalı' },
     language: {
       title: 'Dil',
       system: 'Telefonla aynı',

@@ -195,6 +195,7 @@ export const vi: Catalog = {
     profileSubtitle: 'Hồ sơ kinh doanh · %{currency}',
     sections: { documents: 'Chứng từ', app: 'Ứng dụng', account: 'Tài khoản' },
     signature: 'Chữ ký và con dấu',
+    signatureStatus: { on: 'Bật', off: 'Tắt' },
     language: {
       title: 'Ngôn ngữ',
       system: 'Theo điện thoại',

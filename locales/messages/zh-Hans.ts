@@ -183,6 +183,7 @@ export const zhHans: Catalog = {
     profileSubtitle: '商家信息 · %{currency}',
     sections: { documents: '单据', app: '应用', account: '账号' },
     signature: '签名和印章',
+    signatureStatus: { on: '已开启', off: '已关闭' },
     language: {
       title: '语言',
       system: '跟随系统',

@@ -183,6 +183,7 @@ export const zhHant: Catalog = {
     profileSubtitle: '商家資料 · %{currency}',
     sections: { documents: '單據', app: 'App', account: '帳號' },
     signature: '簽名與印章',
+    signatureStatus: { on: '已開啟', off: '已關閉' },
     language: {
       title: '語言',
       system: '與手機相同',

@@ -1,5 +1,6 @@
 import { screen, waitFor } from 'expo-router/testing-library';
 
+import { updateBranding } from '@/db/branding';
 import { getProfile, updateProfile } from '@/db/profile';
 import { createTranslator } from '@/locales/translator';
 
@@ -35,6 +36,16 @@ test("switching the language offers to clear the profile's override", async () =
   await chooseOption(/Français/);
   await pressButton(translateFrench('settings.language.clearOverride'));
   await waitFor(async () => expect(await app.query(getProfile)).toMatchObject({ language: null }));
+});
+
+test.each([
+  ['Off', 'nothing is saved', { signOnInvoice: true }],
+  ['Off', 'the signature prints nowhere', { signaturePath: 'signature.png', signOnInvoice: false }],
+  ['On', 'the signature prints on invoices', { signaturePath: 'signature.png' }],
+  ['On', 'the seal prints on estimates', { sealPath: 'seal.png', sealOnInvoice: false }],
+])('the signature row shows %s when %s', async (status, _condition, branding) => {
+  await renderApp({ tier: 'pro', path: '/settings', seed: (database) => updateBranding(database, branding) });
+  expect(await screen.findByRole('button', { name: /Signature & stamp/ })).toHaveTextContent(new RegExp(status));
 });
 
 test('a locked default format opens the paywall', async () => {
