@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { Image, View } from 'react-native';
 
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Card } from '@/components/ui/Card';
@@ -7,8 +8,6 @@ import { Tile } from '@/components/ui/Tile';
 import { useLocalization } from '@/context/LocalizationContext';
 import { useAssetActions } from '@/hooks/useAssetActions';
 import { useAssetUri } from '@/hooks/useAssetUri';
-
-import { BusinessBadge } from './BusinessBadge';
 
 /** A change of logo is stored at once, apart from the form's Save. */
 export function LogoCard(): ReactNode {
@@ -19,8 +18,19 @@ export function LogoCard(): ReactNode {
 
   return (
     <Card>
+      {logoUri && (
+        <View className="h-28 border-b border-border bg-white p-4">
+          <Image
+            accessible
+            aria-label={t('profile.logo.title')}
+            source={{ uri: logoUri }}
+            resizeMode="contain"
+            className="flex-1"
+          />
+        </View>
+      )}
       <Row
-        leading={logoUri ? <BusinessBadge name="" logoUri={logoUri} /> : <Tile icon="image-outline" />}
+        leading={<Tile icon="image-outline" />}
         title={t(logoUri ? 'profile.logo.change' : 'profile.logo.add')}
         subtitle={t('profile.logo.hint')}
         isEmphasized
