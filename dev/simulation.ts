@@ -21,8 +21,8 @@ export interface SimulationSettings {
   regionalSettings: RegionalSettings | null;
   printOutcome: 'printed' | 'failed' | 'hung';
   contactOutcome: ContactPickResult['status'];
-  /** `unavailable` makes every billing call reject with `StoreUnavailableError`. */
-  purchaseOutcome: 'purchased' | 'cancelled' | 'pending' | 'failed' | 'unavailable';
+  /** `unavailable` makes every billing call reject with `StoreUnavailableError`. With `hung`, the store never answers. */
+  purchaseOutcome: 'purchased' | 'cancelled' | 'pending' | 'failed' | 'unavailable' | 'hung';
   /** The subscription that the store holds, which the server may not know yet. `pro` renews itself. */
   tier: Tier;
   productId: string;

@@ -47,7 +47,7 @@ export function DevPanel({ controls, hasSimulatedDevice, onReload, children }: D
       />
       <OptionRow
         label="Next purchase"
-        options={['purchased', 'cancelled', 'pending', 'failed', 'unavailable']}
+        options={['purchased', 'cancelled', 'pending', 'failed', 'unavailable', 'hung']}
         selectedOption={settings.purchaseOutcome}
         onSelect={(purchaseOutcome) => updateSettings({ purchaseOutcome })}
       />

@@ -43,9 +43,10 @@ export function createFakeBilling(simulation: Simulation): Billing {
     if (simulation.getSettings().purchaseOutcome === 'unavailable') throw new StoreUnavailableError();
   }
 
-  function assertStoreReachable(): void {
+  async function connectToStore(): Promise<void> {
     assertStoreExists();
     if (!simulation.getSettings().isConnected) throw new Error('the store cannot be reached while offline');
+    if (simulation.getSettings().purchaseOutcome === 'hung') await new Promise(() => {});
   }
 
   function findReceipt(): Receipt | null {
@@ -54,11 +55,11 @@ export function createFakeBilling(simulation: Simulation): Billing {
 
   return {
     async getProducts() {
-      assertStoreReachable();
+      await connectToStore();
       return PRODUCTS;
     },
     async purchase(productId) {
-      assertStoreReachable();
+      await connectToStore();
       if (!PRODUCTS.some((product) => product.productId === productId)) {
         throw new Error(`productId "${productId}" is not sold`);
       }
@@ -69,7 +70,7 @@ export function createFakeBilling(simulation: Simulation): Billing {
       return { status: 'purchased', receipt: createFakeReceipt(simulation) };
     },
     async restore() {
-      assertStoreReachable();
+      await connectToStore();
       return findReceipt();
     },
     async getEntitlement() {

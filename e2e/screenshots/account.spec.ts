@@ -8,9 +8,11 @@ describeInLanguages(() => {
     await app.open({ data: 'signedOut' });
     await expect(page.getByText(t('auth.welcome.worksOffline'))).toBeVisible();
     await app.captureScreen('sign-in');
+    await app.captureLargeText('sign-in');
     await submitEmail(app, createUniqueEmail());
     await page.getByLabel(t('auth.code.label')).fill('482');
     await app.captureScreen('sign-in-code');
+    await app.captureLargeText('sign-in-code');
     await page.getByRole('button', { name: t('common.back') }).tap();
     await app.captureScreen('sign-in-email');
   });
@@ -19,6 +21,7 @@ describeInLanguages(() => {
     await app.open({ path: '/settings/delete-account' });
     await expect(page.getByText(t('sync.delete.erasedHeading'))).toBeVisible();
     await app.captureScreen('delete-account');
+    await app.captureLargeText('delete-account');
     await page.getByRole('button', { name: t('sync.delete.title') }).tap();
     await app.captureScreen('delete-account-confirm');
   });

@@ -23,6 +23,7 @@ describeInLanguages(() => {
     await app.open({ data: 'sampleData', path: '/settings/backup' });
     await expect(page.getByText(t('backup.status.never'))).toBeVisible();
     await app.captureScreen('backup-overdue');
+    await app.captureLargeText('backup-overdue');
     await page.getByRole('button', { name: t('backup.create.action') }).tap();
     await captureSheet(app, t('backup.create.questionTitle'), 'backup-question');
     await page.getByRole('button', { name: t('backup.create.saved') }).tap();

@@ -7,8 +7,10 @@ describeInLanguages(() => {
     await app.open({ data: 'sampleData', tier: 'pro', path: '/clients' });
     await expect(page.getByRole('button', { name: SAMPLE_CLIENT })).toBeVisible();
     await app.captureScreen('clients');
+    await app.captureLargeText('clients');
     await page.getByRole('button', { name: SAMPLE_CLIENT }).tap();
     await app.captureScreen('client-detail');
+    await app.captureLargeText('client-detail');
     await page.getByRole('button', { name: t('common.edit'), exact: true }).tap();
     await app.captureScreen('client-edit');
   });
@@ -17,6 +19,7 @@ describeInLanguages(() => {
     await app.open({ path: '/clients' });
     await expect(page.getByText(t('clients.teaser.title'))).toBeVisible();
     await app.captureScreen('clients-teaser');
+    await app.captureLargeText('clients-teaser');
   });
 });
 

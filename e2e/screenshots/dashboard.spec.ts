@@ -1,10 +1,28 @@
+import type { AppDriver } from '../support/AppDriver';
 import { describeInLanguages, expect, test } from '../support/fixtures';
+import { chooseAction, getField, tapButton } from '../support/jobs';
+
+async function invoiceHugeJob(app: AppDriver) {
+  const { page, t } = app;
+  await getField(page, t('editor.title')).fill('Substation');
+  await page.getByRole('button', { name: t('editor.items.add') }).tap();
+  await expect(getField(page, t('editor.item.description'))).toBeFocused();
+  await getField(page, t('editor.item.description')).fill('Switchgear');
+  await getField(page, t('editor.item.quantity')).fill('900');
+  await getField(page, t('editor.item.unitPrice')).fill('9999999999');
+  await tapButton(page, t('common.done'));
+  await tapButton(page, t('common.save'));
+  await chooseAction(app, t('job.actions.complete'));
+  await tapButton(page, t('job.complete.confirm'));
+  await expect(page.getByRole('button', { name: t('preview.share.invoice') })).toBeVisible();
+}
 
 describeInLanguages(() => {
   test('dashboard', async ({ app, page, t }) => {
     await app.open({ data: 'sampleData', tier: 'pro', path: '/dashboard' });
     await expect(page.getByText(t('dashboard.revenueInvoiced'))).toBeVisible();
     await app.captureScreen('dashboard-month');
+    await app.captureLargeText('dashboard-month');
     await page.getByRole('radio', { name: t('dashboard.units.year') }).tap();
     await page.getByRole('button', { name: t('dashboard.previous.year') }).tap();
     await app.captureScreen('dashboard-year');
@@ -26,6 +44,26 @@ test.describe('states', { tag: '@en' }, () => {
     await page.getByRole('button', { name: t('dashboard.monthByMonth') }).tap();
     await page.getByText('October 2026').scrollIntoViewIfNeeded();
     await app.captureScreen('dashboard-month-list');
+  });
+
+  test('a huge amount', async ({ app, page, t }) => {
+    await app.open({ tier: 'pro', path: '/jobs/new' });
+    await invoiceHugeJob(app);
+    await app.navigateTo('/dashboard');
+    await expect(page.getByText(t('dashboard.revenueInvoiced'))).toBeVisible();
+    await app.captureScreen('dashboard-huge-amount');
+  });
+
+  test('jobs in another currency', async ({ app, page, t }) => {
+    await app.open({ data: 'sampleData', tier: 'pro', path: '/settings/profile' });
+    await tapButton(page, /^Currency/);
+    await page.getByRole('searchbox').fill('EUR');
+    await page.getByRole('radio', { name: /EUR/ }).first().tap();
+    await tapButton(page, t('common.save'));
+    await expect(page.getByText(t('profile.saved'))).toBeVisible();
+    await app.navigateTo('/dashboard');
+    await page.getByText(/^Amounts are in EUR/).scrollIntoViewIfNeeded();
+    await app.captureScreen('dashboard-other-currency');
   });
 
   test('no invoices', async ({ app, page, t }) => {

@@ -12,12 +12,14 @@ describeInLanguages(() => {
     await app.open({ data: 'sampleData', path: '/paywall?reason=jobLimit' });
     await expect(findSubscribeButton(page)).toBeVisible();
     await app.captureScreen('paywall');
+    await app.captureLargeText('paywall');
   });
 
   test('subscription', async ({ app, page, t }) => {
     await app.open({ tier: 'pro', path: '/settings/subscription' });
     await expect(page.getByText(t('pro.subscription.active.body'))).toBeVisible();
     await app.captureScreen('subscription');
+    await app.captureLargeText('subscription');
   });
 });
 
@@ -46,6 +48,7 @@ test.describe('states', { tag: '@en' }, () => {
 
   for (const [name, simulation, messageKey] of [
     ['offline', { isConnected: false }, 'pro.planProblems.offline.title'],
+    ['loading-prices', { purchaseOutcome: 'hung' }, 'pro.loadingPrices'],
     ['store-unavailable', { purchaseOutcome: 'unavailable' }, 'pro.planProblems.storeUnavailable.title'],
   ] as const) {
     test(`paywall, ${name}`, async ({ app, page, t }) => {

@@ -1,17 +1,20 @@
 import { createCredentials, createUniqueEmail } from '../support/accounts';
-import { describeInLanguages, test } from '../support/fixtures';
+import { describeInLanguages, expect, test } from '../support/fixtures';
+import { tapButton } from '../support/jobs';
 
 describeInLanguages(() => {
   test('first run', async ({ app, page, t }) => {
     await app.open({ data: 'noProfile' });
     await page.getByLabel(t('profile.fields.name')).waitFor();
     await app.captureScreen('setup');
+    await app.captureLargeText('setup');
   });
 
   test('settings', async ({ app, page, t }) => {
     await app.open({ data: 'sampleData', tier: 'pro', path: '/settings' });
-    await page.getByText(t('settings.sections.documents')).waitFor();
+    await page.getByText(t('settings.signature')).waitFor();
     await app.captureScreen('settings');
+    await app.captureLargeText('settings');
   });
 });
 
@@ -34,6 +37,7 @@ test('first run of an existing account', async ({ app, page }) => {
   await app.open({ data: 'noProfile', email });
   await page.getByText('Welcome back').waitFor();
   await app.captureScreen('setup-returning');
+  await app.captureLargeText('setup-returning');
 });
 
 test('settings sheets', async ({ app, page }) => {
@@ -51,15 +55,33 @@ test('settings sheets', async ({ app, page }) => {
   }
   await page.getByRole('button', { name: 'Numbering' }).tap();
   await app.captureScreen('settings-numbering');
+  await app.captureLargeText('settings-numbering');
 });
 
 test('business profile', async ({ app, page }) => {
   await app.open({ path: '/settings/profile' });
   await page.getByLabel('Business name').waitFor();
   await app.captureScreen('profile');
+  await app.captureLargeText('profile');
   await page.getByLabel('How to pay').fill('Bank transfer to Example Bank\nRouting 000000000\nAccount 0000000');
   await page.getByLabel('Footer').scrollIntoViewIfNeeded();
   await app.captureScreen('profile-payment');
   await page.getByRole('button', { name: 'Back' }).tap();
   await app.captureScreen('profile-discard');
+});
+
+test('language override question', async ({ app, page, t }) => {
+  await app.open({ path: '/settings/profile' });
+  await tapButton(page, /^Document language/);
+  await page.getByRole('radio', { name: /Français/ }).tap();
+  await tapButton(page, t('common.save'));
+  await expect(page.getByText(t('profile.saved'))).toBeVisible();
+  await app.navigateTo('/settings');
+  await tapButton(page, /Language/);
+  await page
+    .getByRole('radio', { name: /English/ })
+    .last()
+    .tap();
+  await expect(page.getByText(t('settings.language.overrideTitle'))).toBeVisible();
+  await app.captureScreen('settings-language-override');
 });

@@ -38,6 +38,7 @@ test('signature and stamp, from empty to lapsed', { tag: '@en' }, async ({ app, 
   await app.open({ tier: 'pro', region: 'JP', language: 'en', path });
   await expect(page.getByText(t('signature.pad.prompt'))).toBeVisible();
   await app.captureScreen('signature-empty');
+  await app.captureLargeText('signature-empty');
   await saveSignature(app);
   await saveSeal(app);
   await expect(page.getByText(t('signature.seal.saved'))).toBeHidden();
