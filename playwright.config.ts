@@ -17,7 +17,7 @@ export default defineConfig({
     viewport: PHONE_VIEWPORT,
     deviceScaleFactor: 2,
     hasTouch: true,
-    // Sheets appear at once. Playwright scrolls a rising sheet's clipped container to reach a button, and the tap misses.
+    // Sheets appear at once, so that a tap never aims at a moving button.
     contextOptions: { reducedMotion: 'reduce' },
     locale: 'en-US',
     timezoneId: 'UTC',

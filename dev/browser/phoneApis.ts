@@ -2,6 +2,10 @@ import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
 
 type BackListener = () => boolean | null | undefined;
 
+function addStyleRules(rules: string): void {
+  document.head.insertAdjacentHTML('beforeend', `<style>${rules}</style>`);
+}
+
 /** Makes the Escape key act as Android's back button: the newest listener runs first, until one returns true. */
 function installBackButton(): void {
   let listeners: BackListener[] = [];
@@ -16,7 +20,7 @@ function installBackButton(): void {
 
 /** As on a phone, a multiline field grows with its text, and its Next key moves on. Shift-Enter adds a line. */
 function installMultilineFields(): void {
-  document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+  addStyleRules('textarea { field-sizing: content }');
   addEventListener(
     'keydown',
     (event) => {
@@ -33,14 +37,32 @@ function installMultilineFields(): void {
 
 /** As on a phone, a screen that another covers keeps its size. At a size of zero, a FlashList renders all of its rows. */
 function keepCoveredScreensLaidOut(): void {
-  const rule = '[aria-hidden=true][style*="display: none"] { display: flex !important; visibility: hidden }';
-  document.head.insertAdjacentHTML('beforeend', `<style>${rule}</style>`);
+  addStyleRules('[aria-hidden=true][style*="display: none"] { display: flex !important; visibility: hidden }');
 }
 
 /** Tailwind's web reset greys an empty field itself, not only its placeholder, which axe reports as low contrast. */
 function restoreEmptyFieldColor(): void {
-  const rule = ':placeholder-shown { color: rgb(var(--color-text)) !important }';
-  document.head.insertAdjacentHTML('beforeend', `<style>${rule}</style>`);
+  addStyleRules(':placeholder-shown { color: rgb(var(--color-text)) !important }');
+}
+
+/** As on a phone, `onLayout` also reports a change of padding. A sheet makes room for its footer that way. */
+function reportPaddingChanges(): void {
+  const { observe } = ResizeObserver.prototype;
+  ResizeObserver.prototype.observe = function observeBorderBox(target, options) {
+    observe.call(this, target, { box: 'border-box', ...options });
+  };
+}
+
+/** A browser scrolls a rising sheet's clipped container to a focused field or a tap's target, and the sheet stays shifted. */
+function preventSheetContainerScrolling(): void {
+  addStyleRules('[role=dialog] [style*="overflow: hidden"] { overflow: clip !important }');
+}
+
+/** As on a phone, glyphs that Inter lacks take the weight of the Inter face around them. */
+function matchFallbackFontWeights(): void {
+  addStyleRules(
+    '* { font-synthesis: none } .font-inter-semibold { font-weight: 600 } .font-inter-bold { font-weight: 700 }',
+  );
 }
 
 /** Adds the React Native APIs that the app uses and react-native-web lacks. */
@@ -49,6 +71,9 @@ export function installPhoneApis(): void {
   installMultilineFields();
   keepCoveredScreensLaidOut();
   restoreEmptyFieldColor();
+  reportPaddingChanges();
+  preventSheetContainerScrolling();
+  matchFallbackFontWeights();
   // A browser has no screen reader cursor apart from the keyboard focus.
   AccessibilityInfo.sendAccessibilityEvent = () => undefined;
   // BottomSheetTextInput calls this method on blur; react-native-web has only the deprecated name.

@@ -13,7 +13,7 @@ export function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
 }
 
-/** Playwright scrolls a rising sheet's clipped container to reach a button, and the tap then misses. */
+/** The screen or sheet that is leaving can hold a button of the same name. */
 async function tapWhenSettled(button: Locator) {
   await button.waitFor();
   await waitUntilSettled(button.page());
