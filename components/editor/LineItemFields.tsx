@@ -1,21 +1,20 @@
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FormField } from '@/components/ui/FormField';
 import { useLocalization } from '@/context/LocalizationContext';
 import type { LineSuggestion } from '@/db/suggestions';
 import { formatDecimalInput } from '@/domain/decimalInput';
 import type { CurrencyCode } from '@/domain/primitives';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { LineItemForm } from '@/hooks/useLineItemEditor';
+import { useProfile } from '@/hooks/useProfile';
 
 import { DiscountHint } from './DiscountHint';
 import { DiscountTypeControl } from './DiscountTypeControl';
 import { LineFieldError } from './LineFieldError';
 import { LineSuggestions } from './LineSuggestions';
 import { UnitChips } from './UnitChips';
-
-// Above this text scale, three fields no longer fit in one row.
-const MAX_COMPACT_FONT_SCALE = 1.3;
 
 interface LineItemFieldsProps {
   form: LineItemForm;
@@ -28,8 +27,9 @@ interface LineItemFieldsProps {
 export function LineItemFields({ form, currency, onFieldFocus, onDone }: LineItemFieldsProps): ReactNode {
   const { t, decimalSeparator } = useLocalization();
   const { control, setFocus, setValue } = form;
+  const taxRateLabel = useProfile().taxLabel ?? t('editor.item.taxRate');
   const [isSuggesting, setIsSuggesting] = useState(false);
-  const basis = useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE ? 'basis-[45%]' : 'basis-0';
+  const basis = useIsLargeText() ? 'basis-[45%]' : 'basis-0';
 
   const narrowField = {
     control,
@@ -107,7 +107,7 @@ export function LineItemFields({ form, currency, onFieldFocus, onDone }: LineIte
           <FormField
             {...numberField}
             name="taxRate"
-            label={t('editor.item.taxRate')}
+            label={taxRateLabel}
             suffix="%"
             returnKeyType="done"
             className={`grow ${basis}`}
@@ -115,7 +115,7 @@ export function LineItemFields({ form, currency, onFieldFocus, onDone }: LineIte
           />
         </View>
         <LineFieldError control={control} name="discountValue" label={t('editor.item.discount')} />
-        <LineFieldError control={control} name="taxRate" label={t('editor.item.taxRate')} />
+        <LineFieldError control={control} name="taxRate" label={taxRateLabel} />
       </View>
       <DiscountHint control={control} />
     </>

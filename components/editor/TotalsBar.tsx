@@ -8,6 +8,10 @@ import { useLocalization } from '@/context/LocalizationContext';
 import { isTotalTooLarge } from '@/domain/money';
 import type { CurrencyCode } from '@/domain/primitives';
 import { calculateTotals, type PricedLine } from '@/domain/totals';
+import { useTaxLabel } from '@/hooks/useTaxLabel';
+
+// The bar rides above the keyboard, and has to leave room for the focused field.
+const CAPTION = { size: 'detail', color: 'textMuted', isNumeric: true, maxFontSizeMultiplier: 1.3 } as const;
 
 interface TotalsBarProps {
   lines: readonly PricedLine[];
@@ -20,31 +24,23 @@ export function TotalsBar({ lines, currency, onPreview }: TotalsBarProps): React
   const { t, formatter } = useLocalization();
   const { subtotal, taxGroups, tax, total } = useMemo(() => calculateTotals(lines, currency), [currency, lines]);
   const onlyRate = taxGroups.length === 1 ? taxGroups[0]?.taxRate : undefined;
-  const taxAmount = formatter.formatMoney(tax, currency);
+  const getTaxLabel = useTaxLabel();
 
   if (isTotalTooLarge(total, currency)) return <FieldMessage error={t('validation.totalTooLarge')} />;
   return (
     <>
       <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text size="detail" color="textMuted" isNumeric>
-          {t('editor.totals.subtotal', { amount: formatter.formatMoney(subtotal, currency) })}
-        </Text>
-        <Text size="detail" color="textMuted" isNumeric>
-          {onlyRate
-            ? t('editor.totals.taxAtRate', { rate: formatter.formatPercent(onlyRate), amount: taxAmount })
-            : t('editor.totals.tax', { amount: taxAmount })}
-        </Text>
+        <Text {...CAPTION}>{t('editor.totals.subtotal', { amount: formatter.formatMoney(subtotal, currency) })}</Text>
+        <Text {...CAPTION}>{`${getTaxLabel(onlyRate)} ${formatter.formatMoney(tax, currency)}`}</Text>
       </View>
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
         <View accessible className="grow">
-          <Text size="detail" color="textMuted">
-            {t('editor.totals.total')}
-          </Text>
+          <Text {...CAPTION}>{t('editor.totals.total')}</Text>
           <Text size="title" weight="bold" isNumeric>
             {formatter.formatMoney(total, currency)}
           </Text>
         </View>
-        <Button label={t('editor.preview')} className="max-w-full grow" onPress={onPreview} />
+        <Button label={t('editor.preview')} isCompact className="max-w-full grow" onPress={onPreview} />
       </View>
     </>
   );

@@ -6,14 +6,14 @@ import { Row } from '@/components/ui/Row';
 import { useLocalization } from '@/context/LocalizationContext';
 import type { JobDetail } from '@/db/jobDetail';
 import type { DecimalString } from '@/domain/primitives';
-import { useProfile } from '@/hooks/useProfile';
+import { useTaxLabel } from '@/hooks/useTaxLabel';
 
 import { DepositSheet } from './DepositSheet';
 import { FigureRow } from './FigureRow';
 
 export function TotalsCard({ detail }: { detail: JobDetail }): ReactNode {
   const { t, formatter } = useLocalization();
-  const taxLabel = useProfile().taxLabel ?? t('job.totals.tax');
+  const getTaxLabel = useTaxLabel();
   const [isEditingDeposit, setIsEditingDeposit] = useState(false);
   const { job, totals } = detail;
   const formatMoney = (amount: DecimalString): string => formatter.formatMoney(amount, job.currency);
@@ -24,12 +24,7 @@ export function TotalsCard({ detail }: { detail: JobDetail }): ReactNode {
         <View className="py-2.5">
           <FigureRow label={t('job.totals.subtotal')} value={formatMoney(totals.subtotal)} isCompact />
           {totals.taxGroups.map(({ taxRate, tax }) => (
-            <FigureRow
-              key={taxRate}
-              label={t('job.totals.taxAtRate', { tax: taxLabel, rate: formatter.formatPercent(taxRate) })}
-              value={formatMoney(tax)}
-              isCompact
-            />
+            <FigureRow key={taxRate} label={getTaxLabel(taxRate)} value={formatMoney(tax)} isCompact />
           ))}
           <FigureRow label={t('job.totals.total')} value={formatMoney(totals.total)} isCompact isEmphasized />
         </View>

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { LIMITED_FONT_SCALE, Text } from './Text';
 import { useColors } from './theme';
 
 const VARIANTS = {
-  primary: { className: 'min-h-[54px] bg-primary px-4', color: 'onPrimary' },
-  secondary: { className: 'min-h-[54px] bg-surface-muted px-4', color: 'text' },
-  accent: { className: 'min-h-[54px] bg-accent px-4', color: 'onAccent' },
-  danger: { className: 'min-h-[54px] bg-danger-muted px-4', color: 'danger' },
-  plain: { className: 'min-h-12 min-w-12 px-3', color: 'primary' },
+  primary: { className: 'min-h-[54px] bg-primary', color: 'onPrimary' },
+  secondary: { className: 'min-h-[54px] bg-surface-muted', color: 'text' },
+  accent: { className: 'min-h-[54px] bg-accent', color: 'onAccent' },
+  danger: { className: 'min-h-[54px] bg-danger-muted', color: 'danger' },
+  plain: { className: 'min-h-12 min-w-12', color: 'primary' },
 } as const;
 
 export interface ButtonProps {
@@ -22,6 +22,8 @@ export interface ButtonProps {
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
   isDisabled?: boolean;
+  /** Narrows the padding, for buttons that share a row. */
+  isCompact?: boolean;
   /** For layout only, such as `flex-1`. */
   className?: string;
   onPress(): void;
@@ -34,11 +36,13 @@ export function Button({
   icon,
   isBusy,
   isDisabled,
+  isCompact,
   className = '',
   onPress,
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const { className: variantClassName, color } = VARIANTS[variant];
+  const paddingClassName = isCompact ? 'px-2.5' : variant === 'plain' ? 'px-3' : 'px-4';
   return (
     <Pressable
       role="button"
@@ -46,14 +50,14 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
-      className={`flex-row items-center justify-center gap-2 rounded-button py-2 active:opacity-70 ${variantClassName} ${isDisabled ? 'opacity-40' : ''} ${className}`}
+      className={`flex-row items-center justify-center gap-2 rounded-button py-2 active:opacity-70 ${variantClassName} ${paddingClassName} ${isDisabled ? 'opacity-40' : ''} ${className}`}
     >
       {isBusy ? (
         <ActivityIndicator color={colors[color]} aria-hidden />
       ) : (
         icon && <Icon name={icon} size={20} color={color} />
       )}
-      <Text weight="semibold" color={color} className="shrink text-center">
+      <Text weight="semibold" color={color} maxFontSizeMultiplier={LIMITED_FONT_SCALE} className="shrink text-center">
         {label}
       </Text>
     </Pressable>

@@ -27,6 +27,8 @@ const COLOR_CLASSES = {
 
 const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
 const MAX_FONT_SCALE = 2;
+/** For headings, which are large already, and for controls that are pinned and take their height from the content. */
+export const LIMITED_FONT_SCALE = 1.5;
 
 export type TextColor = keyof typeof COLOR_CLASSES;
 
@@ -52,7 +54,7 @@ export function Text({
 }: TextProps): ReactNode {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={size === 'display' || size === 'title' ? LIMITED_FONT_SCALE : MAX_FONT_SCALE}
       className={`${SIZE_CLASSES[size]} ${WEIGHT_CLASSES[weight]} ${COLOR_CLASSES[color]} ${className}`}
       // NativeWind resolves the classes again, in a second render, whenever this prop's identity changes.
       style={StyleSheet.compose(isNumeric ? TABULAR_FIGURES : undefined, style)}

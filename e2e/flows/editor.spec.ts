@@ -38,7 +38,14 @@ async function dragLine(page, index, endY) {
 test('the Next key leads through every field of a line, and the last one adds it', async ({ app, page }) => {
   await app.open({ path: '/jobs/new' });
   await page.getByRole('button', { name: 'Add item' }).tap();
-  const texts = { Description: 'Line 1', Quantity: '6', Unit: 'h', 'Unit price': '85', Discount: '10', Tax: '5' };
+  const texts = {
+    Description: 'Line 1',
+    Quantity: '6',
+    Unit: 'h',
+    'Unit price': '85',
+    Discount: '10',
+    'Sales tax': '5',
+  };
   for (const [label, text] of Object.entries(texts)) {
     await expect(getField(page, label)).toBeFocused();
     await getField(page, label).fill(text);

@@ -343,8 +343,6 @@ export const de: Catalog = {
     },
     totals: {
       subtotal: 'Zwischensumme %{amount}',
-      tax: 'USt. %{amount}',
-      taxAtRate: 'USt. %{rate} %{amount}',
       total: 'Gesamtbetrag',
     },
     recovery: {

@@ -332,8 +332,6 @@ export const en = {
     },
     totals: {
       subtotal: 'Subtotal %{amount}',
-      tax: 'Tax %{amount}',
-      taxAtRate: 'Tax %{rate} %{amount}',
       total: 'Total',
     },
     recovery: {

@@ -327,7 +327,7 @@ export const es: Catalog = {
       currency: 'Moneda',
       notConverted: 'Los precios no se han convertido de %{oldCurrency} a %{newCurrency}. Revisa cada concepto.',
     },
-    totals: { subtotal: 'Base %{amount}', tax: 'IVA %{amount}', taxAtRate: 'IVA %{rate} %{amount}', total: 'Total' },
+    totals: { subtotal: 'Base %{amount}', total: 'Total' },
     recovery: {
       offer: 'Tus cambios en «%{title}» aún no se han guardado.',
       offerUntitled: 'Un trabajo que empezaste a crear aún no se ha guardado.',

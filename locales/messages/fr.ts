@@ -333,8 +333,6 @@ export const fr: Catalog = {
     },
     totals: {
       subtotal: 'Total HT %{amount}',
-      tax: 'TVA %{amount}',
-      taxAtRate: 'TVA %{rate} %{amount}',
       total: 'Total TTC',
     },
     recovery: {

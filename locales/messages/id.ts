@@ -320,8 +320,6 @@ export const id: Catalog = {
     },
     totals: {
       subtotal: 'Subtotal %{amount}',
-      tax: 'PPN %{amount}',
-      taxAtRate: 'PPN %{rate} %{amount}',
       total: 'Total',
     },
     recovery: {

@@ -330,8 +330,6 @@ export const it: Catalog = {
     },
     totals: {
       subtotal: 'Imponibile %{amount}',
-      tax: 'IVA %{amount}',
-      taxAtRate: 'IVA %{rate} %{amount}',
       total: 'Totale',
     },
     recovery: {

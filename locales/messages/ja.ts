@@ -310,8 +310,6 @@ export const ja: Catalog = {
     },
     totals: {
       subtotal: '小計 %{amount}',
-      tax: '消費税 %{amount}',
-      taxAtRate: '消費税（%{rate}）%{amount}',
       total: '合計',
     },
     recovery: {

@@ -314,8 +314,6 @@ export const ko: Catalog = {
     },
     totals: {
       subtotal: '소계 %{amount}',
-      tax: '부가세 %{amount}',
-      taxAtRate: '부가세 %{rate} %{amount}',
       total: '합계',
     },
     recovery: {

@@ -331,8 +331,6 @@ export const nl: Catalog = {
     },
     totals: {
       subtotal: 'Subtotaal %{amount}',
-      tax: 'Btw %{amount}',
-      taxAtRate: 'Btw %{rate} %{amount}',
       total: 'Totaal',
     },
     recovery: {

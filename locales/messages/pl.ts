@@ -337,7 +337,7 @@ export const pl: Catalog = {
       currency: 'Waluta',
       notConverted: 'Ceny nie zostały przeliczone z %{oldCurrency} na %{newCurrency}. Sprawdź każdą pozycję.',
     },
-    totals: { subtotal: 'Netto %{amount}', tax: 'VAT %{amount}', taxAtRate: 'VAT %{rate} %{amount}', total: 'Razem' },
+    totals: { subtotal: 'Netto %{amount}', total: 'Razem' },
     recovery: {
       offer: 'Zmiany w zleceniu „%{title}” nie zostały jeszcze zapisane.',
       offerUntitled: 'Rozpoczęte zlecenie nie zostało jeszcze zapisane.',

@@ -329,8 +329,6 @@ export const ptBR: Catalog = {
     },
     totals: {
       subtotal: 'Subtotal %{amount}',
-      tax: 'Impostos %{amount}',
-      taxAtRate: 'Impostos %{rate} %{amount}',
       total: 'Total',
     },
     recovery: {

@@ -306,8 +306,6 @@ export const th: Catalog = {
     },
     totals: {
       subtotal: 'รวมเงิน %{amount}',
-      tax: 'ภาษี %{amount}',
-      taxAtRate: 'ภาษี %{rate} %{amount}',
       total: 'รวมทั้งสิ้น',
     },
     recovery: {

@@ -326,8 +326,6 @@ export const tr: Catalog = {
     },
     totals: {
       subtotal: 'Ara toplam %{amount}',
-      tax: 'KDV %{amount}',
-      taxAtRate: 'KDV %{rate} %{amount}',
       total: 'Genel toplam',
     },
     recovery: {

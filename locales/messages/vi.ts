@@ -320,8 +320,6 @@ export const vi: Catalog = {
     },
     totals: {
       subtotal: 'Tiền hàng %{amount}',
-      tax: 'Thuế %{amount}',
-      taxAtRate: 'Thuế %{rate} %{amount}',
       total: 'Tổng cộng',
     },
     recovery: {

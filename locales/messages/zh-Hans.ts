@@ -304,7 +304,7 @@ export const zhHans: Catalog = {
       currency: '币种',
       notConverted: '价格未从 %{oldCurrency} 换算为 %{newCurrency}。请逐条检查明细。',
     },
-    totals: { subtotal: '小计 %{amount}', tax: '税额 %{amount}', taxAtRate: '税额（%{rate}）%{amount}', total: '总计' },
+    totals: { subtotal: '小计 %{amount}', total: '总计' },
     recovery: {
       offer: '对“%{title}”的更改尚未保存。',
       offerUntitled: '您之前填写的项目尚未保存。',

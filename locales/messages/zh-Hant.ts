@@ -304,7 +304,7 @@ export const zhHant: Catalog = {
       currency: '幣別',
       notConverted: '價格並未從 %{oldCurrency} 換算為 %{newCurrency}。請逐一檢查品項。',
     },
-    totals: { subtotal: '小計 %{amount}', tax: '稅額 %{amount}', taxAtRate: '稅額（%{rate}）%{amount}', total: '總計' },
+    totals: { subtotal: '小計 %{amount}', total: '總計' },
     recovery: {
       offer: '「%{title}」的變更尚未儲存。',
       offerUntitled: '您先前填寫的案件尚未儲存。',

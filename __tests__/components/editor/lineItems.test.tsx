@@ -18,19 +18,19 @@ function getLineOrder() {
 test('acceptance check 2: the totals of two lines with tax and a discount', async () => {
   await renderApp({ region: 'JP', language: 'en', path: '/jobs/new' });
   await pressButton('Add item');
-  await fillLine({ Description: 'Door', Quantity: '2', 'Unit price': '5,000', Tax: '10' });
+  await fillLine({ Description: 'Door', Quantity: '2', 'Unit price': '5,000', 消費税: '10' });
   await pressButton('Add another');
-  await fillLine({ Description: 'Handle', 'Unit price': '3,000', Discount: '10', Tax: '10' });
+  await fillLine({ Description: 'Handle', 'Unit price': '3,000', Discount: '10', 消費税: '10' });
   await pressButton('Done');
   expect(await screen.findByText('Subtotal ¥12,700')).toBeOnTheScreen();
-  expect(screen.getByText('Tax 10% ¥1,270')).toBeOnTheScreen();
+  expect(screen.getByText('消費税 10% ¥1,270')).toBeOnTheScreen();
   expect(screen.getByText('¥13,970')).toBeOnTheScreen();
 });
 
 test('a decimal comma is read as a decimal, and reopens as it was typed', async () => {
   await renderApp({ region: 'FR', language: 'en', path: '/jobs/new' });
   await pressButton('Add item');
-  await fillLine({ Description: 'Cable', Quantity: '2,75', 'Unit price': '46', Tax: '10' });
+  await fillLine({ Description: 'Cable', Quantity: '2,75', 'Unit price': '46', TVA: '10' });
   await pressButton('Done');
   expect(await screen.findByText(/139[.,]15/)).toBeOnTheScreen();
   await pressButton(/Cable/);
@@ -60,7 +60,9 @@ test('a suggestion fills in the unit, price and tax rate', async () => {
   await pressButton('Add item');
   await fillLine({ Description: 'lab' });
   await pressButton(/\$85\.50 \/ h/);
-  const values = ['Description', 'Unit', 'Unit price', 'Tax'].map((label) => screen.getByLabelText(label).props.value);
+  const values = ['Description', 'Unit', 'Unit price', 'Sales tax'].map(
+    (label) => screen.getByLabelText(label).props.value,
+  );
   expect(values).toEqual(['Labor', 'h', '85.5', '7.25']);
 });
 
