@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
@@ -53,7 +53,7 @@ function setStatus(status: JobStatus | null): void {
 function FilteredJobs({ status }: { status: JobStatus | null }): ReactNode {
   const { t } = useLocalization();
   const [searchText, setSearchText] = useState('');
-  const search = useDeferredValue(searchText.trim());
+  const search = searchText.trim();
 
   function clearFilter(): void {
     setSearchText('');
