@@ -50,12 +50,13 @@ export function LineItemSheet({ editor, index, currency }: LineItemSheetProps): 
             {editor.canAddAnother && (
               <Button
                 variant="secondary"
+                isCompact
                 label={t('editor.item.addAnother')}
-                className="flex-1"
+                className="shrink grow"
                 onPress={editor.addAnotherLine}
               />
             )}
-            <Button label={t('common.done')} className="flex-1" onPress={editor.finishLine} />
+            <Button label={t('common.done')} className="min-w-[35%] grow" onPress={editor.finishLine} />
           </View>
         }
       >

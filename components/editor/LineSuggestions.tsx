@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -40,15 +40,17 @@ export function LineSuggestions({ control, currency, onPick }: LineSuggestionsPr
             className="min-h-12 flex-row items-center gap-3 px-4 py-2 active:bg-surface-muted"
           >
             <Icon name="time-outline" size={20} color="textMuted" />
-            <Text numberOfLines={2} className="flex-1">
-              <Text weight="bold">{description.slice(0, prefixLength)}</Text>
-              {description.slice(prefixLength)}
-            </Text>
-            {unitPrice !== null && (
-              <Text size="detail" color="textMuted" isNumeric className="max-w-[45%] text-right">
-                {[formatter.formatMoney(unitPrice, currency), unit].filter(Boolean).join(' / ')}
+            <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+              <Text numberOfLines={2} className="shrink grow basis-[50%]">
+                <Text weight="bold">{description.slice(0, prefixLength)}</Text>
+                {description.slice(prefixLength)}
               </Text>
-            )}
+              {unitPrice !== null && (
+                <Text size="detail" color="textMuted" isNumeric className="max-w-full">
+                  {[formatter.formatMoney(unitPrice, currency), unit].filter(Boolean).join(' / ')}
+                </Text>
+              )}
+            </View>
           </Pressable>
         );
       })}

@@ -32,6 +32,7 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
   const today = useToday();
   const { width, fontScale } = useWindowDimensions();
   const isVertical = width / fontScale < MIN_HORIZONTAL_WIDTH;
+  const textSize = isVertical ? 'label' : 'caption';
 
   return (
     <View role="list" className={isVertical ? '' : '-mx-2 flex-row'}>
@@ -52,10 +53,15 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
               <Connector laterStep={steps[index + 1]} isVertical={isVertical} />
             </View>
             <View className={isVertical ? 'flex-1 flex-row items-center justify-between gap-3' : 'px-0.5'}>
-              <Text size="label" weight="semibold" color={date ? 'text' : 'textMuted'} className="shrink text-center">
+              <Text
+                size={textSize}
+                weight="semibold"
+                color={date ? 'text' : 'textMuted'}
+                className="shrink text-center"
+              >
                 {name}
               </Text>
-              <Text size="label" color="textMuted" className="text-center">
+              <Text size={textSize} color="textMuted" className="text-center">
                 {date}
               </Text>
             </View>

@@ -7,6 +7,7 @@ import { useLocalization } from '@/context/LocalizationContext';
 import type { JobSummary } from '@/db/jobList';
 import { getClientLabel, getJobBadge, type JobBadge } from '@/domain/job';
 import { openJob } from '@/hooks/navigation';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useHasUnsentChanges } from '@/hooks/useJobList';
 import { useToday } from '@/hooks/useToday';
 import { DETAIL_SEPARATOR } from '@/locales/formatting';
@@ -25,32 +26,35 @@ export function JobRow({ job }: { job: JobSummary }): ReactNode {
   const { formatter } = useLocalization();
   const today = useToday();
   const hasUnsentChanges = useHasUnsentChanges(job);
+  const isLargeText = useIsLargeText();
   const clientLabel = getClientLabel(job);
   return (
     <Pressable
       role="button"
       onPress={() => openJob(job.id)}
-      className="min-h-[70px] flex-row flex-wrap items-center gap-x-3 gap-y-1 px-4 py-3 active:bg-surface-muted"
+      className="min-h-[70px] justify-center gap-0.5 px-4 py-3 active:bg-surface-muted"
     >
-      <View className="shrink grow basis-[40%] gap-0.5">
-        <Text weight="semibold" numberOfLines={2}>
+      <View className="flex-row flex-wrap gap-x-3">
+        <Text weight="semibold" numberOfLines={2} className="shrink grow basis-[55%]">
           {job.title}
         </Text>
-        {/* A long name is cut short, and the date stays whole. */}
-        <View className="flex-row">
-          <Text size="detail" color="textMuted" numberOfLines={1} className="shrink">
-            {clientLabel}
-          </Text>
-          <Text size="detail" color="textMuted" className="max-w-full shrink-0">
-            {clientLabel && DETAIL_SEPARATOR}
+        <Text weight="semibold" isNumeric className="max-w-full">
+          {formatter.formatMoney(job.total, job.currency)}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        {/* A long name moves the badge to the next line. A longer one is cut short, and the date stays whole. */}
+        <View className={`max-w-full ${isLargeText ? 'w-full' : 'flex-row'}`}>
+          {clientLabel ? (
+            <Text size="detail" color="textMuted" numberOfLines={1} className="shrink">
+              {clientLabel}
+            </Text>
+          ) : null}
+          <Text size="detail" color="textMuted" className="shrink-0">
+            {clientLabel && !isLargeText && DETAIL_SEPARATOR}
             {formatter.formatShortDate(job.statusDate, today)}
           </Text>
         </View>
-      </View>
-      <View className="ml-auto max-w-full items-end gap-0.5">
-        <Text weight="semibold" isNumeric>
-          {formatter.formatMoney(job.total, job.currency)}
-        </Text>
         <RowBadge badge={getJobBadge(job, today)} hasUnsentChanges={hasUnsentChanges} />
       </View>
     </Pressable>

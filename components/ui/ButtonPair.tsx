@@ -13,8 +13,8 @@ export function ButtonPair({
 }): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-2">
-      {secondary && <Button variant="secondary" className="max-w-full grow" {...secondary} />}
-      <Button className="max-w-full grow-[8]" {...primary} />
+      {secondary && <Button variant="secondary" isCompact className="max-w-full grow" {...secondary} />}
+      <Button isCompact className="max-w-full grow-[3]" {...primary} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { LIMITED_FONT_SCALE, Text } from './Text';
 import { FLOATING_SHADOW } from './theme';
 
 /** The bottom padding that keeps a list's last row clear of the button. */
@@ -19,7 +19,7 @@ export function FloatingButton({ label, onPress }: { label: string; onPress(): v
       className="absolute bottom-3 right-4 min-h-[54px] max-w-[90%] flex-row items-center gap-2 rounded-full bg-accent px-5 active:opacity-80"
     >
       <Icon name="add" color="onAccent" />
-      <Text weight="semibold" color="onAccent" className="shrink">
+      <Text weight="semibold" color="onAccent" maxFontSizeMultiplier={LIMITED_FONT_SCALE} className="shrink">
         {label}
       </Text>
     </Pressable>

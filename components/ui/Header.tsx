@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLocalization } from '@/context/LocalizationContext';
 import { goBack } from '@/hooks/navigation';
 
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { LIMITED_FONT_SCALE, Text } from './Text';
 
 interface HeaderProps {
   title?: string;
@@ -19,9 +19,11 @@ interface HeaderProps {
 /** The top bar of a stack screen. */
 export function Header({ title, exit = 'back', action, onExit = goBack }: HeaderProps): ReactNode {
   const { t } = useLocalization();
+  const [actionWidth, setActionWidth] = useState(0);
   return (
     <View className="min-h-14 flex-row items-center px-1">
-      <View className="min-w-12 grow basis-0 items-start">
+      {/* As wide as the action, which centres the title. A long title takes this width before it wraps. */}
+      <View className="min-w-12 shrink-[1000] items-start" style={{ width: actionWidth }}>
         <IconButton
           icon={exit === 'back' ? 'chevron-back' : 'close'}
           color="text"
@@ -30,11 +32,19 @@ export function Header({ title, exit = 'back', action, onExit = goBack }: Header
         />
       </View>
       {title ? (
-        <Text role="heading" weight="semibold" numberOfLines={2} className="max-w-[60%] shrink text-center">
+        <Text
+          role="heading"
+          weight="semibold"
+          numberOfLines={2}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          className="shrink grow text-center"
+        >
           {title}
         </Text>
       ) : null}
-      <View className="min-w-12 grow basis-0 items-end">{action}</View>
+      <View className="ml-auto min-w-12 items-end" onLayout={(event) => setActionWidth(event.nativeEvent.layout.width)}>
+        {action}
+      </View>
     </View>
   );
 }
@@ -43,7 +53,7 @@ export function Header({ title, exit = 'back', action, onExit = goBack }: Header
 export function TabHeader({ title, accessory }: { title: string; accessory?: ReactNode }): ReactNode {
   return (
     <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-2">
-      <Text role="heading" size="display" weight="bold" maxFontSizeMultiplier={1.5}>
+      <Text role="heading" size="display" weight="bold">
         {title}
       </Text>
       {accessory}

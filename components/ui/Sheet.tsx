@@ -104,7 +104,7 @@ function SheetOverlay({
             onClose={onClose}
           >
             <SheetScrollView hasFooter={Boolean(footer)}>
-              <View className="flex-row items-center justify-between gap-3">
+              <View className="flex-row flex-wrap items-center justify-between gap-x-3">
                 <Text ref={titleRef} accessible role="heading" size="title" weight="bold" className="shrink">
                   {title}
                 </Text>

@@ -3,8 +3,9 @@ import { useContext, useEffect, useImperativeHandle, useRef, useState, type Reac
 import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useLocalization } from '@/context/LocalizationContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
-import { FieldMessage, getFieldClassName } from './FieldFrame';
+import { FieldMessage, getFieldClassName, getRowIndentClassName } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 import { SheetContentContext } from './SheetScrollView';
 import { Text } from './Text';
@@ -41,6 +42,8 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { t } = useLocalization();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
+  const rowClassName = `min-h-14 py-2 pr-3 ${getRowIndentClassName(isLargeText)}`;
   const inputRef = useRef<TextInput>(null);
   const fieldRef = useRef<View>(null);
   const sheetContent = useContext(SheetContentContext);
@@ -63,9 +66,9 @@ export function TextField({
         accessible={false}
         tabIndex={-1}
         onPress={() => inputRef.current?.focus()}
-        className={rowIcon ? 'min-h-14 py-2 pl-[50px] pr-3' : `px-3.5 py-2 ${frameClassName}`}
+        className={rowIcon ? rowClassName : `px-3.5 py-2 ${frameClassName}`}
       >
-        {rowIcon && (
+        {rowIcon && !isLargeText && (
           <View className="absolute left-4 top-4">
             <Icon name={rowIcon} color={error ? 'danger' : 'primary'} />
           </View>
