@@ -69,7 +69,7 @@ func (r *Repository) CheckSession(ctx context.Context, session account.Session) 
 	db := r.db.WithContext(ctx)
 	var isOpen bool
 	err := db.Raw("SELECT EXISTS (SELECT FROM sessions WHERE id = ? AND account_id = ? AND expires_at > now())",
-		session.ID, session.AccountID).Row().Scan(&isOpen)
+		toUUIDParameter(session.ID), toUUIDParameter(session.AccountID)).Row().Scan(&isOpen)
 	if err != nil || isOpen {
 		return err
 	}

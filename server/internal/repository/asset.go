@@ -17,7 +17,7 @@ const orphanTable = "orphaned_objects"
 // FindAsset implements asset.Repository.
 func (r *Repository) FindAsset(ctx context.Context, accountID uuid.UUID, kind string) (asset.Asset, error) {
 	var found asset.Asset
-	err := r.db.WithContext(ctx).Take(&found, "account_id = ? AND kind = ?", accountID, kind).Error
+	err := r.db.WithContext(ctx).Take(&found, "account_id = ? AND kind = ?", toUUIDParameter(accountID), kind).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return found, asset.ErrNotFound
 	}

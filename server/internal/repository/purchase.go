@@ -45,7 +45,7 @@ func (r *Repository) RecordPurchase(ctx context.Context, accountID uuid.UUID, ve
 // ListPurchases implements entitlement.Repository.
 func (r *Repository) ListPurchases(ctx context.Context, accountID uuid.UUID) ([]entitlement.Purchase, error) {
 	var purchases []entitlement.Purchase
-	err := r.db.WithContext(ctx).Find(&purchases, "account_id = ?", accountID).Error
+	err := r.db.WithContext(ctx).Find(&purchases, "account_id = ?", toUUIDParameter(accountID)).Error
 	return purchases, err
 }
 

@@ -11,6 +11,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -89,4 +90,10 @@ func (r *Repository) transactForAccount(ctx context.Context, accountID uuid.UUID
 // addToNow returns the SQL expression for the database's time plus duration.
 func addToNow(duration time.Duration) clause.Expr {
 	return gorm.Expr("now() + make_interval(secs => ?)", duration.Seconds())
+}
+
+// toUUIDParameter is for the queries of every read. pgx encodes a uuid.UUID through its text form,
+// after a first attempt that fails.
+func toUUIDParameter(id uuid.UUID) pgtype.UUID {
+	return pgtype.UUID{Bytes: id, Valid: true}
 }
