@@ -1,5 +1,6 @@
 import { createUniqueEmail } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
+import { tapButton } from '../support/jobs';
 import { getSavedImage, saveSeal, saveSignature } from '../support/signature';
 import { enterMailedCode, sendAsAccount, submitEmail } from '../support/signIn';
 
@@ -17,7 +18,7 @@ async function signIn(app, email) {
 async function signOut({ page, t }) {
   await page.getByRole('tab', { name: t('common.tabs.settings') }).tap();
   await page.getByRole('button', { name: 'Sign out' }).tap();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).tap();
+  await tapButton(page, 'Sign out');
   await expect(page.getByRole('button', { name: t('auth.welcome.signIn') })).toBeVisible();
 }
 
@@ -120,7 +121,7 @@ test('signing back in finds the jobs and sends the waiting upload', async ({ app
 
   await app.simulate({ isConnected: true });
   await signIn(app, email);
-  await expect(page.getByText('Kitchen rewire')).toBeVisible();
+  await expect(page.getByRole('button', { name: /Kitchen rewire.*In progress/ })).toBeVisible();
   await waitForUpload(app, 'seal');
 });
 
