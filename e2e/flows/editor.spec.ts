@@ -22,7 +22,10 @@ async function addLines(page, lineCount) {
 
 /** Presses the drag handle of the line at `index`, moves to `endY`, and returns the function that lifts the finger. */
 async function dragLine(page, index, endY) {
-  const box = await page.getByTestId('drag-handle').nth(index).boundingBox();
+  const handle = page.getByTestId('drag-handle').nth(index);
+  // A sheet's backdrop takes touches until it has faded out.
+  await handle.tap({ trial: true });
+  const box = await handle.boundingBox();
   const [x, startY] = [box.x + box.width / 2, box.y + box.height / 2];
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y: startY }] });
@@ -52,6 +55,23 @@ test('the Next key leads through every field of a line, and the last one adds it
     await page.keyboard.press('Enter');
   }
   await expect(page.getByText('$481.95')).toBeVisible();
+});
+
+test("a focused field stays clear of the sheet's buttons in a short window", async ({ app, page }) => {
+  await app.open({ path: '/jobs/new' });
+  await page.setViewportSize({ width: 320, height: 400 });
+  await page.getByRole('button', { name: 'Add item' }).tap();
+  await expect(getField(page, 'Description')).toBeFocused();
+  for (const name of ['Quantity', 'Unit', 'Unit price', 'Discount', 'Sales tax']) {
+    await page.keyboard.press('Enter');
+    await expect(getField(page, name)).toBeFocused();
+    await expect(async () => {
+      const field = await getField(page, name).boundingBox();
+      const button = await page.getByRole('button', { name: 'Done' }).boundingBox();
+      expect(field.y + field.height).toBeLessThan(button.y);
+    }).toPass({ timeout: 5000 });
+    await expect(getField(page, name)).toBeInViewport({ ratio: 1 });
+  }
 });
 
 test('a refused save scrolls to the first error and focuses it', async ({ app, page }) => {
