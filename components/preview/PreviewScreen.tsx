@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { NotFoundScreen } from '@/components/app/NotFoundScreen';
@@ -29,6 +29,13 @@ function PreviewContent({ target, preview }: { target: DocumentTarget; preview: 
   const [isTaxNumberRequested, setIsTaxNumberRequested] = useState(false);
   const [isMarkingPaid, setIsMarkingPaid] = useState(false);
   const { snapshot, jobId, canChangeStyle, canEditInvoice } = preview;
+
+  // A user who leaves to add the tax number comes back to the format that asked for it.
+  const isTaxNumberSupplied = isTaxNumberRequested && snapshot.issuer.taxNumber !== null;
+  const selectQualifiedFormat = useEffectEvent(() => void actions.setFormat('jp_qualified_invoice'));
+  useEffect(() => {
+    if (isTaxNumberSupplied) selectQualifiedFormat();
+  }, [isTaxNumberSupplied]);
 
   function getSecondaryButton(): ButtonProps | null {
     const isDisabled = actions.isSharing;

@@ -7,7 +7,7 @@ import { updateProfile } from '@/db/profile';
 import { createTranslator } from '@/locales/translator';
 
 import { addCompletedJob, addJob, buildJob, buildLine, grantPro, sendEstimate } from '../../support/factories';
-import { chooseOption, findPreviewHtml, pressButton } from '../../support/jobScreens';
+import { chooseOption, findPreviewHtml, pressButton, typeInto } from '../../support/jobScreens';
 import { mountApp, renderApp } from '../../support/renderApp';
 
 /** `prepare` runs before the job is added. */
@@ -97,6 +97,16 @@ describe('formats', () => {
     await pressButton('Add tax number');
     expect([app.getPathname(), app.getSearchParams().focus]).toEqual(['/settings/profile', 'taxNumber']);
     expect((await app.getJob()).formatId).toBe('intl_classic');
+  });
+
+  test('the qualified format is selected once the tax number that it asked for is saved', async () => {
+    const app = await renderPreview('estimate', { tier: 'pro', prepare: changeProfile({ taxNumber: null }) });
+    await chooseOption('Japanese qualified');
+    await pressButton('Add tax number');
+    await typeInto('Tax or registration number', 'T1234567890123');
+    await pressButton('Save');
+    expect(await screen.findByRole('radio', { name: 'Japanese qualified', checked: true })).toBeOnTheScreen();
+    expect((await app.getJob()).formatId).toBe('jp_qualified_invoice');
   });
 
   test('a malformed tax number warns in the qualified format', async () => {
