@@ -7,6 +7,8 @@ import { goBack } from '@/hooks/navigation';
 import { IconButton } from './IconButton';
 import { LIMITED_FONT_SCALE, Text } from './Text';
 
+const ICON_BUTTON_WIDTH = 48;
+
 interface HeaderProps {
   title?: string;
   /** `back` for a screen that was pushed, `close` for a form or an offer. */
@@ -19,11 +21,11 @@ interface HeaderProps {
 /** The top bar of a stack screen. */
 export function Header({ title, exit = 'back', action, onExit = goBack }: HeaderProps): ReactNode {
   const { t } = useLocalization();
-  const [actionWidth, setActionWidth] = useState(0);
+  const [actionWidth, setActionWidth] = useState(ICON_BUTTON_WIDTH);
   return (
     <View className="min-h-14 flex-row items-center px-1">
-      {/* As wide as the action, which centres the title. A long title takes this width before it wraps. */}
-      <View className="min-w-12 shrink-[1000] items-start" style={{ width: actionWidth }}>
+      {/* Grows to the action's width, which centres the title, as far as the title leaves room. */}
+      <View className="w-12 min-w-12 grow-[1000] items-start" style={{ maxWidth: actionWidth }}>
         <IconButton
           icon={exit === 'back' ? 'chevron-back' : 'close'}
           color="text"
