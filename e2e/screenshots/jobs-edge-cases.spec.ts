@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { chooseAction, getField, openJob, quoteJob, tapButton } from '../support/jobs';
+import { openPaidInvoice, saveSignature } from '../support/signature';
 
 test('a job without items', async ({ app, page, t }) => {
   await app.open({ path: '/jobs/new' });
@@ -77,4 +78,14 @@ test('a preview that cannot be shown', async ({ app, page, t }) => {
   await page.getByTitle(t('preview.documentLabel.estimate')).dispatchEvent('error');
   await expect(page.getByText(t('preview.renderError.title'))).toBeVisible();
   await app.captureScreen('preview-render-error');
+});
+
+test('a signature whose file is lost', async ({ app, page, t }) => {
+  await app.open({ data: 'sampleData', tier: 'pro', path: '/settings/signature', simulation: { isConnected: false } });
+  await saveSignature(app);
+  // The deletion waits for this page's connection, which the restart closes.
+  await page.evaluate(() => void indexedDB.deleteDatabase('siteslip-files'));
+  await openPaidInvoice(app);
+  await expect(page.getByText(t('preview.notices.missingImage.signature'))).toBeVisible();
+  await app.captureScreen('preview-missing-image');
 });
