@@ -86,3 +86,8 @@ export function calculateTotals(lineItems: readonly PricedLine[], currency: Curr
     total: roundAmount(subtotal.plus(tax), currency),
   };
 }
+
+/** True when the lines carry more than one tax rate, so that each has to show its own. */
+export function hasSeveralTaxRates(lines: readonly PricedLine[]): boolean {
+  return new Set(lines.map((line) => new Big(line.taxRate).toFixed())).size > 1;
+}

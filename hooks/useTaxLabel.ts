@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { useLocalization } from '@/context/LocalizationContext';
 import type { DecimalString } from '@/domain/primitives';
 
@@ -7,5 +9,8 @@ import { useProfile } from './useProfile';
 export function useTaxLabel(): (taxRate?: DecimalString) => string {
   const { t, formatter } = useLocalization();
   const tax = useProfile().taxLabel ?? t('job.totals.tax');
-  return (taxRate) => (taxRate ? t('job.totals.taxAtRate', { tax, rate: formatter.formatPercent(taxRate) }) : tax);
+  return useCallback(
+    (taxRate) => (taxRate ? t('job.totals.taxAtRate', { tax, rate: formatter.formatPercent(taxRate) }) : tax),
+    [formatter, t, tax],
+  );
 }

@@ -10,7 +10,9 @@ import { useAdapters } from '@/context/AdaptersContext';
 import { useLocalization } from '@/context/LocalizationContext';
 import { LIMITS } from '@/domain/forms/fields';
 import type { CurrencyCode } from '@/domain/primitives';
+import { hasSeveralTaxRates } from '@/domain/totals';
 import type { KeyedLineItem, LineItemList } from '@/hooks/useLineItemList';
+import { useTaxLabel } from '@/hooks/useTaxLabel';
 
 import { ActionRow } from './ActionRow';
 import { SortableLineItem } from './SortableLineItem';
@@ -29,6 +31,8 @@ export function LineItemsSection({ list, currency, scrollRef, onOpenLine }: Line
   const { system } = useAdapters();
   const { lines, moveLine, removeLine } = list;
   const lineCount = lines.length;
+  const getTaxLabel = useTaxLabel();
+  const isTaxRateShown = hasSeveralTaxRates(lines);
 
   const renderLine = useCallback<SortableGridRenderItem<KeyedLineItem>>(
     ({ item, index }) => (
@@ -37,12 +41,13 @@ export function LineItemsSection({ list, currency, scrollRef, onOpenLine }: Line
         index={index}
         isLast={index === lineCount - 1}
         currency={currency}
+        taxLabel={isTaxRateShown ? getTaxLabel(item.taxRate) : undefined}
         onOpen={onOpenLine}
         onMove={moveLine}
         onRemove={removeLine}
       />
     ),
-    [currency, lineCount, moveLine, onOpenLine, removeLine],
+    [currency, getTaxLabel, isTaxRateShown, lineCount, moveLine, onOpenLine, removeLine],
   );
 
   return (

@@ -13,6 +13,7 @@ interface SortableLineItemProps extends LineItemInput {
   index: number;
   isLast: boolean;
   currency: CurrencyCode;
+  taxLabel?: string;
   onOpen(index: number): void;
   onMove(fromIndex: number, toIndex: number): void;
   onRemove(index: number): void;
@@ -22,6 +23,7 @@ export const SortableLineItem = memo(function SortableLineItem({
   index,
   isLast,
   currency,
+  taxLabel,
   onOpen,
   onMove,
   onRemove,
@@ -50,7 +52,7 @@ export const SortableLineItem = memo(function SortableLineItem({
         onPress={() => onOpen(index)}
         className="min-h-16 flex-1 flex-row items-center py-3 pr-4 active:opacity-60"
       >
-        <LineItemSummary line={line} currency={currency} maxLineCount={3} />
+        <LineItemSummary line={line} currency={currency} taxLabel={taxLabel} maxLineCount={3} />
       </Pressable>
     </View>
   );

@@ -7,7 +7,9 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useLocalization } from '@/context/LocalizationContext';
 import type { JobDetail } from '@/db/jobDetail';
+import { hasSeveralTaxRates } from '@/domain/totals';
 import { openJobEditor } from '@/hooks/navigation';
+import { useTaxLabel } from '@/hooks/useTaxLabel';
 import { joinDetails } from '@/locales/formatting';
 
 import { TotalsCard } from './TotalsCard';
@@ -15,6 +17,8 @@ import { TotalsCard } from './TotalsCard';
 export function ItemSection({ detail }: { detail: JobDetail }): ReactNode {
   const { t } = useLocalization();
   const { id, lineItems, currency } = detail.job;
+  const getTaxLabel = useTaxLabel();
+  const isTaxRateShown = hasSeveralTaxRates(lineItems);
 
   if (lineItems.length === 0) {
     if (!detail.allowedActions.includes('edit')) return null;
@@ -31,7 +35,11 @@ export function ItemSection({ detail }: { detail: JobDetail }): ReactNode {
       <RowGroup>
         {lineItems.map((line, index) => (
           <View key={index} accessible className="flex-row px-4 py-3">
-            <LineItemSummary line={line} currency={currency} />
+            <LineItemSummary
+              line={line}
+              currency={currency}
+              taxLabel={isTaxRateShown ? getTaxLabel(line.taxRate) : undefined}
+            />
           </View>
         ))}
       </RowGroup>

@@ -6,7 +6,6 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useLocalization } from '@/context/LocalizationContext';
 import type { JobDetail } from '@/db/jobDetail';
-import { getClientLabel } from '@/domain/job';
 import { useToday } from '@/hooks/useToday';
 import { joinDetails } from '@/locales/formatting';
 
@@ -20,7 +19,7 @@ export function SummaryCard({ detail }: { detail: JobDetail }): ReactNode {
   const today = useToday();
   const { job } = detail;
   const total = formatter.formatMoney(detail.totals.total, job.currency);
-  const clientAndSite = joinDetails([getClientLabel(job), job.siteAddress]);
+  const clientAndSite = joinDetails([job.clientCompany, job.clientName, job.siteAddress]);
   const amountOwed = joinDetails([
     job.depositAmount !== null &&
       t('job.balanceDueAmount', { amount: formatter.formatMoney(detail.balanceDue, job.currency) }),

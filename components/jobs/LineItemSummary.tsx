@@ -11,12 +11,14 @@ import { joinDetails } from '@/locales/formatting';
 interface LineItemSummaryProps {
   line: DocumentLine;
   currency: CurrencyCode;
+  /** Names the line's tax rate, in a job that has several. */
+  taxLabel?: string;
   /** Cuts a longer description short. */
   maxLineCount?: number;
 }
 
 /** A line's description, its price as `6 h × $85.00 · 10% off`, and its net. The parent supplies the padding. */
-export function LineItemSummary({ line, currency, maxLineCount }: LineItemSummaryProps): ReactNode {
+export function LineItemSummary({ line, currency, taxLabel, maxLineCount }: LineItemSummaryProps): ReactNode {
   const { t, formatter } = useLocalization();
   const quantity = `${formatter.formatDecimal(line.quantity)} ${line.unit}`.trim();
   const discount =
@@ -33,6 +35,7 @@ export function LineItemSummary({ line, currency, maxLineCount }: LineItemSummar
           {joinDetails([
             `${quantity} × ${formatter.formatMoney(line.unitPrice, currency)}`,
             line.discountType !== 'none' && t('job.items.discount', { discount }),
+            taxLabel ?? null,
           ])}
         </Text>
       </View>

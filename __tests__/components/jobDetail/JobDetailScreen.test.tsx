@@ -120,3 +120,14 @@ test.each(['/jobs/missing', '/jobs/missing/invoice'])('a link to %s says that it
   await renderApp({ path });
   expect(await screen.findByText('This is no longer here')).toBeOnTheScreen();
 });
+
+test('each line names its tax rate when the job has several', async () => {
+  await renderJob(addDraft({ lineItems: [buildLine({ taxRate: '10' }), buildLine({ taxRate: '20' })] }));
+  expect(await screen.findByText(/×.* · Sales tax 10%$/)).toBeOnTheScreen();
+  expect(screen.getByText(/×.* · Sales tax 20%$/)).toBeOnTheScreen();
+});
+
+test("the summary names the client's company as well as the person", async () => {
+  await renderJob(addDraft({ clientName: 'Pat Kowalski', clientCompany: 'Linden Court' }));
+  expect(await screen.findByText(/^Linden Court · Pat Kowalski/)).toBeOnTheScreen();
+});
