@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import type { Product } from '@/adapters/billing';
 import { Badge } from '@/components/ui/Badge';
@@ -15,8 +15,12 @@ interface PlanPickerProps {
   onSelect(period: BillingPeriod): void;
 }
 
+/** At the default text size. A price that leaves the plan's name less moves under it. */
+const MIN_NAME_WIDTH = 100;
+
 export function PlanPicker({ products, selectedPeriod, isDisabled, onSelect }: PlanPickerProps): ReactNode {
   const { t, formatter } = useLocalization();
+  const { fontScale } = useWindowDimensions();
   const monthlyPrice = products.find(({ period }) => period === 'monthly')?.price;
   return (
     <View role="radiogroup" aria-label={t('pro.plan')} className="gap-3">
@@ -38,12 +42,19 @@ export function PlanPicker({ products, selectedPeriod, isDisabled, onSelect }: P
               color={isSelected ? 'primary' : 'textMuted'}
             />
             <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-              <Text weight="semibold">{t(`pro.periods.${period}`)}</Text>
-              {saving && <Badge tone="success" label={t('pro.saving', { percent: formatter.formatPercent(saving) })} />}
+              <View
+                className="shrink grow flex-row flex-wrap items-center gap-x-2"
+                style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}
+              >
+                <Text weight="semibold">{t(`pro.periods.${period}`)}</Text>
+                {saving && (
+                  <Badge tone="success" label={t('pro.saving', { percent: formatter.formatPercent(saving) })} />
+                )}
+              </View>
+              <Text weight="bold" isNumeric>
+                {formatter.formatMoney(price, currency)}
+              </Text>
             </View>
-            <Text weight="bold" isNumeric>
-              {formatter.formatMoney(price, currency)}
-            </Text>
           </Pressable>
         );
       })}

@@ -14,13 +14,13 @@ const MARK_HEIGHT_RATIO = 0.27;
 
 export function WelcomeStep({ onStart }: { onStart(): void }): ReactNode {
   const { t } = useLocalization();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const isConnected = useIsConnected();
   return (
     <Screen>
       <ScrollBody>
         <View className="grow items-center justify-center py-4">
-          <Mark size={height * MARK_HEIGHT_RATIO} />
+          <Mark size={(height * MARK_HEIGHT_RATIO) / Math.max(fontScale, 1)} />
           <Text role="heading" size="display" weight="bold" className="mt-6">
             Siteslip
           </Text>

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -21,7 +23,10 @@ export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked' |
 
 const ROW_CLASSES = 'min-h-[52px] flex-row items-center gap-3 px-4 py-3';
 
-/** A row of a `RowGroup` or a list. With `onPress` it is a button named by its text. */
+/**
+ * A row of a `RowGroup` or a list. With `onPress` it is a button named by its text.
+ * Large text needs the row's width, so the icon is left out and `trailing` can wrap.
+ */
 export function Row({
   title,
   subtitle,
@@ -35,9 +40,10 @@ export function Row({
   onPress,
   ...accessibilityProps
 }: RowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {leading ?? (icon && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />)}
+      {!isLargeText && (leading ?? (icon && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />))}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="max-w-full">
           <Text weight={isEmphasized ? 'semibold' : 'regular'} color={isDestructive ? 'danger' : 'text'}>
@@ -54,8 +60,9 @@ export function Row({
             {value}
           </Text>
         ) : null}
+        {isLargeText && trailing}
       </View>
-      {trailing}
+      {!isLargeText && trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
     </>
   );
