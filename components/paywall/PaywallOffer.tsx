@@ -11,6 +11,7 @@ import type { BillingPeriod } from '@/domain/products';
 import type { PaywallReason } from '@/hooks/navigation';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { useEntitlementCheck } from '@/hooks/useEntitlementCheck';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useProducts } from '@/hooks/useProducts';
 import { usePurchase } from '@/hooks/usePurchase';
 
@@ -21,9 +22,6 @@ import { PlanPicker } from './PlanPicker';
 import { PlanPlaceholder } from './PlanPlaceholder';
 import { VerificationBanner } from './VerificationBanner';
 
-/** On a shorter screen the benefits would push the plans out of sight, so the plans come first. */
-const MIN_BENEFITS_FIRST_HEIGHT = 720;
-
 /** The offer of Pro. Its parent replaces or closes it once the account has Pro. */
 export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactNode {
   const { t, formatter } = useLocalization();
@@ -31,8 +29,9 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactNode {
   const { runningAction, outcome, buyProduct, restorePurchases } = usePurchase();
   const { hasUnconfirmedPurchase, isRenewalDue } = useEntitlement();
   const { isFetching: isChecking, refetch } = useEntitlementCheck();
-  const { height, fontScale } = useWindowDimensions();
-  const isShortScreen = height / fontScale < MIN_BENEFITS_FIRST_HEIGHT;
+  const { height } = useWindowDimensions();
+  // On a short screen the benefits would push the plans out of sight, so the plans come first.
+  const isShortScreen = useIsShortScreen();
   const [selectedPeriod, setSelectedPeriod] = useState<BillingPeriod>('yearly');
   const products = productList?.problem === null ? productList.products : null;
   const product = products?.find(({ period }) => period === selectedPeriod) ?? products?.[0];
