@@ -37,6 +37,9 @@ export function RevenueReport(): ReactNode {
         {dashboard.hasInvoices ? (
           <>
             <PeriodPicker selection={selection} period={period} onChange={setSelection} />
+            {otherCurrencyJobCount > 0 && (
+              <Banner text={t('dashboard.otherCurrencies', { count: otherCurrencyJobCount, currency })} />
+            )}
             <RevenueCard key={`${period.unit}:${period.startDate}`} dashboard={dashboard} />
             <View className="flex-row flex-wrap gap-3">
               <FigureCard
@@ -63,9 +66,6 @@ export function RevenueReport(): ReactNode {
                 {completedJobCount}
               </Text>
             </Card>
-            {otherCurrencyJobCount > 0 && (
-              <Banner text={t('dashboard.otherCurrencies', { count: otherCurrencyJobCount, currency })} />
-            )}
             <MonthList months={dashboard.months} currency={currency} />
           </>
         ) : (

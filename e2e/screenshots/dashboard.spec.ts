@@ -52,6 +52,7 @@ test.describe('states', { tag: '@en' }, () => {
     await app.navigateTo('/dashboard');
     await expect(page.getByText(t('dashboard.revenueInvoiced'))).toBeVisible();
     await app.captureScreen('dashboard-huge-amount');
+    await app.captureLargeText('dashboard-huge-amount');
   });
 
   test('jobs in another currency', async ({ app, page, t }) => {
@@ -62,7 +63,7 @@ test.describe('states', { tag: '@en' }, () => {
     await tapButton(page, t('common.save'));
     await expect(page.getByText(t('profile.saved'))).toBeVisible();
     await app.navigateTo('/dashboard');
-    await page.getByText(/^Amounts are in EUR/).scrollIntoViewIfNeeded();
+    await expect(page.getByText(/^Amounts are in EUR/)).toBeInViewport();
     await app.captureScreen('dashboard-other-currency');
   });
 
