@@ -71,7 +71,7 @@ export function ClientDetail({ client, onDelete }: { client: ClientSummary; onDe
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
       />
       <BottomBar>
-        <Button icon="add" label={t('clients.newJob')} onPress={() => openNewJob({ clientId })} />
+        <Button icon="add" label={t('jobs.newJob')} onPress={() => openNewJob({ clientId })} />
       </BottomBar>
       {openSheet === 'actions' && (
         <ActionSheet

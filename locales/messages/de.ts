@@ -654,7 +654,6 @@ export const de: Catalog = {
     call: 'Anrufen',
     sendEmail: 'E-Mail senden',
     noJobs: 'Noch keine Aufträge für diesen Kunden.',
-    newJob: 'Neuer Auftrag für diesen Kunden',
     billingSection: 'Rechnungsdaten',
     privateSection: 'Nur für Sie sichtbar',
     fields: {

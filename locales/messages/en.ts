@@ -627,7 +627,6 @@ export const en = {
     call: 'Call',
     sendEmail: 'Send an email',
     noJobs: 'No jobs for this client yet.',
-    newJob: 'New job for this client',
     billingSection: 'Billing details',
     privateSection: 'Only you see this',
     fields: {

@@ -637,7 +637,6 @@ export const es: Catalog = {
     call: 'Llamar',
     sendEmail: 'Enviar correo',
     noJobs: 'Aún no hay trabajos para este cliente.',
-    newJob: 'Nuevo trabajo para este cliente',
     billingSection: 'Datos de facturación',
     privateSection: 'Solo lo ves tú',
     fields: {

@@ -646,7 +646,6 @@ export const fr: Catalog = {
     call: 'Appeler',
     sendEmail: 'Envoyer un e-mail',
     noJobs: 'Aucun chantier pour ce client.',
-    newJob: 'Nouveau chantier pour ce client',
     billingSection: 'Facturation',
     privateSection: 'Visible par vous uniquement',
     fields: {

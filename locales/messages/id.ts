@@ -626,7 +626,6 @@ export const id: Catalog = {
     call: 'Telepon',
     sendEmail: 'Kirim email',
     noJobs: 'Belum ada pekerjaan untuk klien ini.',
-    newJob: 'Pekerjaan baru untuk klien ini',
     billingSection: 'Data penagihan',
     privateSection: 'Hanya Anda yang melihat',
     fields: {

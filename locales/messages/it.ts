@@ -639,7 +639,6 @@ export const it: Catalog = {
     call: 'Chiama',
     sendEmail: 'Invia un’email',
     noJobs: 'Ancora nessun lavoro per questo cliente.',
-    newJob: 'Nuovo lavoro per questo cliente',
     billingSection: 'Dati di fatturazione',
     privateSection: 'Visibile solo a te',
     fields: {

@@ -603,7 +603,6 @@ export const ja: Catalog = {
     call: '電話',
     sendEmail: 'メールを送信',
     noJobs: 'この顧客の案件はまだありません。',
-    newJob: 'この顧客の案件を作成',
     billingSection: '請求先情報',
     privateSection: '自分だけに表示',
     fields: {

@@ -602,7 +602,6 @@ export const ko: Catalog = {
     call: '전화 걸기',
     sendEmail: '이메일 보내기',
     noJobs: '아직 이 고객의 작업이 없습니다.',
-    newJob: '이 고객의 새 작업',
     billingSection: '청구 정보',
     privateSection: '나만 보기',
     fields: {

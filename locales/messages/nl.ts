@@ -636,7 +636,6 @@ export const nl: Catalog = {
     call: 'Bellen',
     sendEmail: 'E-mail sturen',
     noJobs: 'Nog geen klussen voor deze klant.',
-    newJob: 'Nieuwe klus voor deze klant',
     billingSection: 'Factuurgegevens',
     privateSection: 'Alleen jij ziet dit',
     fields: {

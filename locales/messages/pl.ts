@@ -647,7 +647,6 @@ export const pl: Catalog = {
     call: 'Zadzwoń',
     sendEmail: 'Wyślij e-mail',
     noJobs: 'Ten klient nie ma jeszcze zleceń.',
-    newJob: 'Nowe zlecenie dla klienta',
     billingSection: 'Dane do faktury',
     privateSection: 'Widoczne tylko dla Ciebie',
     fields: {

@@ -634,7 +634,6 @@ export const ptBR: Catalog = {
     call: 'Ligar',
     sendEmail: 'Enviar e-mail',
     noJobs: 'Nenhum serviço para este cliente ainda.',
-    newJob: 'Novo serviço para este cliente',
     billingSection: 'Dados de cobrança',
     privateSection: 'Só você vê',
     fields: {

@@ -569,7 +569,6 @@ export const th: Catalog = {
     call: 'โทร',
     sendEmail: 'ส่งอีเมล',
     noJobs: 'ยังไม่มีงานของลูกค้ารายนี้',
-    newJob: 'งานใหม่ของลูกค้ารายนี้',
     billingSection: 'ข้อมูลออกใบแจ้งหนี้',
     privateSection: 'เห็นเฉพาะคุณ',
     fields: {

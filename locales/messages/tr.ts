@@ -622,7 +622,6 @@ export const tr: Catalog = {
     call: 'Ara',
     sendEmail: 'E-posta gönder',
     noJobs: 'Bu müşteri için henüz iş yok.',
-    newJob: 'Bu müşteriye yeni iş',
     billingSection: 'Fatura bilgileri',
     privateSection: 'Yalnızca siz görürsünüz',
     fields: {

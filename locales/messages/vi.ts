@@ -613,7 +613,6 @@ export const vi: Catalog = {
     call: 'Gọi',
     sendEmail: 'Gửi email',
     noJobs: 'Khách hàng này chưa có công việc nào.',
-    newJob: 'Công việc mới cho khách này',
     billingSection: 'Thông tin hóa đơn',
     privateSection: 'Chỉ bạn thấy',
     fields: {

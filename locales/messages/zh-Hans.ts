@@ -566,7 +566,6 @@ export const zhHans: Catalog = {
     call: '拨打电话',
     sendEmail: '发送邮件',
     noJobs: '该客户还没有项目。',
-    newJob: '为该客户新建项目',
     billingSection: '账单信息',
     privateSection: '仅自己可见',
     fields: {

@@ -566,7 +566,6 @@ export const zhHant: Catalog = {
     call: '撥打電話',
     sendEmail: '寄送郵件',
     noJobs: '這位客戶還沒有案件。',
-    newJob: '為這位客戶新增案件',
     billingSection: '請款資料',
     privateSection: '只有您看得到',
     fields: {
