@@ -58,13 +58,6 @@ function preventSheetContainerScrolling(): void {
   addStyleRules('[role=dialog] [style*="overflow: hidden"] { overflow: clip !important }');
 }
 
-/** As on a phone, glyphs that Inter lacks take the weight of the Inter face around them. */
-function matchFallbackFontWeights(): void {
-  addStyleRules(
-    '* { font-synthesis: none } .font-inter-semibold { font-weight: 600 } .font-inter-bold { font-weight: 700 }',
-  );
-}
-
 /** Adds the React Native APIs that the app uses and react-native-web lacks. */
 export function installPhoneApis(): void {
   installBackButton();
@@ -73,7 +66,6 @@ export function installPhoneApis(): void {
   restoreEmptyFieldColor();
   reportPaddingChanges();
   preventSheetContainerScrolling();
-  matchFallbackFontWeights();
   // A browser has no screen reader cursor apart from the keyboard focus.
   AccessibilityInfo.sendAccessibilityEvent = () => undefined;
   // BottomSheetTextInput calls this method on blur; react-native-web has only the deprecated name.
