@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/ui/Button';
 import { FieldMessage } from '@/components/ui/FieldFrame';
@@ -19,20 +20,23 @@ interface TotalsBarProps {
   onPreview(): void;
 }
 
-/** The live totals, beside the editor's primary action. */
+/** The live totals, beside the editor's primary action. The subtotal and tax give way to the keyboard. */
 export function TotalsBar({ lines, currency, onPreview }: TotalsBarProps): ReactNode {
   const { t, formatter } = useLocalization();
   const { subtotal, taxGroups, tax, total } = useMemo(() => calculateTotals(lines, currency), [currency, lines]);
   const onlyRate = taxGroups.length === 1 ? taxGroups[0]?.taxRate : undefined;
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const getTaxLabel = useTaxLabel();
 
   if (isTotalTooLarge(total, currency)) return <FieldMessage error={t('validation.totalTooLarge')} />;
   return (
     <>
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text {...CAPTION}>{t('editor.totals.subtotal', { amount: formatter.formatMoney(subtotal, currency) })}</Text>
-        <Text {...CAPTION}>{`${getTaxLabel(onlyRate)} ${formatter.formatMoney(tax, currency)}`}</Text>
-      </View>
+      {!isKeyboardVisible && (
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text {...CAPTION}>{t('editor.totals.subtotal', { amount: formatter.formatMoney(subtotal, currency) })}</Text>
+          <Text {...CAPTION}>{`${getTaxLabel(onlyRate)} ${formatter.formatMoney(tax, currency)}`}</Text>
+        </View>
+      )}
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
         <View accessible className="grow">
           <Text {...CAPTION}>{t('editor.totals.total')}</Text>
