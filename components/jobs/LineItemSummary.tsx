@@ -6,6 +6,7 @@ import { useLocalization } from '@/context/LocalizationContext';
 import type { DocumentLine } from '@/domain/document';
 import type { CurrencyCode } from '@/domain/primitives';
 import { calculateLineNet } from '@/domain/totals';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { joinDetails } from '@/locales/formatting';
 
 interface LineItemSummaryProps {
@@ -20,6 +21,7 @@ interface LineItemSummaryProps {
 /** A line's description, its price as `6 h × $85.00 · 10% off`, and its net. The parent supplies the padding. */
 export function LineItemSummary({ line, currency, taxLabel, maxLineCount }: LineItemSummaryProps): ReactNode {
   const { t, formatter } = useLocalization();
+  const basis = useIsLargeText() ? 'basis-full' : 'basis-[45%]';
   const quantity = `${formatter.formatDecimal(line.quantity)} ${line.unit}`.trim();
   const discount =
     line.discountType === 'percent'
@@ -27,7 +29,7 @@ export function LineItemSummary({ line, currency, taxLabel, maxLineCount }: Line
       : formatter.formatMoney(line.discountValue, currency);
   return (
     <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-      <View className="shrink grow basis-[45%]">
+      <View className={`shrink grow ${basis}`}>
         <Text weight="semibold" numberOfLines={maxLineCount}>
           {line.description}
         </Text>

@@ -13,7 +13,7 @@ export function PaywallHeading({ reason }: { reason: PaywallReason }): ReactNode
   const activeCount = useActiveJobCount();
   return (
     <View className="gap-1">
-      <Text role="heading" size="display" weight="bold" maxFontSizeMultiplier={1.5}>
+      <Text role="heading" size="display" weight="bold">
         {t(`pro.reasons.${reason}.title`)}
       </Text>
       <Text color="textMuted">{t(`pro.reasons.${reason}.body`, { activeCount, limit: FREE_ACTIVE_JOB_LIMIT })}</Text>

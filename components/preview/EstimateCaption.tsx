@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Text } from '@/components/ui/Text';
+import { LIMITED_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useLocalization } from '@/context/LocalizationContext';
 import type { EstimateSnapshot } from '@/domain/document';
 import { useToday } from '@/hooks/useToday';
@@ -12,7 +12,7 @@ export function EstimateCaption({ estimate }: { estimate: EstimateSnapshot }): R
   const { documentNumber, revision, validUntil } = estimate;
   const date = formatter.formatShortDate(validUntil, today);
   return (
-    <Text size="label" color="textMuted" maxFontSizeMultiplier={1.5} className="px-4 py-2.5 text-center">
+    <Text size="label" color="textMuted" maxFontSizeMultiplier={LIMITED_FONT_SCALE} className="px-4 py-2.5 text-center">
       {joinDetails([
         documentNumber ?? t('preview.caption.draft'),
         documentNumber !== null && t('job.documents.revision', { revision }),

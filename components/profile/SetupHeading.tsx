@@ -22,7 +22,7 @@ export function SetupHeading({ title, body }: { title: string; body: string }): 
           onPress={() => setIsSigningOut(true)}
         />
       </View>
-      <Text role="heading" size="display" weight="bold" maxFontSizeMultiplier={1.5}>
+      <Text role="heading" size="display" weight="bold">
         {title}
       </Text>
       <Text color="textMuted">{body}</Text>

@@ -25,7 +25,7 @@ export function CodeField({ code, error, hint, onChange }: CodeFieldProps): Reac
               key={index}
               className={`flex-1 items-center justify-center py-4 ${getFieldClassName({ hasError: Boolean(error), isFocused: index === code.length })}`}
             >
-              <Text size="title" weight="bold" isNumeric maxFontSizeMultiplier={1.5}>
+              <Text size="title" weight="bold" isNumeric>
                 {code[index] ?? '\u00a0'}
               </Text>
             </View>

@@ -25,7 +25,7 @@ export function StepLayout({ title, body, failure, footer, onBack, children }: S
       <Header onExit={onBack} />
       <ScrollBody footer={footer}>
         <View className="mb-2 gap-2">
-          <Text role="heading" size="display" weight="bold" maxFontSizeMultiplier={1.5}>
+          <Text role="heading" size="display" weight="bold">
             {title}
           </Text>
           <Text color="textMuted">{body}</Text>

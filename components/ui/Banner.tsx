@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { useLocalization } from '@/context/LocalizationContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { TONES, type Tone } from './Badge';
 import { Icon, type IconName } from './Icon';
@@ -29,6 +30,7 @@ export function Banner({
   onDismiss,
 }: BannerProps): ReactNode {
   const { t } = useLocalization();
+  const isLargeText = useIsLargeText();
   const { className, color } = TONES[tone];
   useAnnouncement(isAnnounced ? text : undefined);
   return (
@@ -36,10 +38,12 @@ export function Banner({
       role={tone === 'danger' ? 'alert' : undefined}
       className={`flex-row gap-2.5 rounded-field pl-3.5 ${onDismiss ? '' : 'pr-3.5'} ${className}`}
     >
-      <View className="pt-3">
-        <Icon name={icon} size={20} color={color} />
-      </View>
-      <View className={`flex-1 items-start pt-3 ${action ? '' : 'pb-3'}`}>
+      {!isLargeText && (
+        <View className="pt-3">
+          <Icon name={icon} size={20} color={color} />
+        </View>
+      )}
+      <View className={`flex-1 items-start pt-3 ${action && !isLargeText ? '' : 'pb-3'}`}>
         <Text size="detail" color={color}>
           {text}
         </Text>

@@ -343,7 +343,7 @@ export const ja: Catalog = {
     },
     empty: { title: '案件はまだありません', body: '現場に着いたら「新規案件」をタップしてください。' },
     noResults: {
-      title: '該当する案件はありません',
+      title: '該当する案件なし',
       searchBody: '件名、顧客名、作業場所、書類番号で検索できます。',
       statusBody: 'このステータスの案件は現在ありません。',
       action: 'すべての案件を表示',
