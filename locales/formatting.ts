@@ -84,6 +84,8 @@ export function createFormatter(language: Language, country: CountryCode | null)
   const numberLocale = country && language !== 'pt-BR' ? `${language}-${country}` : language;
   const isMonthFirst = language === 'en' && MONTH_FIRST_COUNTRIES.includes(country ?? 'US');
   const patterns = isMonthFirst ? { ...DATE_PATTERNS.en, ...MONTH_FIRST } : DATE_PATTERNS[language];
+  // Thai has no month initials, so the month's number stands in.
+  const narrowMonthPattern = language === 'th' ? 'L' : 'LLLLL';
   // Constructing an Intl.NumberFormat costs far more than using one.
   const numberFormats = new Map<string, Intl.NumberFormat>();
 
@@ -117,7 +119,7 @@ export function createFormatter(language: Language, country: CountryCode | null)
     formatShortDate: (date, today) =>
       formatPattern(date, date.slice(0, 4) === today.slice(0, 4) ? patterns.dayMonth : patterns.date),
     formatMonthYear: (date) => formatPattern(date, patterns.monthYear),
-    formatMonth: (date, width) => formatPattern(date, width === 'short' ? 'LLL' : 'LLLLL'),
+    formatMonth: (date, width) => formatPattern(date, width === 'short' ? 'LLL' : narrowMonthPattern),
   };
 }
 

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@/domain/languages';
 import { createFormatter } from '@/locales/formatting';
 
 const normalizeSpaces = (text) => text.replace(/\s/g, ' ');
@@ -30,4 +31,8 @@ test.each([
   ['2026-03-02', 'Mar 2, 2026'],
 ])('a short date shows its year only outside the current one: %s', (date, expected) => {
   expect(createFormatter('en', 'US').formatShortDate(date, '2027-06-01')).toBe(expected);
+});
+
+test.each(LANGUAGES)('a narrow month in %s has at most two characters', (language) => {
+  expect(createFormatter(language, null).formatMonth('2027-11-01', 'narrow').length).toBeLessThanOrEqual(2);
 });
