@@ -31,12 +31,7 @@ export function RevenueCard({ dashboard }: { dashboard: Dashboard }): ReactNode 
         <Text size="detail" color="textMuted">
           {t('dashboard.revenueInvoiced')}
         </Text>
-        <Text
-          size={revenueText.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
-          weight="bold"
-          isNumeric
-          maxFontSizeMultiplier={1.5}
-        >
+        <Text size={revenueText.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'} weight="bold" isNumeric>
           {revenueText}
         </Text>
       </View>

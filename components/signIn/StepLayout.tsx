@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { Text } from '@/components/ui/Text';
+import { LIMITED_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useBackButton } from '@/hooks/useBackButton';
 import type { SignInFailure } from '@/hooks/useSignIn';
 
@@ -28,7 +28,9 @@ export function StepLayout({ title, body, failure, footer, onBack, children }: S
           <Text role="heading" size="display" weight="bold">
             {title}
           </Text>
-          <Text color="textMuted">{body}</Text>
+          <Text color="textMuted" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+            {body}
+          </Text>
         </View>
         {/* Above the field, where the keyboard cannot cover it. */}
         {failure && !failure.isInputRefused && <Banner tone="danger" icon="alert-circle" text={failure.text} />}

@@ -55,7 +55,7 @@ export function Header({ title, exit = 'back', action, onExit = goBack }: Header
 export function TabHeader({ title, accessory }: { title: string; accessory?: ReactNode }): ReactNode {
   return (
     <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-2">
-      <Text role="heading" size="display" weight="bold">
+      <Text role="heading" size="display" weight="bold" numberOfLines={1} adjustsFontSizeToFit className="max-w-full">
         {title}
       </Text>
       {accessory}

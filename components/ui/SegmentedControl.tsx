@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Text } from './Text';
+import { LIMITED_FONT_SCALE, Text } from './Text';
 
 interface SegmentedControlProps<Value extends string> {
   label: string;
@@ -33,7 +33,13 @@ export function SegmentedControl<Value extends string>({
             className="min-h-12 min-w-12 flex-1 p-[3px] active:opacity-70"
           >
             <View className={`grow items-center justify-center rounded-xl px-1 ${isSelected ? 'bg-surface' : ''}`}>
-              <Text size="detail" weight="semibold" color={isSelected ? 'text' : 'textMuted'} className="text-center">
+              <Text
+                size="detail"
+                weight="semibold"
+                color={isSelected ? 'text' : 'textMuted'}
+                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                className="text-center"
+              >
                 {option.label}
               </Text>
             </View>
