@@ -6,6 +6,8 @@ import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
 
 const FIRST_SCHEMA = readFileSync('__tests__/fixtures/database-v1.sql', 'utf8');
+/** Makes the app migrate again, which fails on a full disk, and otherwise on the tables that exist. */
+const FORGET_MIGRATIONS = 'delete from __drizzle_migrations';
 
 /** Restarts the app on a database of the first schema, to which `faultStatement` was applied. */
 async function restartWithDatabase(app: AppDriver, faultStatement: string) {
@@ -29,8 +31,8 @@ async function restartWithDatabase(app: AppDriver, faultStatement: string) {
 }
 
 for (const [fault, faultStatement] of [
-  ['diskFull', ''],
-  ['unknown', 'create index __new_invoice_register on jobs (title)'],
+  ['diskFull', FORGET_MIGRATIONS],
+  ['unknown', FORGET_MIGRATIONS],
   ['newerDatabase', 'update __drizzle_migrations set created_at = 9999999999999'],
 ] as const) {
   test(`opening fails as ${fault}`, async ({ app, page, t }) => {
