@@ -9,6 +9,9 @@ import { LIMITED_FONT_SCALE, Text } from './Text';
 
 const ICON_BUTTON_WIDTH = 48;
 
+/** A title of one long word still fits a 320 pt screen at this scale. */
+const MAX_TAB_TITLE_SCALE = 1.3;
+
 interface HeaderProps {
   title?: string;
   /** `back` for a screen that was pushed, `close` for a form or an offer. */
@@ -55,7 +58,7 @@ export function Header({ title, exit = 'back', action, onExit = goBack }: Header
 export function TabHeader({ title, accessory }: { title: string; accessory?: ReactNode }): ReactNode {
   return (
     <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-2">
-      <Text role="heading" size="display" weight="bold" numberOfLines={1} adjustsFontSizeToFit className="max-w-full">
+      <Text role="heading" size="display" weight="bold" maxFontSizeMultiplier={MAX_TAB_TITLE_SCALE}>
         {title}
       </Text>
       {accessory}

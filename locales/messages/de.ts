@@ -176,7 +176,7 @@ export const de: Catalog = {
       paymentTermsDays: 'Zahlungsziel in Tagen',
       estimateValidityDays: 'Angebotsgültigkeit in Tagen',
       language: 'Dokumentsprache',
-      defaultFormat: 'Standardvorlage',
+      defaultFormat: 'Standard-Vorlage',
       legalFooter: 'Fußzeile',
     },
     hints: {
