@@ -9,6 +9,7 @@ export function SavedClientRow({ client, onPress }: { client: Client; onPress():
     <Row
       title={client.name}
       subtitle={client.company ?? client.email ?? client.phone ?? client.address}
+      maxSubtitleLineCount={1}
       leading={<Avatar name={client.name} />}
       isEmphasized
       onPress={onPress}

@@ -9,6 +9,8 @@ import { Text } from './Text';
 export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-expanded'> {
   title: string;
   subtitle?: string | null;
+  /** Cuts a longer subtitle short. */
+  maxSubtitleLineCount?: number;
   /** Muted text at the end of the row, such as a setting's current value. It moves under a title that leaves no room. */
   value?: string | null;
   icon?: IconName;
@@ -30,6 +32,7 @@ const ROW_CLASSES = 'min-h-[52px] flex-row items-center gap-3 px-4 py-3';
 export function Row({
   title,
   subtitle,
+  maxSubtitleLineCount,
   value,
   icon,
   leading,
@@ -50,7 +53,7 @@ export function Row({
             {title}
           </Text>
           {subtitle ? (
-            <Text size="detail" color="textMuted">
+            <Text size="detail" color="textMuted" numberOfLines={maxSubtitleLineCount}>
               {subtitle}
             </Text>
           ) : null}
