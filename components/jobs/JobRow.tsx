@@ -35,7 +35,11 @@ export function JobRow({ job }: { job: JobSummary }): ReactNode {
       className="min-h-[70px] justify-center gap-0.5 px-4 py-3 active:bg-surface-muted"
     >
       <View className="flex-row flex-wrap gap-x-3">
-        <Text weight="semibold" numberOfLines={2} className="shrink grow basis-[55%]">
+        <Text
+          weight="semibold"
+          numberOfLines={2}
+          className={`shrink grow ${isLargeText ? 'basis-full' : 'basis-[45%]'}`}
+        >
           {job.title}
         </Text>
         <Text weight="semibold" isNumeric className="max-w-full">
