@@ -41,7 +41,7 @@ test.describe('states', { tag: '@en' }, () => {
       await app.open({ path: '/paywall?reason=signature' });
       await page.route(VERIFY_URL, (route) => route.fulfill({ status, json: { code, message: code } }));
       await findSubscribeButton(page).tap();
-      await expect(page.getByText(t(messageKey))).toBeVisible();
+      await expect(page.getByText(t(messageKey)).filter({ visible: true })).toBeVisible();
       await app.captureScreen(`paywall-${name}`);
     });
   }
@@ -90,7 +90,7 @@ test.describe('states', { tag: '@en' }, () => {
   test('subscription, renewal unconfirmed', async ({ app, page, t }) => {
     await app.open({ tier: 'pro', path: '/settings/subscription' });
     await app.simulate({ now: '2040-01-01T00:00:00.000Z', isConnected: false });
-    await expect(page.getByText(t('pro.unconfirmedRenewal.offline'))).toBeVisible();
+    await expect(page.getByText(t('pro.unconfirmedRenewal.offline')).filter({ visible: true })).toBeVisible();
     await app.captureScreen('subscription-unconfirmed');
   });
 });
