@@ -7,7 +7,7 @@ import { getAccountDirectory } from '@/services/account';
 import { scheduleErasure } from '@/services/accountDeletion';
 import { loadSession } from '@/services/session';
 
-import { pressButton } from '../support/jobScreens';
+import { pressButton } from '../support/interactions';
 import { mountApp, preparePhone, renderApp } from '../support/renderApp';
 
 const path = '/settings/delete-account';

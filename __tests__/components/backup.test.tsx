@@ -7,7 +7,7 @@ import { getBackupStatus } from '@/db/backupState';
 import { getNextDocumentNumber } from '@/db/numbering';
 
 import { addCompletedJob, createInstant, NOW } from '../support/factories';
-import { pressButton } from '../support/jobScreens';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 const BACKUP_TEXT = readFileSync('__tests__/fixtures/backup-v1.json', 'utf8');

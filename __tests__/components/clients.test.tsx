@@ -5,7 +5,7 @@ import { listJobs } from '@/db/jobList';
 import { SAMPLE_CONTACT } from '@/dev/standIns/contacts';
 
 import { addCompletedJob, buildClient } from '../support/factories';
-import { pressButton } from '../support/jobScreens';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 function openClientDetail() {

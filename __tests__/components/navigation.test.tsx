@@ -4,7 +4,7 @@ import { BackHandler } from 'react-native';
 
 import { TEST_SIGN_IN_CODE } from '@/dev/memory/fakeApi';
 
-import { fillLine, pressButton, typeInto } from '../support/jobScreens';
+import { fillLine, pressButton, typeInto } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 async function signIn() {

@@ -6,7 +6,7 @@ import { getEntitlement } from '@/db/entitlement';
 import { createErrorReply } from '@/dev/memory/fakeApi';
 
 import { buildClient } from '../support/factories';
-import { pressButton } from '../support/jobScreens';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 const YEARLY_BUTTON = 'Subscribe for $59.99 a year';

@@ -7,7 +7,7 @@ import { createErrorReply, TEST_SESSION, TEST_SIGN_IN_CODE } from '@/dev/memory/
 import { signOut } from '@/services/authentication';
 import { loadSession } from '@/services/session';
 
-import { chooseOption, pressButton } from '../support/jobScreens';
+import { chooseOption, pressButton } from '../support/interactions';
 import { mountApp, preparePhone, renderApp } from '../support/renderApp';
 
 async function submitEmail(email = 'owner@example.com') {

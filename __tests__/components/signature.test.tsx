@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { getBranding } from '@/db/branding';
 import { createErrorReply } from '@/dev/memory/fakeApi';
 
-import { pressButton } from '../support/jobScreens';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 const path = '/settings/signature';

@@ -4,7 +4,7 @@ import { screen } from 'expo-router/testing-library';
 import { TEST_SESSION } from '@/dev/memory/fakeApi';
 
 import { addCompletedJob, addJob } from '../support/factories';
-import { pressButton } from '../support/jobScreens';
+import { pressButton } from '../support/interactions';
 import { mountApp, preparePhone, renderApp } from '../support/renderApp';
 
 const RENDER_ERROR_TITLE = 'This screen could not be shown';

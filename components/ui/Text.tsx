@@ -1,6 +1,9 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
+import { useLocalization } from '@/context/LocalizationContext';
+import type { Language } from '@/domain/languages';
+
 const SIZE_CLASSES = {
   display: 'text-display tracking-[-0.6px]',
   title: 'text-title tracking-[-0.3px]',
@@ -10,7 +13,11 @@ const SIZE_CLASSES = {
   caption: 'text-caption',
 };
 
-const WEIGHT_CLASSES = { regular: 'font-inter', semibold: 'font-inter-semibold', bold: 'font-inter-bold' };
+const INTER_CLASSES = { regular: 'font-inter', semibold: 'font-inter-semibold', bold: 'font-inter-bold' };
+const SYSTEM_FONT_CLASSES = { regular: 'font-normal', semibold: 'font-semibold', bold: 'font-bold' };
+
+// Inter lacks these scripts, and a fallback glyph does not take its weight from the family's name.
+const SYSTEM_FONT_LANGUAGES: Language[] = ['ja', 'ko', 'zh-Hans', 'zh-Hant', 'th'];
 
 const COLOR_CLASSES = {
   text: 'text-text',
@@ -35,7 +42,7 @@ export type TextColor = keyof typeof COLOR_CLASSES;
 export interface TextProps extends NativeTextProps {
   /** 30, 22, 16, 14, 13 or 12 pt. */
   size?: keyof typeof SIZE_CLASSES;
-  weight?: keyof typeof WEIGHT_CLASSES;
+  weight?: keyof typeof INTER_CLASSES;
   color?: TextColor;
   /** Uses tabular figures, so that amounts line up and do not shift as they change. */
   isNumeric?: boolean;
@@ -52,10 +59,12 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
+  const { language } = useLocalization();
+  const weightClasses = SYSTEM_FONT_LANGUAGES.includes(language) ? SYSTEM_FONT_CLASSES : INTER_CLASSES;
   return (
     <NativeText
       maxFontSizeMultiplier={size === 'display' || size === 'title' ? LIMITED_FONT_SCALE : MAX_FONT_SCALE}
-      className={`${SIZE_CLASSES[size]} ${WEIGHT_CLASSES[weight]} ${COLOR_CLASSES[color]} ${className}`}
+      className={`${SIZE_CLASSES[size]} ${weightClasses[weight]} ${COLOR_CLASSES[color]} ${className}`}
       // NativeWind resolves the classes again, in a second render, whenever this prop's identity changes.
       style={StyleSheet.compose(isNumeric ? TABULAR_FIGURES : undefined, style)}
       {...props}

@@ -6,7 +6,7 @@ import { countActiveJobs } from '@/db/jobList';
 import { getJob } from '@/db/jobRecords';
 import { en } from '@/locales/messages/en';
 
-import { fillLine, pressButton, typeInto } from '../../support/jobScreens';
+import { fillLine, pressButton, typeInto } from '../../support/interactions';
 import { addCompletedJob, addJob, buildClient, buildLine } from '../../support/factories';
 import { mountApp, renderApp } from '../../support/renderApp';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { addJob, buildLine } from '../../support/factories';
-import { fillLine, pressButton } from '../../support/jobScreens';
+import { fillLine, pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 function renderEditor(descriptions) {

@@ -6,7 +6,7 @@ import { listJobs } from '@/db/jobList';
 import { startJob } from '@/db/jobs';
 
 import { addCompletedJob, addJob, buildLine } from '../../support/factories';
-import { findPreviewHtml, pressButton } from '../../support/jobScreens';
+import { findPreviewHtml, pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 async function renderJob(seed, options = {}) {

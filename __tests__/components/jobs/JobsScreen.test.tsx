@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { saveJob } from '@/db/jobs';
 
 import { addCompletedJob, addJob, buildJob, createInstant, sendEstimate } from '../../support/factories';
-import { pressButton } from '../../support/jobScreens';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 function addDraftAndOverdueJob(database, now) {

@@ -7,7 +7,7 @@ import { updateProfile } from '@/db/profile';
 import { createTranslator } from '@/locales/translator';
 
 import { addCompletedJob, addJob, buildJob, buildLine, grantPro, sendEstimate } from '../../support/factories';
-import { chooseOption, findPreviewHtml, pressButton, typeInto } from '../../support/jobScreens';
+import { chooseOption, findPreviewHtml, pressButton, typeInto } from '../../support/interactions';
 import { mountApp, renderApp } from '../../support/renderApp';
 
 /** `prepare` runs before the job is added. */

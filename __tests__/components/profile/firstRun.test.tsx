@@ -5,7 +5,7 @@ import { getProfile } from '@/db/profile';
 import { TEST_CREDENTIALS } from '@/dev/memory/fakeApi';
 import { saveSession } from '@/services/session';
 
-import { chooseOption, pressButton, typeInto } from '../../support/jobScreens';
+import { chooseOption, pressButton, typeInto } from '../../support/interactions';
 import { mountApp, preparePhone, renderApp } from '../../support/renderApp';
 
 async function renderReturningUser() {

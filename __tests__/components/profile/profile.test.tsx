@@ -3,7 +3,7 @@ import { screen, waitFor } from 'expo-router/testing-library';
 import { getBranding } from '@/db/branding';
 import { getProfile } from '@/db/profile';
 
-import { pressButton, typeInto } from '../../support/jobScreens';
+import { pressButton, typeInto } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 const renderProfile = () => renderApp({ path: '/settings/profile' });

@@ -4,7 +4,7 @@ import { updateBranding } from '@/db/branding';
 import { getProfile, updateProfile } from '@/db/profile';
 import { createTranslator } from '@/locales/translator';
 
-import { chooseOption, pressButton, typeInto } from '../../support/jobScreens';
+import { chooseOption, pressButton, typeInto } from '../../support/interactions';
 import { mountApp, renderApp } from '../../support/renderApp';
 
 const translateFrench = createTranslator('fr');

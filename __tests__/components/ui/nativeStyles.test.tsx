@@ -11,7 +11,7 @@ import { injectData } from 'react-native-css-interop/dist/runtime/native/styles'
 
 import palette from '@/components/ui/palette.json';
 
-import { pressButton } from '../../support/jobScreens';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 function toRgba(hex) {
@@ -59,4 +59,11 @@ test("a sheet's own input component takes the field's classes", async () => {
   const input = await screen.findByLabelText('Description');
   expect(input).toHaveStyle({ fontFamily: 'Inter_400Regular', color: toRgba(palette.light.text) });
   expect(input).toHaveProp('placeholderTextColor', toRgba(palette.light.textMuted));
+});
+
+test("a Japanese heading is bold in the phone's own font", async () => {
+  await renderApp({ region: 'JP' });
+  const [heading] = screen.getAllByRole('heading');
+  expect(heading).toHaveStyle({ fontWeight: '700' });
+  expect(heading).not.toHaveStyle({ fontFamily: 'Inter_700Bold' });
 });

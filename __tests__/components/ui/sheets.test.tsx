@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 
-import { fillLine, pressButton } from '../../support/jobScreens';
+import { fillLine, pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 // The library exports memoized components, and the test renderer finds the component inside.
