@@ -1,7 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
-import { useContext, useEffect, useId, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useContext, useEffect, useId, useLayoutEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard, Pressable, StyleSheet, View, type Text as NativeText } from 'react-native';
 import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -54,7 +54,7 @@ function SheetOverlay({
   // Only the top sheet answers the back button and is read by screen readers.
   const isCovered = useContext(OpenSheetIdsContext).slice(0, -1).includes(sheetId);
 
-  useEffect(() => registerSheet(sheetId), [registerSheet, sheetId]);
+  useLayoutEffect(() => registerSheet(sheetId), [registerSheet, sheetId]);
   useEffect(() => Keyboard.dismiss(), []);
   useBackButton(onClose, !isCovered);
 

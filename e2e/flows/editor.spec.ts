@@ -1,8 +1,5 @@
 import { expect, test } from '../support/fixtures';
-
-function getField(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
-}
+import { getField } from '../support/jobs';
 
 function getRows(page) {
   return page.getByRole('button', { name: /^Line \d+/ });
