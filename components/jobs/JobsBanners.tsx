@@ -9,7 +9,7 @@ import { VerificationBanner } from '@/components/paywall/VerificationBanner';
 /** The notices above the Jobs list, most urgent first. Each renders nothing while it has nothing to say. */
 export function JobsBanners(): ReactNode {
   return (
-    <View className="gap-2">
+    <View className="gap-2 pt-1">
       <UnsavedJobBanner />
       <SignInAgainBanner />
       <VerificationBanner />

@@ -5,6 +5,8 @@ describeInLanguages(() => {
   test('jobs list', async ({ app, page, t }) => {
     await app.open({ data: 'sampleData' });
     await expect(page.getByText('Kitchen rewire').first()).toBeVisible();
+    await page.getByRole('button', { name: t('common.close') }).tap();
+    await expect(page.getByText(t('backup.reminder'))).toBeHidden();
     await app.captureScreen('jobs');
     await app.captureLargeText('jobs');
     await page.getByRole('radio', { name: t('jobs.statuses.completed') }).tap();
