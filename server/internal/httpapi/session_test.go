@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"siteslip/server/api"
+	"siteslip/server/dev/apitest"
 )
 
 // resignToken returns token with its claims changed by edit, under a new signature.
@@ -80,6 +81,16 @@ func TestSignOutRevokesOnlyTheCallersToken(t *testing.T) {
 
 	firstPhone.Get("/entitlements/current").RequireError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
 	secondPhone.Get("/entitlements/current").RequireStatus(http.StatusOK)
+}
+
+func TestConcurrentRequestsAreJudgedByTheirOwnSessions(t *testing.T) {
+	f := newFixture(t)
+	phones := []apitest.Client{f.signIn(ownerEmail), f.signIn(ownerEmail), f.signIn(otherEmail)}
+	phones[0].Delete("/auth/session").RequireStatus(http.StatusNoContent)
+
+	countByCode := sendConcurrently(60, func(index int) apitest.Response { return phones[index%len(phones)].Get("/entitlements/current") })
+
+	assert.Equal(t, map[api.ErrorCode]int{"": 40, api.ErrorCodeUnauthorized: 20}, countByCode)
 }
 
 func TestExpiredSessionIsRefused(t *testing.T) {

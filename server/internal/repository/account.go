@@ -66,15 +66,12 @@ func (r *Repository) RedeemCode(ctx context.Context, code account.SignInCode, ex
 
 // CheckSession implements account.Repository.
 func (r *Repository) CheckSession(ctx context.Context, session account.Session) error {
-	db := r.db.WithContext(ctx)
-	var isOpen bool
-	err := db.Raw("SELECT EXISTS (SELECT FROM sessions WHERE id = ? AND account_id = ? AND expires_at > now())",
-		toUUIDParameter(session.ID), toUUIDParameter(session.AccountID)).Row().Scan(&isOpen)
-	if err != nil || isOpen {
+	accountID, isOpen, err := r.sessions.findAccountID(ctx, session.ID)
+	if err != nil || isOpen && accountID == session.AccountID {
 		return err
 	}
 	var isDeleted bool
-	if err := db.Raw("SELECT EXISTS (SELECT FROM deleted_accounts WHERE id = ?)", session.AccountID).Row().Scan(&isDeleted); err != nil {
+	if err := r.db.WithContext(ctx).Raw("SELECT EXISTS (SELECT FROM deleted_accounts WHERE id = ?)", session.AccountID).Row().Scan(&isDeleted); err != nil {
 		return err
 	}
 	if isDeleted {
