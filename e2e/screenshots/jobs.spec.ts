@@ -5,7 +5,7 @@ describeInLanguages(() => {
   test('jobs list', async ({ app, page, t }) => {
     await app.open({ data: 'sampleData' });
     await expect(page.getByText('Kitchen rewire').first()).toBeVisible();
-    await page.getByRole('button', { name: t('common.close') }).tap();
+    await page.getByRole('button', { name: t('common.close'), exact: true }).tap();
     await expect(page.getByText(t('backup.reminder'))).toBeHidden();
     await app.captureScreen('jobs');
     await app.captureLargeText('jobs');
