@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
@@ -48,7 +49,10 @@ function renderToast({
 }
 
 const TOAST_CONFIG = { info: renderToast, error: renderToast };
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 export function ToastHost(): ReactNode {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + HEADER_HEIGHT} />;
+  const { top } = useSafeAreaInsets();
+  const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
+  return <Toast config={TOAST_CONFIG} topOffset={top + HEADER_HEIGHT} animationConfig={animationConfig} />;
 }

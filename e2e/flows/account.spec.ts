@@ -78,7 +78,7 @@ test('an upload waits for a new sign-in after the session is revoked', async ({ 
   await app.open({ ...SIGNATURE_SCREEN, email });
   await sendAsAccount(app, 'DELETE', '/auth/session');
   await saveSeal(app);
-  await page.getByRole('button', { name: t('common.back') }).tap();
+  await tapButton(page, t('common.back'));
 
   await page.getByRole('button', { name: t('auth.again.title') }).tap();
   await page.getByRole('button', { name: t('auth.sendCode') }).tap();
