@@ -7,7 +7,10 @@ export interface Clock {
 
 export interface Network {
   isConnected(): Promise<boolean>;
-  /** Events may repeat or be missed, so they are hints. Returns the function that unsubscribes. */
+  /**
+   * Events are hints: one may be missed, and Android repeats the state whenever the signal strength changes.
+   * Returns the function that unsubscribes.
+   */
   subscribe(listener: (isConnected: boolean) => void): () => void;
   /** Opens a WebSocket that is authenticated with the bearer `token`. */
   openSocket(url: string, token: string): WebSocket;

@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { WebView } from 'react-native-webview';
+import { WebView, type WebViewProps } from 'react-native-webview';
 
 import type { HtmlViewProps } from '../documents';
 
 const MAX_RESTART_COUNT = 3;
+// The native view requires an array. The type also allows a string, which crashes Android because only iOS converts it.
+const NO_DATA_DETECTORS: WebViewProps['dataDetectorTypes'] = ['none'];
 
 export function DeviceHtmlView({ html, accessibilityLabel, onError }: HtmlViewProps): ReactNode {
   const [restartCount, setRestartCount] = useState(0);
@@ -24,7 +26,7 @@ export function DeviceHtmlView({ html, accessibilityLabel, onError }: HtmlViewPr
       // A URL outside this list would open in the phone's browser, so all of them go to the check below.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
-      dataDetectorTypes="none"
+      dataDetectorTypes={NO_DATA_DETECTORS}
       allowsLinkPreview={false}
       // As in the PDF, the system font size must not change the layout. Pinching zooms.
       textZoom={100}

@@ -21,6 +21,11 @@ test.each([
   expect(getWebView().props.onShouldStartLoadWithRequest({ url })).toBe(isAllowed);
 });
 
+test("data detectors are turned off with an array, the only type that Android's native view accepts", () => {
+  renderHtmlView();
+  expect(getWebView().props.dataDetectorTypes).toEqual(['none']);
+});
+
 test.each(['contentProcessDidTerminate', 'renderProcessGone'])('%s shows the document in a new view', (eventName) => {
   const { onError } = renderHtmlView();
   const endedView = getWebView();
