@@ -47,7 +47,8 @@ function createAppConfig(projectRoot) {
       'expo-font',
       'expo-sqlite',
       '@react-native-community/datetimepicker',
-      ['expo-localization', { supportedLocales: Object.keys(permissionPrompts) }],
+      // Every language of the app runs left to right, also on a phone whose own language does not.
+      ['expo-localization', { supportedLocales: Object.keys(permissionPrompts), supportsRTL: false }],
       ['expo-contacts', { contactsPermission: permissionPrompts.en.NSContactsUsageDescription }],
       [
         'expo-image-picker',
@@ -59,6 +60,7 @@ function createAppConfig(projectRoot) {
       ],
       ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
       resolvePath('plugins/withAndroidBackupRules.js'),
+      [resolvePath('plugins/withAndroidAccentColor.js'), { light: palette.light.primary, dark: palette.dark.primary }],
       [
         'expo-splash-screen',
         {

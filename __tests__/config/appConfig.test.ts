@@ -2,6 +2,7 @@ import { execFileSync, spawnSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 
+import palette from '@/components/ui/palette.json';
 import { LANGUAGES } from '@/domain/languages';
 import { getGeneratedDirectory } from '@/services/account';
 
@@ -10,7 +11,8 @@ const EXPO_CLI = require.resolve('expo/bin/cli');
 describe('the native configuration', () => {
   const output = execFileSync(process.execPath, [EXPO_CLI, 'config', '--type', 'introspect', '--json']);
   const { locales, _internal } = JSON.parse(output.toString());
-  const { manifest } = _internal.modResults.android.manifest;
+  const { android } = _internal.modResults;
+  const { manifest } = android.manifest;
   const { infoPlist } = _internal.modResults.ios;
 
   test('Android asks only for the permissions that the app uses', () => {
@@ -20,6 +22,21 @@ describe('the native configuration', () => {
       'android.permission.READ_CONTACTS',
       'android.permission.VIBRATE',
     ]);
+  });
+
+  test("Android's theme takes its accent from the palette in both appearances", () => {
+    const appTheme = android.styles.resources.style.find(({ $ }) => $.name === 'AppTheme');
+    expect(appTheme.item).toContainEqual({ $: { name: 'colorAccent' }, _: '@color/colorAccent' });
+    expect(android.colors.resources.color).toContainEqual({ $: { name: 'colorAccent' }, _: palette.light.primary });
+    expect(android.colorsNight.resources.color).toContainEqual({ $: { name: 'colorAccent' }, _: palette.dark.primary });
+  });
+
+  test('a phone in a right-to-left language does not mirror the layout', () => {
+    expect(infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+    expect(android.strings.resources.string).toContainEqual({
+      $: { name: 'ExpoLocalization_supportsRTL', translatable: 'false' },
+      _: 'false',
+    });
   });
 
   test('iOS lists every language', () => {
