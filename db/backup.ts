@@ -6,10 +6,10 @@ import { getBranding } from './branding';
 import { listAllClients } from './clients';
 import type { Database } from './database';
 import { countRegisterEntries, listRegisterEntries } from './invoiceRegister';
-import { jobColumns, lineColumns } from './jobRecords';
+import { listJobsById } from './jobRecords';
 import { getNumbering } from './numbering';
 import { requireProfile } from './profile';
-import { clients, documents, estimateRegister, jobs, lineItems } from './schema';
+import { clients, documents, estimateRegister, jobs } from './schema';
 
 export interface RecordCounts {
   jobCount: number;
@@ -46,20 +46,13 @@ export function listJobIds(database: Database): string[] {
 
 /** Returns the jobs with their lines and documents, in the order of `jobIds`. */
 export function readBackupJobs(database: Database, jobIds: string[]): BackupJob[] {
-  const jobRows = database.select(jobColumns).from(jobs).where(inArray(jobs.id, jobIds)).all();
-  const jobsById = new Map<string, BackupJob>(jobRows.map((row) => [row.id, { ...row, lineItems: [], documents: [] }]));
-  const lineRows = database
-    .select({ jobId: lineItems.jobId, ...lineColumns })
-    .from(lineItems)
-    .where(inArray(lineItems.jobId, jobIds))
-    .orderBy(lineItems.jobId, lineItems.position)
-    .all();
-  for (const { jobId, ...line } of lineRows) jobsById.get(jobId)?.lineItems.push(line);
+  const backupJobs = listJobsById(database, jobIds).map((job): BackupJob => ({ ...job, documents: [] }));
+  const jobsById = new Map(backupJobs.map((job) => [job.id, job]));
   const documentRows = database
     .select({ jobId: documents.jobId, ...documentColumns })
     .from(documents)
     .where(inArray(documents.jobId, jobIds))
     .all();
   for (const { jobId, ...document } of documentRows) jobsById.get(jobId)?.documents.push(document);
-  return jobIds.flatMap((jobId) => jobsById.get(jobId) ?? []);
+  return backupJobs;
 }

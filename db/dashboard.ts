@@ -46,7 +46,7 @@ function matchRange(column: SQLiteColumn, range: DateRange): SQL {
   return between(column, range.startDate, range.endDate);
 }
 
-function countJobs(database: Database, condition: SQL | undefined): number {
+function countMatchingJobs(database: Database, condition: SQL | undefined): number {
   return database.select({ jobCount: count() }).from(jobs).where(condition).get()?.jobCount ?? 0;
 }
 
@@ -87,11 +87,11 @@ export function getDashboard(database: Database, period: Period): Dashboard {
   return {
     currency,
     hasInvoices: firstInvoice !== undefined,
-    completedJobCount: countJobs(database, matchRange(jobs.completionDate, period)),
+    completedJobCount: countMatchingJobs(database, matchRange(jobs.completionDate, period)),
     revenueInvoiced: sumPeriod('invoiced'),
     revenuePaid: toAmount(payments?.paid ?? '0'),
     outstanding: sumPeriod('outstanding'),
-    otherCurrencyJobCount: countJobs(database, and(isInvoicedOrPaid, ne(jobs.currency, currency))),
+    otherCurrencyJobCount: countMatchingJobs(database, and(isInvoicedOrPaid, ne(jobs.currency, currency))),
     months: months.map(({ invoiced, outstanding, ...month }) => ({
       ...month,
       invoiced: toAmount(invoiced),

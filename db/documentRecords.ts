@@ -1,4 +1,5 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, notExists } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { DocumentKind, DocumentSnapshot, EstimateSnapshot, InvoiceSnapshot } from '@/domain/document';
 import { RuleError } from '@/domain/ruleError';
@@ -25,6 +26,20 @@ export function listDocuments<Kind extends DocumentKind>(
     .where(and(eq(documents.jobId, jobId), eq(documents.kind, kind)))
     .orderBy(desc(documents.revision))
     .all() as StoredDocument<Snapshots[Kind]>[];
+}
+
+/** Returns the latest estimate revision of each of `jobIds` that has one. */
+export function listLatestEstimates(database: Database, jobIds: string[]): StoredDocument<EstimateSnapshot>[] {
+  const later = alias(documents, 'later');
+  const laterRevisions = database
+    .select({ revision: later.revision })
+    .from(later)
+    .where(and(eq(later.jobId, documents.jobId), eq(later.kind, 'estimate'), gt(later.revision, documents.revision)));
+  return database
+    .select()
+    .from(documents)
+    .where(and(inArray(documents.jobId, jobIds), eq(documents.kind, 'estimate'), notExists(laterRevisions)))
+    .all() as StoredDocument<EstimateSnapshot>[];
 }
 
 /** Returns the job's invoice that is not void. */

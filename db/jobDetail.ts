@@ -51,9 +51,3 @@ export function getJobDetail(database: Database, jobId: string, now: Date): JobD
     hasUnsentChanges: currentEstimate.hasUnsentChanges,
   };
 }
-
-/** The `hasUnsentChanges` of `getJobDetail`, alone. False for a missing job. */
-export function hasUnsentEstimateChanges(database: Database, jobId: string, now: Date): boolean {
-  const job = getJob(database, jobId);
-  return job !== null && resolveDocument(database, job, { jobId, kind: 'estimate' }, now).hasUnsentChanges;
-}

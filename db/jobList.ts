@@ -1,13 +1,16 @@
-import { and, count, desc, eq, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 
+import { toCalendarDate } from '@/domain/calendarDate';
 import type { BadgeFields, Job } from '@/domain/job';
-import { isActiveStatus, JOB_STATUSES, type JobStatus } from '@/domain/jobStatus';
+import { ACTIVE_STATUSES, JOB_STATUSES, type JobStatus } from '@/domain/jobStatus';
 import { fromMinorUnits } from '@/domain/money';
 import type { DecimalString } from '@/domain/primitives';
+import { hasOpenEstimate } from '@/domain/snapshots';
 
 import type { Database } from './database';
 import { jobCounts, jobs } from './schema';
 import { matchSearch } from './sqlFragments';
+import { findJobsWithUnsentChanges } from './unsentChanges';
 
 const DEFAULT_PAGE_SIZE = 50;
 
@@ -32,7 +35,10 @@ export interface JobGroup {
 
 /** Pass it to `getJobBadge` and `getClientLabel`. */
 export type JobSummary = BadgeFields &
-  Pick<Job, 'id' | 'title' | 'clientName' | 'clientCompany' | 'currency' | 'statusDate'> & { total: DecimalString };
+  Pick<Job, 'id' | 'title' | 'clientName' | 'clientCompany' | 'currency' | 'statusDate'> & {
+    total: DecimalString;
+    hasUnsentChanges: boolean;
+  };
 
 export interface JobListPage {
   /** Every group with a matching job, in list order. The same on each page. */
@@ -53,13 +59,31 @@ const SUMMARY_COLUMNS = {
   currency: jobs.currency,
   totalMinorUnits: jobs.totalMinorUnits,
   estimateNumber: jobs.estimateNumber,
+  estimateSharedAt: jobs.estimateSharedAt,
   dueDate: jobs.dueDate,
   invoiceSharedAt: jobs.invoiceSharedAt,
 };
 
+type SummaryRow = Pick<typeof jobs.$inferSelect, keyof typeof SUMMARY_COLUMNS>;
+
+const ROW_ID = sql<number>`${jobs}.rowid`;
+/** The full order of the `jobs_by_status` index. It leaves no ties, so consecutive pages never overlap. */
+const LATEST_FIRST = [desc(jobs.statusDate), desc(jobs.createdAt), desc(jobs.searchText), desc(ROW_ID)];
+
+/** The rows of one group that a page holds. */
+interface GroupRange {
+  status: JobStatus;
+  offset: number;
+  limit: number;
+}
+
+export function countJobs(database: Database, statuses: readonly JobStatus[] = JOB_STATUSES): number {
+  const groups = database.select().from(jobCounts).where(inArray(jobCounts.status, statuses)).all();
+  return groups.reduce((sum, { jobCount }) => sum + jobCount, 0);
+}
+
 export function countActiveJobs(database: Database): number {
-  const groups = database.select().from(jobCounts).all();
-  return groups.reduce((sum, { status, jobCount }) => (isActiveStatus(status) ? sum + jobCount : sum), 0);
+  return countJobs(database, ACTIVE_STATUSES);
 }
 
 function countGroups(database: Database, condition: SQL | undefined, status: JobFilter['status']): JobGroup[] {
@@ -76,30 +100,59 @@ function countGroups(database: Database, condition: SQL | undefined, status: Job
   );
 }
 
-/** Runs one query for the counts, and one for each group that the page reaches. */
-export function listJobs(database: Database, query: JobListQuery = {}): JobListPage {
+/** Splits the `limit` rows from `offset` among `groups`, which are listed one after another. */
+function getGroupRanges(groups: JobGroup[], offset: number, limit: number): GroupRange[] {
+  const ranges: GroupRange[] = [];
+  let groupStart = 0;
+  for (const { status, jobCount } of groups) {
+    const startIndex = Math.max(offset - groupStart, 0);
+    const endIndex = Math.min(offset + limit - groupStart, jobCount);
+    if (endIndex > startIndex) ranges.push({ status, offset: startIndex, limit: endIndex - startIndex });
+    groupStart += jobCount;
+  }
+  return ranges;
+}
+
+/** One statement reads each range from the index. Sorting all jobs by their group would scan the table. */
+function readRanges(database: Database, ranges: GroupRange[], condition: SQL | undefined): SummaryRow[] {
+  const rangeConditions = ranges.map(({ status, offset, limit }) =>
+    inArray(
+      ROW_ID,
+      database
+        .select({ rowId: ROW_ID })
+        .from(jobs)
+        .where(and(eq(jobs.status, status), condition))
+        .orderBy(...LATEST_FIRST)
+        .limit(limit)
+        .offset(offset),
+    ),
+  );
+  const rows = database
+    .select(SUMMARY_COLUMNS)
+    .from(jobs)
+    .where(or(...rangeConditions) ?? sql`false`)
+    .orderBy(...LATEST_FIRST)
+    .all();
+  return ranges.flatMap(({ status }) => rows.filter((row) => row.status === status));
+}
+
+/** Runs one query for the counts, one for the rows and, when the page holds sent estimates, four for all of them. */
+export function listJobs(database: Database, query: JobListQuery, now: Date): JobListPage {
   const { clientId, collapsedStatuses = [], offset = 0, limit = DEFAULT_PAGE_SIZE } = query;
   const condition = and(clientId ? eq(jobs.clientId, clientId) : undefined, matchSearch(jobs.searchText, query.search));
   const groups = countGroups(database, condition, query.status);
-
-  const summaries: JobSummary[] = [];
-  let groupStart = 0;
-  for (const { status, jobCount } of groups.filter((group) => !collapsedStatuses.includes(group.status))) {
-    const skippedCount = Math.max(offset - groupStart, 0);
-    const rowCount = Math.min(jobCount - skippedCount, limit - summaries.length);
-    groupStart += jobCount;
-    if (rowCount <= 0) continue;
-    const rows = database
-      .select(SUMMARY_COLUMNS)
-      .from(jobs)
-      .where(and(eq(jobs.status, status), condition))
-      .orderBy(desc(jobs.statusDate), desc(jobs.createdAt))
-      .limit(rowCount)
-      .offset(skippedCount)
-      .all();
-    for (const { totalMinorUnits, ...row } of rows) {
-      summaries.push({ ...row, total: fromMinorUnits(totalMinorUnits, row.currency) });
-    }
-  }
-  return { groups, jobs: summaries, nextOffset: offset + limit < groupStart ? offset + limit : null };
+  const expandedGroups = groups.filter(({ status }) => !collapsedStatuses.includes(status));
+  const listedJobCount = expandedGroups.reduce((sum, { jobCount }) => sum + jobCount, 0);
+  const rows = readRanges(database, getGroupRanges(expandedGroups, offset, limit), condition);
+  const openJobIds = rows.filter(hasOpenEstimate).map(({ id }) => id);
+  const changedJobIds = findJobsWithUnsentChanges(database, openJobIds, toCalendarDate(now));
+  return {
+    groups,
+    jobs: rows.map(({ totalMinorUnits, ...row }) => ({
+      ...row,
+      total: fromMinorUnits(totalMinorUnits, row.currency),
+      hasUnsentChanges: changedJobIds.has(row.id),
+    })),
+    nextOffset: offset + limit < listedJobCount ? offset + limit : null,
+  };
 }

@@ -1,4 +1,4 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, inArray } from 'drizzle-orm';
 
 import { toTimestamp } from '@/domain/calendarDate';
 import type { Job } from '@/domain/job';
@@ -18,20 +18,33 @@ const {
   ...jobColumns
 } = getTableColumns(jobs);
 const { description, quantity, unit, unitPrice, discountType, discountValue, taxRate } = lineItems;
-const lineColumns = { description, quantity, unit, unitPrice, discountType, discountValue, taxRate };
+const lineColumns = {
+  jobId: lineItems.jobId,
+  description,
+  quantity,
+  unit,
+  unitPrice,
+  discountType,
+  discountValue,
+  taxRate,
+};
 
-export { jobColumns, lineColumns };
-
-export function getJob(database: Database, jobId: string): Job | null {
-  const row = database.select(jobColumns).from(jobs).where(eq(jobs.id, jobId)).get();
-  if (!row) return null;
-  const lines = database
+/** Returns the jobs that exist, in the order of `jobIds`. It runs two queries for any number of jobs. */
+export function listJobsById(database: Database, jobIds: string[]): Job[] {
+  const jobRows = database.select(jobColumns).from(jobs).where(inArray(jobs.id, jobIds)).all();
+  const jobsById = new Map<string, Job>(jobRows.map((row) => [row.id, { ...row, lineItems: [] }]));
+  const lineRows = database
     .select(lineColumns)
     .from(lineItems)
-    .where(eq(lineItems.jobId, jobId))
-    .orderBy(lineItems.position)
+    .where(inArray(lineItems.jobId, jobIds))
+    .orderBy(lineItems.jobId, lineItems.position)
     .all();
-  return { ...row, lineItems: lines };
+  for (const { jobId, ...line } of lineRows) jobsById.get(jobId)?.lineItems.push(line);
+  return jobIds.flatMap((jobId) => jobsById.get(jobId) ?? []);
+}
+
+export function getJob(database: Database, jobId: string): Job | null {
+  return listJobsById(database, [jobId])[0] ?? null;
 }
 
 /** Throws when the job is missing, or when its status does not allow `action`. */

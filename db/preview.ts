@@ -4,14 +4,20 @@ import type { DocumentKind, DocumentSnapshot, PrintableDocument } from '@/domain
 import { assertFormatAllowed, resolveFormat } from '@/domain/entitlement';
 import type { FormatId } from '@/domain/formats';
 import type { Job } from '@/domain/job';
-import { isActionAllowed, isActiveStatus, type JobStatus } from '@/domain/jobStatus';
+import { isActionAllowed, type JobStatus } from '@/domain/jobStatus';
 import { type Language, LANGUAGES, resolveDocumentLanguage } from '@/domain/languages';
 import { isRuleError, RuleError } from '@/domain/ruleError';
-import { resolveCurrentEstimate } from '@/domain/snapshots';
+import { hasUnsentChanges, resolveCurrentEstimate } from '@/domain/snapshots';
 
 import { getBranding } from './branding';
 import { type Database, runTransaction } from './database';
-import { listDocuments, requireCurrentInvoice, type StoredDocument, updateDocument } from './documentRecords';
+import {
+  listDocuments,
+  listLatestEstimates,
+  requireCurrentInvoice,
+  type StoredDocument,
+  updateDocument,
+} from './documentRecords';
 import { getStoredAllowance } from './entitlement';
 import { requireJob, updateJob } from './jobRecords';
 import { requireProfile } from './profile';
@@ -54,12 +60,16 @@ export interface ResolvedDocument {
 }
 
 function findCurrentEstimate(database: Database, job: Job, now: Date): ResolvedDocument {
-  const revisions = listDocuments(database, job.id, 'estimate');
-  const latestSnapshot = revisions[0]?.snapshot ?? null;
-  const snapshot = resolveCurrentEstimate(job, requireProfile(database), latestSnapshot, toCalendarDate(now));
-  const stored = revisions.find(({ revision }) => revision === snapshot.revision) ?? null;
-  const hasUnsentChanges = isActiveStatus(job.status) && job.estimateSharedAt !== null && !stored?.sentAt;
-  return { snapshot, stored, isCurrent: true, hasUnsentChanges };
+  const [latestRevision = null] = listLatestEstimates(database, [job.id]);
+  const profile = requireProfile(database);
+  const today = toCalendarDate(now);
+  const snapshot = resolveCurrentEstimate(job, profile, latestRevision?.snapshot ?? null, today);
+  return {
+    snapshot,
+    stored: latestRevision?.revision === snapshot.revision ? latestRevision : null,
+    isCurrent: true,
+    hasUnsentChanges: hasUnsentChanges(job, profile, latestRevision, today),
+  };
 }
 
 export function resolveDocument(database: Database, job: Job, target: DocumentTarget, now: Date): ResolvedDocument {
@@ -84,7 +94,8 @@ export function getDocumentPreview(
   now: Date,
 ): DocumentPreview {
   const job = requireJob(database, target.jobId);
-  const { snapshot, stored, isCurrent, hasUnsentChanges } = resolveDocument(database, job, target, now);
+  const document = resolveDocument(database, job, target, now);
+  const { snapshot, stored, isCurrent } = document;
   const allowance = getStoredAllowance(database, now);
   const chosenFormatId = stored?.formatId ?? job.formatId;
   const isVoid = Boolean(stored?.voidedAt);
@@ -105,7 +116,7 @@ export function getDocumentPreview(
     chosenLanguage: stored?.language ?? job.language,
     isCurrent,
     isSent: Boolean(stored?.sentAt),
-    hasUnsentChanges,
+    hasUnsentChanges: document.hasUnsentChanges,
     canEditJob,
     canChangeStyle: !isVoid && isActionAllowed(job.status, 'changeStyle'),
     canEditInvoice,

@@ -4,20 +4,29 @@ import type { BusinessProfile } from './forms/profile';
 import type { Job } from './job';
 import { isActiveStatus } from './jobStatus';
 import { calculateBalanceDue } from './money';
-import type { CalendarDate } from './primitives';
+import type { CalendarDate, Timestamp } from './primitives';
 import { calculateTotals } from './totals';
 
-type SnapshotContent = Pick<
-  DocumentSnapshot,
-  'issuer' | 'client' | 'title' | 'siteAddress' | 'notes' | 'taxNote' | 'currency' | 'lineItems' | 'totals'
->;
+const ENTERED_FIELDS = [
+  'issuer',
+  'client',
+  'title',
+  'siteAddress',
+  'notes',
+  'taxNote',
+  'currency',
+  'lineItems',
+] as const;
+
+/** The part of a snapshot that is copied from the job and the profile. */
+type EnteredContent = Pick<DocumentSnapshot, (typeof ENTERED_FIELDS)[number]>;
 
 export function createIssuer(profile: BusinessProfile): DocumentIssuer {
   const { name, addressLines, country, phone, email, taxNumber, taxLabel, paymentInstructions, legalFooter } = profile;
   return { name, addressLines, country, phone, email, taxNumber, taxLabel, paymentInstructions, legalFooter };
 }
 
-function createContent(job: Job, profile: BusinessProfile): SnapshotContent {
+function getEnteredContent(job: Job, profile: BusinessProfile): EnteredContent {
   return {
     issuer: createIssuer(profile),
     client: {
@@ -34,29 +43,43 @@ function createContent(job: Job, profile: BusinessProfile): SnapshotContent {
     taxNote: job.taxNote,
     currency: job.currency,
     lineItems: job.lineItems,
-    totals: calculateTotals(job.lineItems, job.currency),
   };
 }
 
-/** Orders object keys, so that a snapshot that was stored or restored compares equal to a fresh one. */
-function sortKeys(_key: string, value: unknown): unknown {
-  if (value === null || typeof value !== 'object' || Array.isArray(value)) return value;
-  return Object.fromEntries(Object.entries(value).sort(([first], [second]) => (first < second ? -1 : 1)));
+function createContent(job: Job, profile: BusinessProfile): EnteredContent & Pick<DocumentSnapshot, 'totals'> {
+  return { ...getEnteredContent(job, profile), totals: calculateTotals(job.lineItems, job.currency) };
 }
 
-function serializeEstimateContent(estimate: EstimateSnapshot): string {
+/** Compares JSON values. Key order is ignored, because a stored or restored snapshot can have another. */
+function isDeepEqual(first: unknown, second: unknown): boolean {
+  if (!isObject(first) || !isObject(second)) return first === second;
+  const keys = Object.keys(first);
+  return keys.length === Object.keys(second).length && keys.every((key) => isDeepEqual(first[key], second[key]));
+}
+
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}
+
+/** Compares what two estimates print, their numbers and dates aside. The totals follow from the other fields. */
+export function hasSameContent(first: EnteredContent, second: EnteredContent): boolean {
   // Estimates do not print the payment instructions.
-  const issuer = { ...estimate.issuer, paymentInstructions: null };
-  return JSON.stringify({ ...estimate, issuer, revision: null, issueDate: null, validUntil: null }, sortKeys);
+  const issuer = { ...first.issuer, paymentInstructions: second.issuer.paymentInstructions };
+  return ENTERED_FIELDS.every((field) => isDeepEqual(field === 'issuer' ? issuer : first[field], second[field]));
 }
 
-/** Compares what two estimates print, their revision numbers and dates aside. */
-export function hasSameContent(first: EstimateSnapshot, second: EstimateSnapshot): boolean {
-  return serializeEstimateContent(first) === serializeEstimateContent(second);
+/** A revision stays current while it is valid and prints what the job and the profile hold. */
+function isRevisionCurrent(
+  revision: EstimateSnapshot,
+  job: Job,
+  profile: BusinessProfile,
+  today: CalendarDate,
+): boolean {
+  return revision.validUntil >= today && hasSameContent(revision, getEnteredContent(job, profile));
 }
 
 /**
- * Returns the estimate to show and share on `today`: `latestRevision` itself while it is valid and matches the job,
+ * Returns the estimate to show and share on `today`: `latestRevision` itself while it is current,
  * or once the job is no longer active; otherwise the next revision, which is not stored yet.
  */
 export function resolveCurrentEstimate(
@@ -65,8 +88,10 @@ export function resolveCurrentEstimate(
   latestRevision: EstimateSnapshot | null,
   today: CalendarDate,
 ): EstimateSnapshot {
-  if (latestRevision && !isActiveStatus(job.status)) return latestRevision;
-  const nextRevision: EstimateSnapshot = {
+  if (latestRevision && (!isActiveStatus(job.status) || isRevisionCurrent(latestRevision, job, profile, today))) {
+    return latestRevision;
+  }
+  return {
     ...createContent(job, profile),
     kind: 'estimate',
     documentNumber: job.estimateNumber,
@@ -74,9 +99,22 @@ export function resolveCurrentEstimate(
     issueDate: today,
     validUntil: addCalendarDays(today, profile.estimateValidityDays),
   };
-  const isCurrent =
-    latestRevision && latestRevision.validUntil >= today && hasSameContent(latestRevision, nextRevision);
-  return isCurrent ? latestRevision : nextRevision;
+}
+
+/** True for an active job whose client was sent a revision of the estimate. No other job has unsent changes. */
+export function hasOpenEstimate(job: Pick<Job, 'status' | 'estimateSharedAt'>): boolean {
+  return isActiveStatus(job.status) && job.estimateSharedAt !== null;
+}
+
+/** "Changes not sent": the client was sent a revision of an active job's estimate, but not the current one. */
+export function hasUnsentChanges(
+  job: Job,
+  profile: BusinessProfile,
+  latestRevision: { snapshot: EstimateSnapshot; sentAt: Timestamp | null } | null,
+  today: CalendarDate,
+): boolean {
+  if (!hasOpenEstimate(job)) return false;
+  return !latestRevision?.sentAt || !isRevisionCurrent(latestRevision.snapshot, job, profile, today);
 }
 
 export function createInvoiceSnapshot(

@@ -1,8 +1,6 @@
 import { useMemo } from 'react';
 
-import { hasUnsentEstimateChanges } from '@/db/jobDetail';
-import { countActiveJobs, listJobs, type JobGroup, type JobListQuery, type JobSummary } from '@/db/jobList';
-import { isActiveStatus } from '@/domain/jobStatus';
+import { countActiveJobs, countJobs, listJobs, type JobGroup, type JobListQuery, type JobSummary } from '@/db/jobList';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { usePagedQuery } from './usePagedQuery';
@@ -15,8 +13,8 @@ export interface PagedJobs {
 }
 
 export function useJobList(query: Omit<JobListQuery, 'offset' | 'limit'>): PagedJobs {
-  const { pages, loadNextPage } = usePagedQuery(['jobList', query], (database, offset) =>
-    listJobs(database, { ...query, offset }),
+  const { pages, loadNextPage } = usePagedQuery(['jobList', query], (database, offset, now) =>
+    listJobs(database, { ...query, offset }, now),
   );
   return useMemo(
     () => ({ groups: pages[0]?.groups ?? [], jobs: pages.flatMap((page) => page.jobs), loadNextPage }),
@@ -25,17 +23,9 @@ export function useJobList(query: Omit<JobListQuery, 'offset' | 'limit'>): Paged
 }
 
 export function useHasJobs(): boolean {
-  return useDatabaseQuery(['hasJobs'], (database) => listJobs(database, { limit: 0 }).groups.length > 0);
+  return useDatabaseQuery(['hasJobs'], (database) => countJobs(database) > 0);
 }
 
 export function useActiveJobCount(): number {
   return useDatabaseQuery(['activeJobCount'], countActiveJobs);
-}
-
-/** This needs the job's line items, so it is read for each row on screen and not with the page. */
-export function useHasUnsentChanges({ id, status, estimateNumber }: JobSummary): boolean {
-  return useDatabaseQuery(
-    ['hasUnsentChanges', id, status, estimateNumber],
-    (database, now) => estimateNumber !== null && isActiveStatus(status) && hasUnsentEstimateChanges(database, id, now),
-  );
 }

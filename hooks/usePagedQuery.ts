@@ -13,15 +13,16 @@ interface PagedQuery<Page> {
 /** As `useDatabaseQuery`, for a list that is read a page at a time. */
 export function usePagedQuery<Page extends { nextOffset: number | null }>(
   queryKey: QueryKey,
-  readPage: (database: Database, offset: number) => Page,
+  readPage: (database: Database, offset: number, now: Date) => Page,
 ): PagedQuery<Page> {
-  const { database } = useAccount();
+  const { database, adapters } = useAccount();
+  const readPageAt = (offset: number): Page => readPage(database, offset, adapters.clock.getNow());
   const { data, fetchNextPage } = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) => readPage(database, pageParam),
+    queryFn: ({ pageParam }) => readPageAt(pageParam),
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
-    initialData: () => ({ pages: [readPage(database, 0)], pageParams: [0] }),
+    initialData: () => ({ pages: [readPageAt(0)], pageParams: [0] }),
     throwOnError: true,
   });
   // A refetch that follows a write must finish, or the earlier pages stay stale.

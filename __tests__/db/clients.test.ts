@@ -59,7 +59,7 @@ test('the amount due is the balance of unpaid invoices, per currency', () => {
 test("a client's jobs exclude those of other clients", () => {
   const jobId = addJob(database, { clientId });
   addJob(database);
-  expect(listJobs(database, { clientId }).jobs).toMatchObject([{ id: jobId }]);
+  expect(listJobs(database, { clientId }, NOW).jobs).toMatchObject([{ id: jobId }]);
 });
 
 test("an edit reaches the client's jobs, except for details typed on the job", () => {

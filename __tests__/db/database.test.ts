@@ -5,7 +5,7 @@ import { openDatabase, runTransaction } from '@/db/database';
 import { listJobs } from '@/db/jobList';
 import { createSqlJsClient } from '@/dev/sqlJsClient';
 
-import { addJob, buildLine, openAccount } from '../support/factories';
+import { addJob, buildLine, NOW, openAccount } from '../support/factories';
 
 test('every prepared statement is finalized, also when it fails', async () => {
   const client = createSqlJsClient(new (await initSqlJs()).Database());
@@ -16,7 +16,7 @@ test('every prepared statement is finalized, also when it fails', async () => {
     return statement;
   };
   const database = await openDatabase({ ...client, prepareSync });
-  listJobs(database);
+  listJobs(database, {}, NOW);
   expect(() => database.run(sql`insert into jobs (id) values ('incomplete')`)).toThrow();
   expect(new Set(finalizers.map(({ mock }) => mock.calls.length))).toEqual(new Set([1]));
 });
@@ -28,7 +28,7 @@ test('a failed outer transaction undoes the actions inside it', async () => {
     throw new Error('interrupted');
   };
   expect(() => runTransaction(database, addAndFail)).toThrow('interrupted');
-  expect(listJobs(database).jobs).toEqual([]);
+  expect(listJobs(database, {}, NOW).jobs).toEqual([]);
 });
 
 describe('on a full disk', () => {
@@ -52,6 +52,6 @@ describe('on a full disk', () => {
     expect(() => addJob(database, largeJob)).toThrow();
     sqlite.exec('PRAGMA max_page_count = 100000');
     addJob(database, largeJob);
-    expect(listJobs(await restart()).jobs).toHaveLength(1);
+    expect(listJobs(await restart(), {}, NOW).jobs).toHaveLength(1);
   });
 });

@@ -60,7 +60,7 @@ test('a fully discounted job can be completed', () => {
 test('a three-decimal tax rate gives one total in the list, invoice, register and dashboard', () => {
   const jobId = addCompletedJob(database, { lineItems: [buildLine({ taxRate: '8.875' })] });
   expect([
-    listJobs(database).jobs[0].total,
+    listJobs(database, {}, NOW).jobs[0].total,
     getInvoice(jobId).totals.total,
     listRegisterEntries(database)[0].total,
     getDashboard(database, getPeriod('month', '2027-03-05')).revenueInvoiced,

@@ -6,7 +6,7 @@ import { getJob } from '@/db/jobRecords';
 import { documents, jobs } from '@/db/schema';
 import { calculateTotals } from '@/domain/totals';
 
-import { addJob, openAccount } from '../support/factories';
+import { addJob, NOW, openAccount } from '../support/factories';
 import { JOB_ACTIONS } from '../support/jobActions';
 
 // Restated from the product's rules, so that the test does not depend on the table that it checks.
@@ -81,7 +81,7 @@ function expectRegisterToMatch(before, after) {
 }
 
 function expectListToMatch(database, after) {
-  const page = listJobs(database);
+  const page = listJobs(database, {}, NOW);
   expect(page.jobs).toHaveLength(after.jobs.length);
   for (const { status, jobCount } of page.groups) {
     expect(after.jobs.filter((job) => job.status === status)).toHaveLength(jobCount);

@@ -1,12 +1,15 @@
-import { reopenJob } from '@/db/invoices';
+import { completeJob, reopenJob } from '@/db/invoices';
 import { listJobs } from '@/db/jobList';
-import { startJob } from '@/db/jobs';
+import { saveJob, startJob } from '@/db/jobs';
+import { updateProfile } from '@/db/profile';
+import { prepareShare, recordShare } from '@/db/sharing';
 import { listLineSuggestions } from '@/db/suggestions';
 import { generateBulkData } from '@/dev/sampleData/bulkData';
 
 import {
   addCompletedJob,
   addJob,
+  buildJob,
   buildLine,
   createInstant,
   NOW,
@@ -14,12 +17,12 @@ import {
   sendEstimate,
 } from '../support/factories';
 
-let database;
+let database, countQueries;
 beforeEach(async () => {
-  ({ database } = await openAccount({ isPro: true }));
+  ({ database, countQueries } = await openAccount({ isPro: true }));
 });
 
-const listTitles = (query) => listJobs(database, query).jobs.map(({ title }) => title);
+const listTitles = (query = {}) => listJobs(database, query, NOW).jobs.map(({ title }) => title);
 
 describe('groups', () => {
   beforeEach(() => {
@@ -34,13 +37,13 @@ describe('groups', () => {
   });
 
   test('a collapsed group keeps its count and loses its jobs', () => {
-    const page = listJobs(database, { collapsedStatuses: ['draft'] });
+    const page = listJobs(database, { collapsedStatuses: ['draft'] }, NOW);
     expect(page.groups).toContainEqual({ status: 'draft', jobCount: 2 });
     expect(page.jobs.map(({ title }) => title)).toEqual(['Started', 'Invoiced']);
   });
 
   test('the status filter leaves one group', () => {
-    expect(listJobs(database, { status: 'draft' }).groups).toEqual([{ status: 'draft', jobCount: 2 }]);
+    expect(listJobs(database, { status: 'draft' }, NOW).groups).toEqual([{ status: 'draft', jobCount: 2 }]);
   });
 });
 
@@ -48,12 +51,74 @@ test.each([{}, { search: 'linden' }, { collapsedStatuses: ['draft'] }])('pages o
   generateBulkData(database, { jobCount: 120, clientCount: 30, now: NOW });
   const pagedJobs = [];
   for (let offset = 0; offset !== null;) {
-    const page = listJobs(database, { ...query, offset, limit: 7 });
+    const page = listJobs(database, { ...query, offset, limit: 7 }, NOW);
     pagedJobs.push(...page.jobs);
     offset = page.nextOffset;
   }
   expect(pagedJobs.length).toBeGreaterThan(7);
-  expect(pagedJobs).toEqual(listJobs(database, { ...query, limit: 1000 }).jobs);
+  expect(pagedJobs).toEqual(listJobs(database, { ...query, limit: 1000 }, NOW).jobs);
+});
+
+test('a page takes as many queries for one sent estimate as for many jobs in several groups', () => {
+  const countPageQueries = () => countQueries(() => listJobs(database, {}, NOW));
+  sendEstimate(database, addJob(database));
+  const expectedCount = countPageQueries();
+  for (let index = 0; index < 5; index += 1) sendEstimate(database, addJob(database));
+  startJob(database, addJob(database), NOW);
+  addCompletedJob(database);
+  expect(countPageQueries()).toBe(expectedCount);
+});
+
+describe('"Changes not sent"', () => {
+  let jobId;
+  const editJob = (changes) => saveJob(database, jobId, buildJob({ title: 'Edited', ...changes }), NOW);
+  const changePrice = () => editJob({ lineItems: [buildLine({ unitPrice: '120' })] });
+  const listFlaggedTitles = (now = NOW) =>
+    listJobs(database, {}, now).jobs.flatMap(({ title, hasUnsentChanges }) => (hasUnsentChanges ? [title] : []));
+
+  beforeEach(() => {
+    jobId = addJob(database, { title: 'Edited' });
+    sendEstimate(database, jobId);
+    sendEstimate(database, addJob(database, { title: 'Unchanged' }, createInstant('2027-03-01T15:00:00Z')));
+    addJob(database, { title: 'Never sent' });
+  });
+
+  test('marks only the job that was edited after sending', () => {
+    changePrice();
+    expect(listFlaggedTitles()).toEqual(['Edited']);
+  });
+
+  test('marks a job that gained a line', () => {
+    editJob({ lineItems: [buildLine(), buildLine()] });
+    expect(listFlaggedTitles()).toEqual(['Edited']);
+  });
+
+  test('ends when the next revision is sent', () => {
+    changePrice();
+    sendEstimate(database, jobId);
+    expect(listFlaggedTitles()).toEqual([]);
+  });
+
+  test('stays while the next revision is shared but not confirmed as sent', () => {
+    changePrice();
+    recordShare(database, prepareShare(database, { jobId, kind: 'estimate' }, 'en', NOW), null, NOW);
+    expect(listFlaggedTitles()).toEqual(['Edited']);
+  });
+
+  test('ends when the job is completed', () => {
+    changePrice();
+    completeJob(database, jobId, 'en', NOW);
+    expect(listFlaggedTitles()).toEqual([]);
+  });
+
+  test('marks every sent estimate after the business details change', () => {
+    updateProfile(database, { phone: '555-0100' }, NOW);
+    expect(listFlaggedTitles()).toEqual(['Edited', 'Unchanged']);
+  });
+
+  test('marks every sent estimate that has expired', () => {
+    expect(listFlaggedTitles(createInstant('2027-04-05T15:00:00Z'))).toEqual(['Edited', 'Unchanged']);
+  });
 });
 
 describe('search', () => {
@@ -76,7 +141,7 @@ describe('search', () => {
   );
 
   test.each(['50%', '5_0', "' or 1=1 --", 'demo other'])('"%s" finds nothing', (search) => {
-    expect(listJobs(database, { search })).toEqual({ groups: [], jobs: [], nextOffset: null });
+    expect(listJobs(database, { search }, NOW)).toEqual({ groups: [], jobs: [], nextOffset: null });
   });
 });
 

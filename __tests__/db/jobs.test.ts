@@ -41,7 +41,7 @@ test.each([
   { depositAmount: '100.01' },
 ])('a job that the editor would refuse is not stored (%#)', (overrides) => {
   expect(getRefusalCode(() => addJob(database, overrides))).toBe('invalidInput');
-  expect(listJobs(database).jobs).toEqual([]);
+  expect(listJobs(database, {}, NOW).jobs).toEqual([]);
 });
 
 test('saving an edit cannot change the status or the numbers', () => {

@@ -13,7 +13,7 @@ import { openTestDatabase } from '../support/testDatabase';
 test.each(['US', 'FR', 'JP'])('the %s sample has clients and jobs in every status', async (country) => {
   const { database } = await openTestDatabase();
   loadSampleData(database, NOW, country);
-  expect(listJobs(database).groups.map(({ status }) => status)).toEqual(JOB_STATUSES);
+  expect(listJobs(database, {}, NOW).groups.map(({ status }) => status)).toEqual(JOB_STATUSES);
   expect(listClients(database).clients).toHaveLength(6);
 });
 
@@ -33,6 +33,10 @@ test('bulk data is the same for the same seed', async () => {
 test('a paid job of the bulk data has its invoice', async () => {
   const { database } = await openTestDatabase();
   generateBulkData(database, { jobCount: 20, now: NOW });
-  const { job, totals, documents } = getJobDetail(database, listJobs(database, { status: 'paid' }).jobs[0].id, NOW);
+  const { job, totals, documents } = getJobDetail(
+    database,
+    listJobs(database, { status: 'paid' }, NOW).jobs[0].id,
+    NOW,
+  );
   expect(documents).toMatchObject([{ documentNumber: job.invoiceNumber, snapshot: { totals } }]);
 });

@@ -99,7 +99,7 @@ describe.each([
   ['backup format', async () => (await restoreFirstFormat()).database],
 ])('the data of the first %s', (_name, loadDatabase) => {
   test('lists a job in every status', async () => {
-    expect(listJobs(await loadDatabase()).groups.map(({ status }) => status)).toEqual(JOB_STATUSES);
+    expect(listJobs(await loadDatabase(), {}, NOW).groups.map(({ status }) => status)).toEqual(JOB_STATUSES);
   });
 
   test('renders every document', async () => {
@@ -118,8 +118,13 @@ describe.each([
 
   test('records a payment in the list and the register', async () => {
     const database = await loadDatabase();
-    markJobPaid(database, listJobs(database).jobs.find(({ status }) => status === 'completed').id, '2027-03-05', NOW);
-    expect(listJobs(database).groups).toContainEqual(expect.objectContaining({ status: 'paid', jobCount: 2 }));
+    markJobPaid(
+      database,
+      listJobs(database, {}, NOW).jobs.find(({ status }) => status === 'completed').id,
+      '2027-03-05',
+      NOW,
+    );
+    expect(listJobs(database, {}, NOW).groups).toContainEqual(expect.objectContaining({ status: 'paid', jobCount: 2 }));
     expect(listRegisterEntries(database).filter(({ status }) => status === 'paid')).toHaveLength(2);
   });
 });

@@ -50,7 +50,7 @@ function applySteps({ database }, steps) {
 
 async function readState(account) {
   const { database } = account;
-  const { groups } = listJobs(database);
+  const { groups } = listJobs(database, {}, NOW);
   return { ...readTables(database), groups, numbering: getNumbering(database), branding: await readBranding(account) };
 }
 

@@ -12,8 +12,10 @@ export async function openTestDatabase(bytes?: Uint8Array) {
   const sqlite = new Database(bytes);
   const client = createSqlJsClient(sqlite);
   let remainingWriteCount = Infinity;
+  let queryCount = 0;
 
   function prepareSync(source: string) {
+    queryCount += 1;
     if (/^(insert|update|delete)/i.test(source) && --remainingWriteCount === 0) throw new Error('disk I/O error');
     return client.prepareSync(source);
   }
@@ -22,6 +24,11 @@ export async function openTestDatabase(bytes?: Uint8Array) {
     database: await openDatabase({ ...client, prepareSync }),
     sqlite,
     failWriteAt: (writeNumber: number) => void (remainingWriteCount = writeNumber),
+    countQueries(task: () => unknown) {
+      queryCount = 0;
+      task();
+      return queryCount;
+    },
     restart: async () => (await openTestDatabase(sqlite.export())).database,
     /** Returns every row of every table. */
     dumpTables: () =>

@@ -8,7 +8,6 @@ import type { JobSummary } from '@/db/jobList';
 import { getClientLabel, getJobBadge, type JobBadge } from '@/domain/job';
 import { openJob } from '@/hooks/navigation';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useHasUnsentChanges } from '@/hooks/useJobList';
 import { useToday } from '@/hooks/useToday';
 import { DETAIL_SEPARATOR } from '@/locales/formatting';
 
@@ -25,7 +24,6 @@ function RowBadge({ badge, hasUnsentChanges }: { badge: JobBadge; hasUnsentChang
 export function JobRow({ job }: { job: JobSummary }): ReactNode {
   const { formatter } = useLocalization();
   const today = useToday();
-  const hasUnsentChanges = useHasUnsentChanges(job);
   const isLargeText = useIsLargeText();
   const clientLabel = getClientLabel(job);
   return (
@@ -59,7 +57,7 @@ export function JobRow({ job }: { job: JobSummary }): ReactNode {
             {formatter.formatShortDate(job.statusDate, today)}
           </Text>
         </View>
-        <RowBadge badge={getJobBadge(job, today)} hasUnsentChanges={hasUnsentChanges} />
+        <RowBadge badge={getJobBadge(job, today)} hasUnsentChanges={job.hasUnsentChanges} />
       </View>
     </Pressable>
   );

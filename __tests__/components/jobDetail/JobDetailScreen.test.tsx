@@ -5,7 +5,7 @@ import { getJobDetail } from '@/db/jobDetail';
 import { listJobs } from '@/db/jobList';
 import { startJob } from '@/db/jobs';
 
-import { addCompletedJob, addJob, buildLine } from '../../support/factories';
+import { addCompletedJob, addJob, buildLine, NOW } from '../../support/factories';
 import { findPreviewHtml, pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
@@ -62,7 +62,7 @@ test('a double tap on Duplicate makes one copy', async () => {
     fireEvent.press(button);
   });
   expect(await screen.findByRole('button', { name: 'Preview estimate' })).toBeOnTheScreen();
-  expect((await app.query((database) => listJobs(database, { status: 'draft' }))).jobs).toHaveLength(1);
+  expect((await app.query((database) => listJobs(database, { status: 'draft' }, NOW))).jobs).toHaveLength(1);
 });
 
 test('Duplicate at the free limit opens the Paywall', async () => {
