@@ -1,5 +1,4 @@
-import { and, between, count, eq, isNotNull, ne, or, type SQL, sql } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { and, count, eq, isNotNull, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import { fromMinorUnits } from '@/domain/money';
 import { type DateRange, getChartMonths, type Period } from '@/domain/period';
@@ -8,7 +7,7 @@ import type { CalendarDate, CurrencyCode, DecimalString } from '@/domain/primiti
 import type { Database } from './database';
 import { requireProfile } from './profile';
 import { jobs } from './schema';
-import { sumMinorUnits } from './sqlFragments';
+import { matchDateRange, sumMinorUnits } from './sqlFragments';
 
 /** The invoices issued in one month. `paid`, which includes deposits, and `outstanding` add up to `invoiced`. */
 export interface DashboardMonth {
@@ -42,10 +41,6 @@ interface InvoiceSums {
   outstanding: bigint;
 }
 
-function matchRange(column: SQLiteColumn, range: DateRange): SQL {
-  return between(column, range.startDate, range.endDate);
-}
-
 function countMatchingJobs(database: Database, condition: SQL | undefined): number {
   return database.select({ jobCount: count() }).from(jobs).where(condition).get()?.jobCount ?? 0;
 }
@@ -57,7 +52,7 @@ function sumInvoices(database: Database, range: DateRange, currency: CurrencyCod
       outstanding: sumMinorUnits(sql`iif(${eq(jobs.status, 'completed')}, ${jobs.balanceMinorUnits}, 0)`),
     })
     .from(jobs)
-    .where(and(matchRange(jobs.invoiceIssueDate, range), eq(jobs.currency, currency)))
+    .where(and(matchDateRange(jobs.invoiceIssueDate, range), eq(jobs.currency, currency)))
     .get();
   return { invoiced: BigInt(sums?.invoiced ?? 0), outstanding: BigInt(sums?.outstanding ?? 0) };
 }
@@ -75,9 +70,9 @@ export function getDashboard(database: Database, period: Period): Dashboard {
   const payments = database
     .select({ paid: sumMinorUnits(jobs.totalMinorUnits) })
     .from(jobs)
-    .where(and(matchRange(jobs.paidDate, period), eq(jobs.currency, currency)))
+    .where(and(matchDateRange(jobs.paidDate, period), eq(jobs.currency, currency)))
     .get();
-  const isInvoicedOrPaid = or(matchRange(jobs.invoiceIssueDate, period), matchRange(jobs.paidDate, period));
+  const isInvoicedOrPaid = or(matchDateRange(jobs.invoiceIssueDate, period), matchDateRange(jobs.paidDate, period));
   const firstInvoice = database
     .select({ issueDate: jobs.invoiceIssueDate })
     .from(jobs)
@@ -87,7 +82,7 @@ export function getDashboard(database: Database, period: Period): Dashboard {
   return {
     currency,
     hasInvoices: firstInvoice !== undefined,
-    completedJobCount: countMatchingJobs(database, matchRange(jobs.completionDate, period)),
+    completedJobCount: countMatchingJobs(database, matchDateRange(jobs.completionDate, period)),
     revenueInvoiced: sumPeriod('invoiced'),
     revenuePaid: toAmount(payments?.paid ?? '0'),
     outstanding: sumPeriod('outstanding'),

@@ -1,4 +1,4 @@
-import { and, between, count, eq, type SQL } from 'drizzle-orm';
+import { and, count, eq } from 'drizzle-orm';
 
 import { toTimestamp } from '@/domain/calendarDate';
 import type { InvoiceSnapshot } from '@/domain/document';
@@ -7,24 +7,25 @@ import type { DateRange } from '@/domain/period';
 
 import type { Database } from './database';
 import { invoiceRegister } from './schema';
-
-function matchIssueDate(range?: DateRange): SQL | undefined {
-  return range && between(invoiceRegister.issueDate, range.startDate, range.endDate);
-}
+import { matchDateRange } from './sqlFragments';
 
 /** Returns the invoices issued in `range`, or all of them, by issue date. Void ones are included. */
 export function listRegisterEntries(database: Database, range?: DateRange): RegisterEntry[] {
   return database
     .select()
     .from(invoiceRegister)
-    .where(matchIssueDate(range))
+    .where(matchDateRange(invoiceRegister.issueDate, range))
     .orderBy(invoiceRegister.issueDate, invoiceRegister.invoiceNumber, invoiceRegister.duplicateIndex)
     .all();
 }
 
 export function countRegisterEntries(database: Database, range?: DateRange): number {
   return (
-    database.select({ entryCount: count() }).from(invoiceRegister).where(matchIssueDate(range)).get()?.entryCount ?? 0
+    database
+      .select({ entryCount: count() })
+      .from(invoiceRegister)
+      .where(matchDateRange(invoiceRegister.issueDate, range))
+      .get()?.entryCount ?? 0
   );
 }
 

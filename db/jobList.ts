@@ -4,12 +4,13 @@ import { toCalendarDate } from '@/domain/calendarDate';
 import type { BadgeFields, Job } from '@/domain/job';
 import { ACTIVE_STATUSES, JOB_STATUSES, type JobStatus } from '@/domain/jobStatus';
 import { fromMinorUnits } from '@/domain/money';
-import type { DecimalString } from '@/domain/primitives';
+import type { DateRange } from '@/domain/period';
+import type { CurrencyCode, DecimalString } from '@/domain/primitives';
 import { hasOpenEstimate } from '@/domain/snapshots';
 
 import type { Database } from './database';
 import { jobCounts, jobs } from './schema';
-import { matchSearch } from './sqlFragments';
+import { matchDateRange, matchSearch } from './sqlFragments';
 import { findJobsWithUnsentChanges } from './unsentChanges';
 
 const DEFAULT_PAGE_SIZE = 50;
@@ -19,6 +20,9 @@ export interface JobFilter {
   /** `completed` gives the unpaid jobs. */
   status?: JobStatus | null;
   clientId?: string;
+  currency?: CurrencyCode;
+  /** Leaves only the jobs whose invoice was issued in this range. */
+  issueDateRange?: DateRange;
 }
 
 export interface JobListQuery extends JobFilter {
@@ -37,6 +41,8 @@ export interface JobGroup {
 export type JobSummary = BadgeFields &
   Pick<Job, 'id' | 'title' | 'clientName' | 'clientCompany' | 'currency' | 'statusDate'> & {
     total: DecimalString;
+    /** The total less the deposit. */
+    balanceDue: DecimalString;
     hasUnsentChanges: boolean;
   };
 
@@ -58,6 +64,7 @@ const SUMMARY_COLUMNS = {
   clientCompany: jobs.clientCompany,
   currency: jobs.currency,
   totalMinorUnits: jobs.totalMinorUnits,
+  balanceMinorUnits: jobs.balanceMinorUnits,
   estimateNumber: jobs.estimateNumber,
   estimateSharedAt: jobs.estimateSharedAt,
   dueDate: jobs.dueDate,
@@ -84,6 +91,16 @@ export function countJobs(database: Database, statuses: readonly JobStatus[] = J
 
 export function countActiveJobs(database: Database): number {
   return countJobs(database, ACTIVE_STATUSES);
+}
+
+/** Covers every part of the filter but its status. */
+function matchFilter({ search, clientId, currency, issueDateRange }: JobFilter): SQL | undefined {
+  return and(
+    clientId ? eq(jobs.clientId, clientId) : undefined,
+    currency ? eq(jobs.currency, currency) : undefined,
+    matchDateRange(jobs.invoiceIssueDate, issueDateRange),
+    matchSearch(jobs.searchText, search),
+  );
 }
 
 function countGroups(database: Database, condition: SQL | undefined, status: JobFilter['status']): JobGroup[] {
@@ -138,8 +155,8 @@ function readRanges(database: Database, ranges: GroupRange[], condition: SQL | u
 
 /** Runs one query for the counts, one for the rows and, when the page holds sent estimates, four for all of them. */
 export function listJobs(database: Database, query: JobListQuery, now: Date): JobListPage {
-  const { clientId, collapsedStatuses = [], offset = 0, limit = DEFAULT_PAGE_SIZE } = query;
-  const condition = and(clientId ? eq(jobs.clientId, clientId) : undefined, matchSearch(jobs.searchText, query.search));
+  const { collapsedStatuses = [], offset = 0, limit = DEFAULT_PAGE_SIZE } = query;
+  const condition = matchFilter(query);
   const groups = countGroups(database, condition, query.status);
   const expandedGroups = groups.filter(({ status }) => !collapsedStatuses.includes(status));
   const listedJobCount = expandedGroups.reduce((sum, { jobCount }) => sum + jobCount, 0);
@@ -148,9 +165,10 @@ export function listJobs(database: Database, query: JobListQuery, now: Date): Jo
   const changedJobIds = findJobsWithUnsentChanges(database, openJobIds, toCalendarDate(now));
   return {
     groups,
-    jobs: rows.map(({ totalMinorUnits, ...row }) => ({
+    jobs: rows.map(({ totalMinorUnits, balanceMinorUnits, ...row }) => ({
       ...row,
       total: fromMinorUnits(totalMinorUnits, row.currency),
+      balanceDue: fromMinorUnits(balanceMinorUnits, row.currency),
       hasUnsentChanges: changedJobIds.has(row.id),
     })),
     nextOffset: offset + limit < listedJobCount ? offset + limit : null,

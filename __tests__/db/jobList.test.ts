@@ -59,6 +59,17 @@ test.each([{}, { search: 'linden' }, { collapsedStatuses: ['draft'] }])('pages o
   expect(pagedJobs).toEqual(listJobs(database, { ...query, limit: 1000 }, NOW).jobs);
 });
 
+test('a period and a currency leave the unpaid invoices that the dashboard sums', () => {
+  addCompletedJob(database, { title: 'In March', depositAmount: '30' });
+  addCompletedJob(database, { title: 'In February' }, createInstant('2027-02-28T15:00:00Z'));
+  addCompletedJob(database, { title: 'In euros', currency: 'EUR' });
+  const issueDateRange = { startDate: '2027-03-01', endDate: '2027-03-31' };
+  expect(listJobs(database, { status: 'completed', issueDateRange, currency: 'USD' }, NOW)).toMatchObject({
+    groups: [{ jobCount: 1 }],
+    jobs: [{ title: 'In March', total: '100.00', balanceDue: '70.00' }],
+  });
+});
+
 test('a page takes as many queries for one sent estimate as for many jobs in several groups', () => {
   const countPageQueries = () => countQueries(() => listJobs(database, {}, NOW));
   sendEstimate(database, addJob(database));
