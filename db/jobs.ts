@@ -39,7 +39,7 @@ function addDraftJob(
   style: Pick<Job, 'formatId' | 'language'>,
   now: Date,
 ): string {
-  if (!canCreateJob(transaction, now)) throw new RuleError('jobLimitReached', { limit: FREE_ACTIVE_JOB_LIMIT });
+  if (!canCreateJob(transaction, now)) throw new RuleError('jobLimitReached', { count: FREE_ACTIVE_JOB_LIMIT });
   const id = uuid.v4();
   insertJob(transaction, createDraftJob({ ...validateJob(transaction, input), ...style, id }, now));
   return id;

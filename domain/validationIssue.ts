@@ -22,7 +22,7 @@ export type IssueKey =
 
 export type IssueValues = Record<string, string | number>;
 
-/** Encodes a key of the `validation` messages and its values as a zod issue's message, such as `tooLong|{"max":80}`. */
+/** Encodes a key of the `validation` messages and its values as a zod issue's message, such as `tooLong|{"count":80}`. */
 export function createIssueMessage(key: IssueKey, values?: IssueValues): string {
   return values ? `${key}|${JSON.stringify(values)}` : key;
 }

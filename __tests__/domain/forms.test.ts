@@ -43,10 +43,10 @@ describe('line item', () => {
     ['unitPrice', '-20,00', 'negativeNumber'],
     ['unitPrice', '', 'required'],
     ['unitPrice', 'abc', 'invalidNumber'],
-    ['unitPrice', '1234567890123,456', 'tooManyDigits|{"max":15}'],
+    ['unitPrice', '1234567890123,456', 'tooManyDigits|{"count":15}'],
     ['taxRate', '100,01', 'percentRange'],
     ['description', '  ', 'required'],
-    ['description', 'x'.repeat(201), 'tooLong|{"max":200}'],
+    ['description', 'x'.repeat(201), 'tooLong|{"count":200}'],
   ])('%s is refused at its field (%#)', (field, text, message) => {
     expect(getIssues(frenchSchema, buildLine({ [field]: text }))).toEqual({ [field]: message });
   });
@@ -80,7 +80,7 @@ describe('job', () => {
 
   test('line 101 is refused', () => {
     expect(getJobIssues({ lineItems: Array(101).fill(buildLine()) })).toEqual({
-      lineItems: 'tooManyLineItems|{"max":100}',
+      lineItems: 'tooManyLineItems|{"count":100}',
     });
   });
 

@@ -27,6 +27,11 @@ describe.each(LANGUAGES)('the %s catalog', (language) => {
     expect(mismatches).toEqual([]);
   });
 
+  test.each(['estimate', 'invoice'])('names the button that confirms sending an %s', (kind) => {
+    const { body, sent } = CATALOGS[language].preview.question;
+    expect(body[kind]).toContain(sent[kind]);
+  });
+
   test('has each plural form that its language uses for a count', () => {
     const getCategory = pluralRules[language.split('-')[0]];
     const categories = [...new Set(Array.from({ length: 200 }, (_, count) => getCategory(count)))];
@@ -46,6 +51,22 @@ test.each([
 ])('in %s a count of %i takes the "%s" form', (language, count, category) => {
   const expected = CATALOGS[language].clients.jobCount[category].replace('%{count}', String(count));
   expect(createTranslator(language)('clients.jobCount', { count })).toBe(expected);
+});
+
+test.each([
+  ['fr', 'Envoyé', 'Envoyée'],
+  ['es', 'Enviado', 'Enviada'],
+  ['it', 'Inviato', 'Inviata'],
+  ['pt-BR', 'Enviado', 'Enviada'],
+])('in %s an estimate is "%s" and an invoice is "%s"', (language, estimate, invoice) => {
+  expect(CATALOGS[language].preview.question.sent).toEqual({ estimate, invoice });
+});
+
+test.each([
+  [1, '1/5 actif'],
+  [2, '2/5 actifs'],
+])('in French, %i active jobs read "%s"', (count, expected) => {
+  expect(createTranslator('fr')('jobs.activeCount', { count, limit: 5 })).toBe(expected);
 });
 
 test('a placeholder that a user typed stays text', () => {

@@ -45,7 +45,7 @@ export function RestoreCard(): ReactNode {
       </RowGroup>
       {copies.length > 0 && (
         <Text size="label" color="textMuted" className="px-1">
-          {t('backup.copies.hint', { limit: MAX_REPLACED_COPY_COUNT })}
+          {t('backup.copies.hint', { count: MAX_REPLACED_COPY_COUNT })}
         </Text>
       )}
       <RestoreSheets restore={restore} />

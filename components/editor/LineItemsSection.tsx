@@ -73,7 +73,7 @@ export function LineItemsSection({ list, currency, scrollRef, onOpenLine }: Line
           <ActionRow icon="add-circle" label={t('editor.items.add')} onPress={() => onOpenLine(null)} />
         ) : (
           <Text size="detail" color="textMuted" className="px-4 py-3.5">
-            {t('validation.tooManyLineItems', { max: LIMITS.lineItemCount })}
+            {t('validation.tooManyLineItems', { count: LIMITS.lineItemCount })}
           </Text>
         )}
       </Card>

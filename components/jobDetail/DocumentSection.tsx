@@ -37,7 +37,7 @@ function StoredDocumentRow({
         kind === 'estimate'
           ? t('job.documents.revision', { revision })
           : t('job.documents.issuedOn', { date: formatter.formatShortDate(snapshot.issueDate, today) }),
-        sentDate ? t('job.documents.sentOn', { date: sentDate }) : t('job.documents.notSent'),
+        sentDate ? t(`job.documents.sentOn.${kind}`, { date: sentDate }) : t(`job.documents.notSent.${kind}`),
       ])}
       leading={<Tile icon={kind === 'estimate' ? 'document-text' : 'receipt'} />}
       trailing={voidedAt !== null && <Badge label={t('job.documents.void')} tone="danger" />}
@@ -54,7 +54,10 @@ function UnsharedEstimateRow({ job, revision }: { job: Job; revision: number }):
   return (
     <Row
       title={getDocumentTitle(t, { kind: 'estimate', documentNumber: job.estimateNumber })}
-      subtitle={joinDetails([revision > 1 && t('job.documents.revision', { revision }), t('job.documents.notSent')])}
+      subtitle={joinDetails([
+        revision > 1 && t('job.documents.revision', { revision }),
+        t('job.documents.notSent.estimate'),
+      ])}
       leading={<Tile icon="document-text-outline" />}
       isEmphasized
       hasChevron

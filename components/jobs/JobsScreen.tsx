@@ -27,7 +27,7 @@ function ActiveJobBadge(): ReactNode {
   if (allowance.activeJobLimit === null) return null;
   return (
     <Badge
-      label={t('jobs.activeCount', { activeCount, limit: allowance.activeJobLimit })}
+      label={t('jobs.activeCount', { count: activeCount, limit: allowance.activeJobLimit })}
       tone={canAddJob(allowance, activeCount) ? 'neutral' : 'warning'}
     />
   );

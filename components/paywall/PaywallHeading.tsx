@@ -16,7 +16,9 @@ export function PaywallHeading({ reason }: { reason: PaywallReason }): ReactNode
       <Text role="heading" size="display" weight="bold">
         {t(`pro.reasons.${reason}.title`)}
       </Text>
-      <Text color="textMuted">{t(`pro.reasons.${reason}.body`, { activeCount, limit: FREE_ACTIVE_JOB_LIMIT })}</Text>
+      <Text color="textMuted">
+        {t(`pro.reasons.${reason}.body`, { count: activeCount, limit: FREE_ACTIVE_JOB_LIMIT })}
+      </Text>
     </View>
   );
 }

@@ -36,7 +36,7 @@ export function SubscriptionCard(): ReactNode {
           </View>
         </View>
         <Text size="detail" color="textMuted">
-          {t(`pro.subscription.${status}.body`, { limit: FREE_ACTIVE_JOB_LIMIT })}
+          {t(`pro.subscription.${status}.body`, { count: FREE_ACTIVE_JOB_LIMIT })}
         </Text>
       </View>
       {period && <Row title={t('pro.plan')} value={t(`pro.periods.${period}`)} />}

@@ -17,8 +17,8 @@ export function ShareQuestionSheet(): ReactNode {
         number: question.documentNumber,
         jobTitle: question.jobTitle,
       })}
-      confirmLabel={t('preview.question.sent')}
-      cancelLabel={t('preview.question.notSent')}
+      confirmLabel={t(`preview.question.sent.${question.kind}`)}
+      cancelLabel={t(`preview.question.notSent.${question.kind}`)}
       onConfirm={() => void question.answer(true)}
       onCancel={() => void question.answer(false)}
     />

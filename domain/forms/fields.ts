@@ -52,7 +52,7 @@ export function parseInput<Output, Input>(schema: z.ZodType<Output, Input>, inpu
 export function createTextField(max: number): TextField<string> {
   return z.string().transform((rawText, context) => {
     const text = rawText.replace(/\r\n?/g, '\n').replace(CONTROL_CHARACTERS, '').trim();
-    return [...text].length > max ? rejectValue(context, createIssueMessage('tooLong', { max })) : text;
+    return [...text].length > max ? rejectValue(context, createIssueMessage('tooLong', { count: max })) : text;
   });
 }
 
@@ -109,7 +109,7 @@ export function createDecimalField(separator: DecimalSeparator, rules: DecimalRu
       if (countDecimals(value) > rules.maxDecimals)
         return rejectValue(context, createDecimalsMessage(rules.maxDecimals));
       if (value.replace('.', '').length <= MAX_DIGIT_COUNT) return value;
-      return rejectValue(context, createIssueMessage('tooManyDigits', { max: MAX_DIGIT_COUNT }));
+      return rejectValue(context, createIssueMessage('tooManyDigits', { count: MAX_DIGIT_COUNT }));
     }
     switch (result.reason) {
       case 'empty':

@@ -65,7 +65,7 @@ export function createJobSchema(separator: DecimalSeparator): z.ZodType<JobInput
       paymentTermsDays: createOptionalIntegerField(0, LIMITS.paymentTermsDays),
       lineItems: z
         .array(createLineItemSchema('.'))
-        .max(LIMITS.lineItemCount, createIssueMessage('tooManyLineItems', { max: LIMITS.lineItemCount })),
+        .max(LIMITS.lineItemCount, createIssueMessage('tooManyLineItems', { count: LIMITS.lineItemCount })),
     })
     .transform((job, context) => {
       const { total } = calculateTotals(job.lineItems, job.currency);

@@ -46,7 +46,7 @@ test('a new user signs in, then quotes, completes and invoices a job with the AP
 
   await tapButton(page, t('preview.share.estimate'));
   await expectSharedPdf(app, 'Estimate EST-0001 Harlow Bakery.pdf', ['Estimate', 'EST-0001', ...SHARED_TEXTS]);
-  await tapButton(page, t('preview.question.sent'));
+  await tapButton(page, t('preview.question.sent.estimate'));
   await tapButton(page, t('job.actions.complete'));
   await tapButton(page, t('job.complete.confirm'));
   await tapButton(page, t('preview.share.invoice'));
@@ -57,7 +57,7 @@ test('a new user signs in, then quotes, completes and invoices a job with the AP
     ...SHARED_TEXTS,
   ]);
 
-  await tapButton(page, t('preview.question.sent'));
+  await tapButton(page, t('preview.question.sent.invoice'));
   await tapButton(page, t('common.back'));
   await expect(page.getByRole('button', { name: 'Kitchen rewire' })).toContainText(t('jobs.badges.invoiceSent'));
 });
@@ -93,6 +93,6 @@ test('deleting a job never shows that it is missing', async ({ app, page, t }) =
     .getByRole('dialog', { name: t('job.delete.title') })
     .getByRole('button', { name: t('job.actions.delete') })
     .tap();
-  await expect(page.getByText(t('jobs.activeCount', { activeCount: 3, limit: 5 }))).toBeVisible();
+  await expect(page.getByText(t('jobs.activeCount', { count: 3, limit: 5 }))).toBeVisible();
   expect(await page.evaluate(() => window.hasShownMissing)).toBeUndefined();
 });

@@ -43,7 +43,7 @@ test('a new client, three lines, a shared estimate and a shared invoice take at 
   await tap(getButton('editor.preview'));
   await tap(getButton('preview.share.estimate'));
   expect((await app.readSharedFile()).name).toBe('Estimate EST-0001 Harlow Bakery.pdf');
-  await tap(getButton('preview.question.sent'));
+  await tap(getButton('preview.question.sent.estimate'));
   await tap(getButton('job.actions.complete'));
   await tap(getButton('job.complete.confirm'));
   await tap(getButton('preview.share.invoice'));

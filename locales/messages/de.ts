@@ -52,8 +52,11 @@ export const de: Catalog = {
     formatLocked:
       'Diese Vorlage gehört zu Siteslip Pro. Schließen Sie ein Abo ab oder wählen Sie eine kostenlose Vorlage.',
     invalidInput: 'Einige Angaben konnten nicht gespeichert werden. Prüfen Sie sie und versuchen Sie es erneut.',
-    jobLimitReached:
-      'Der Gratis-Tarif erlaubt %{limit} aktive Aufträge. Schließen Sie einen ab, stornieren Sie einen oder holen Sie sich Siteslip Pro.',
+    jobLimitReached: {
+      one: 'Der Gratis-Tarif erlaubt %{count} aktiven Auftrag. Schließen Sie einen ab, stornieren Sie einen oder holen Sie sich Siteslip Pro.',
+      other:
+        'Der Gratis-Tarif erlaubt %{count} aktive Aufträge. Schließen Sie einen ab, stornieren Sie einen oder holen Sie sich Siteslip Pro.',
+    },
     jobNotFound: 'Dieser Auftrag wurde gelöscht. Kehren Sie zu Ihren Aufträgen zurück.',
     lineItemRequired: 'Fügen Sie zuerst mindestens eine Position hinzu.',
     profileRequired: 'Legen Sie zuerst Ihr Firmenprofil an.',
@@ -62,7 +65,10 @@ export const de: Catalog = {
   },
   validation: {
     required: 'Füllen Sie dieses Feld aus.',
-    tooLong: 'Kürzen Sie den Text auf höchstens %{max} Zeichen.',
+    tooLong: {
+      one: 'Kürzen Sie den Text auf höchstens %{count} Zeichen.',
+      other: 'Kürzen Sie den Text auf höchstens %{count} Zeichen.',
+    },
     invalidEmail: 'Geben Sie eine E-Mail-Adresse wie name@example.com ein.',
     invalidCurrency: 'Wählen Sie eine Währung aus der Liste.',
     invalidCountry: 'Wählen Sie ein Land aus der Liste.',
@@ -77,11 +83,16 @@ export const de: Catalog = {
       one: 'Verwenden Sie höchstens %{count} Nachkommastelle.',
       other: 'Verwenden Sie höchstens %{count} Nachkommastellen.',
     },
-    tooManyDigits: 'Verwenden Sie höchstens %{max} Ziffern.',
+    tooManyDigits: {
+      one: 'Verwenden Sie höchstens %{count} Ziffer.',
+      other: 'Verwenden Sie höchstens %{count} Ziffern.',
+    },
     integerRange: 'Geben Sie eine ganze Zahl von %{min} bis %{max} ein.',
     percentRange: 'Geben Sie einen Prozentsatz von 0 bis 100 ein.',
-    tooManyLineItems:
-      'Ein Auftrag kann bis zu %{max} Positionen haben. Entfernen Sie eine oder teilen Sie den Auftrag auf.',
+    tooManyLineItems: {
+      one: 'Ein Auftrag kann bis zu %{count} Position haben. Entfernen Sie eine oder teilen Sie den Auftrag auf.',
+      other: 'Ein Auftrag kann bis zu %{count} Positionen haben. Entfernen Sie eine oder teilen Sie den Auftrag auf.',
+    },
     totalTooLarge: 'Der Gesamtbetrag ist zu hoch. Prüfen Sie Mengen und Preise.',
     depositTooLarge: 'Die Anzahlung darf den Gesamtbetrag nicht übersteigen.',
   },
@@ -356,7 +367,7 @@ export const de: Catalog = {
     },
   },
   jobs: {
-    activeCount: '%{activeCount}/%{limit} aktiv',
+    activeCount: { one: '%{count}/%{limit} aktiv', other: '%{count}/%{limit} aktiv' },
     newJob: 'Neuer Auftrag',
     searchPlaceholder: 'Auftrag, Kunde oder Nummer',
     filterLabel: 'Nach Status filtern',
@@ -418,8 +429,8 @@ export const de: Catalog = {
       unnumberedEstimate: 'Angebot',
       invoice: 'Rechnung %{number}',
       revision: 'Version %{revision}',
-      sentOn: 'Gesendet am %{date}',
-      notSent: 'Nicht gesendet',
+      sentOn: { estimate: 'Gesendet am %{date}', invoice: 'Gesendet am %{date}' },
+      notSent: { estimate: 'Nicht gesendet', invoice: 'Nicht gesendet' },
       issuedOn: 'Ausgestellt am %{date}',
       void: 'Storniert',
     },
@@ -497,6 +508,7 @@ export const de: Catalog = {
       supplied: 'Leistungsdatum',
       dayCount: { one: '%{count} Tag', other: '%{count} Tage' },
       onReceipt: 'Sofort',
+      title: 'Daten und Zahlungsziel',
     },
     terms: { title: 'Zahlungsziel', days: 'Zahlungsziel in Tagen', hint: '0 bis %{max} Tage ab Rechnungsdatum.' },
     notices: {
@@ -532,8 +544,8 @@ export const de: Catalog = {
         estimate: 'Wählen Sie „Gesendet“, wenn Angebot %{number} für „%{jobTitle}“ an Ihren Kunden ging.',
         invoice: 'Wählen Sie „Gesendet“, wenn Rechnung %{number} für „%{jobTitle}“ an Ihren Kunden ging.',
       },
-      sent: 'Gesendet',
-      notSent: 'Nicht gesendet',
+      sent: { estimate: 'Gesendet', invoice: 'Gesendet' },
+      notSent: { estimate: 'Nicht gesendet', invoice: 'Nicht gesendet' },
     },
   },
   pro: {
@@ -552,7 +564,10 @@ export const de: Catalog = {
     reasons: {
       jobLimit: {
         title: 'Platz für jeden Auftrag',
-        body: 'Sie haben %{activeCount} von %{limit} aktiven Aufträgen. Mit Siteslip Pro entfällt das Limit.',
+        body: {
+          one: 'Sie haben %{count} von %{limit} aktiven Aufträgen. Mit Siteslip Pro entfällt das Limit.',
+          other: 'Sie haben %{count} von %{limit} aktiven Aufträgen. Mit Siteslip Pro entfällt das Limit.',
+        },
       },
       format: { title: 'Alle Vorlagen', body: 'Diese und alle anderen Vorlagen gibt es mit Siteslip Pro.' },
       clients: {
@@ -623,7 +638,13 @@ export const de: Catalog = {
     subscription: {
       title: 'Abo',
       freePlan: 'Gratis-Tarif',
-      free: { badge: 'Ihr Tarif', body: 'Bis zu %{limit} aktive Aufträge, mit vollwertigen Angeboten und Rechnungen.' },
+      free: {
+        badge: 'Ihr Tarif',
+        body: {
+          one: 'Bis zu %{count} aktiver Auftrag, mit vollwertigen Angeboten und Rechnungen.',
+          other: 'Bis zu %{count} aktive Aufträge, mit vollwertigen Angeboten und Rechnungen.',
+        },
+      },
       active: { badge: 'Aktiv', body: 'Alle Funktionen sind freigeschaltet, auch offline.' },
       unconfirmed: {
         badge: 'Nicht bestätigt',
@@ -707,7 +728,7 @@ export const de: Catalog = {
     revenuePaid: 'Bezahlter Umsatz',
     paid: 'Bezahlt',
     outstanding: 'Offen',
-    outstandingHint: 'Zeigt Ihre unbezahlten Aufträge',
+    outstandingHint: 'Zeigt die unbezahlten Rechnungen dieses Zeitraums',
     jobsCompleted: 'Abgeschlossene Aufträge',
     monthByMonth: 'Nach Monaten',
     monthDescription: '%{month}: %{invoiced} abgerechnet, %{paid} bezahlt, %{outstanding} offen',
@@ -726,6 +747,13 @@ export const de: Catalog = {
       body: 'Was abgerechnet, bezahlt und noch offen ist – nach Monat, Quartal oder Jahr.',
       expiredBody: 'Siteslip Pro ist nicht aktiv. Ihre Zahlen bleiben gespeichert und sind mit Pro wieder da.',
     },
+    unpaid: {
+      body: 'Der offene Betrag jeder Rechnung aus diesem Zeitraum.',
+      none: 'Aus diesem Zeitraum ist keine Rechnung offen.',
+      showAll: 'Alle unbezahlten Aufträge',
+      showMore: 'Mehr anzeigen',
+    },
+    chart: 'Umsatz nach Monat',
   },
   signature: {
     title: 'Unterschrift & Stempel',
@@ -838,7 +866,11 @@ export const de: Catalog = {
     copies: {
       title: 'Am %{date} ersetzte Daten',
       jobs: { one: '%{count} Auftrag', other: '%{count} Aufträge' },
-      hint: 'Jede Wiederherstellung behält eine Kopie der ersetzten Daten. Tippen Sie auf eine, um sie zurückzuholen. Die letzten %{limit} bleiben erhalten.',
+      hint: {
+        one: 'Jede Wiederherstellung behält eine Kopie der ersetzten Daten. Tippen Sie auf eine, um sie zurückzuholen. Nur %{count} bleibt erhalten.',
+        other:
+          'Jede Wiederherstellung behält eine Kopie der ersetzten Daten. Tippen Sie auf eine, um sie zurückzuholen. Die letzten %{count} bleiben erhalten.',
+      },
     },
     refusals: {
       title: 'Diese Datei lässt sich nicht wiederherstellen',

@@ -50,16 +50,19 @@ export const en = {
     documentNotFound: 'This document no longer exists. Open the job to see its documents.',
     formatLocked: 'This format is part of Siteslip Pro. Subscribe, or choose a free format.',
     invalidInput: 'Some details could not be saved. Check them and try again.',
-    jobLimitReached: 'The free plan allows %{limit} active jobs. Complete or cancel one, or get Siteslip Pro.',
+    jobLimitReached: {
+      one: 'The free plan allows %{count} active job. Complete or cancel one, or get Siteslip Pro.',
+      other: 'The free plan allows %{count} active jobs. Complete or cancel one, or get Siteslip Pro.',
+    },
     jobNotFound: 'This job was deleted. Go back to your jobs.',
     lineItemRequired: 'Add at least one line item first.',
     profileRequired: 'Set up your business profile first.',
     taxNumberRequired: 'This format needs your tax number. Add it to your business profile.',
     unsavedChanges: 'There are unsaved changes. Tap Edit to save or discard them first.',
-  } satisfies Record<RuleErrorCode, string>,
+  } satisfies Record<RuleErrorCode, unknown>,
   validation: {
     required: 'Fill in this field.',
-    tooLong: 'Shorten this to %{max} characters or fewer.',
+    tooLong: { one: 'Shorten this to %{count} character.', other: 'Shorten this to %{count} characters or fewer.' },
     invalidEmail: 'Enter an email address like name@example.com.',
     invalidCurrency: 'Choose a currency from the list.',
     invalidCountry: 'Choose a country from the list.',
@@ -71,10 +74,13 @@ export const en = {
     notPositive: 'Enter a number greater than 0.',
     noDecimals: 'Enter a whole amount. This currency has no decimals.',
     tooManyDecimals: { one: 'Use at most %{count} decimal place.', other: 'Use at most %{count} decimal places.' },
-    tooManyDigits: 'Use at most %{max} digits.',
+    tooManyDigits: { one: 'Use at most %{count} digit.', other: 'Use at most %{count} digits.' },
     integerRange: 'Enter a whole number from %{min} to %{max}.',
     percentRange: 'Enter a percentage from 0 to 100.',
-    tooManyLineItems: 'A job can have up to %{max} items. Remove one, or split the job in two.',
+    tooManyLineItems: {
+      one: 'A job can have up to %{count} item. Remove one, or split the job in two.',
+      other: 'A job can have up to %{count} items. Remove one, or split the job in two.',
+    },
     totalTooLarge: 'The total is too large. Check the quantities and prices.',
     depositTooLarge: 'Enter a deposit no larger than the total.',
   } satisfies Record<IssueKey, unknown>,
@@ -344,7 +350,7 @@ export const en = {
     },
   },
   jobs: {
-    activeCount: '%{activeCount}/%{limit} active',
+    activeCount: { one: '%{count}/%{limit} active', other: '%{count}/%{limit} active' },
     newJob: 'New job',
     searchPlaceholder: 'Search jobs, clients, numbers',
     filterLabel: 'Filter by status',
@@ -408,8 +414,8 @@ export const en = {
       unnumberedEstimate: 'Estimate',
       invoice: 'Invoice %{number}',
       revision: 'Revision %{revision}',
-      sentOn: 'Sent %{date}',
-      notSent: 'Not sent',
+      sentOn: { estimate: 'Sent %{date}', invoice: 'Sent %{date}' },
+      notSent: { estimate: 'Not sent', invoice: 'Not sent' },
       issuedOn: 'Issued %{date}',
       void: 'Void',
     },
@@ -491,6 +497,7 @@ export const en = {
       supplied: 'Work completed',
       dayCount: { one: '%{count} day', other: '%{count} days' },
       onReceipt: 'On receipt',
+      title: 'Dates and terms',
     },
     terms: { title: 'Payment terms', days: 'Days to pay', hint: 'From 0 to %{max} days after the issue date.' },
     notices: {
@@ -525,8 +532,8 @@ export const en = {
         estimate: 'Choose Sent if estimate %{number} for “%{jobTitle}” went to your client.',
         invoice: 'Choose Sent if invoice %{number} for “%{jobTitle}” went to your client.',
       },
-      sent: 'Sent',
-      notSent: 'Not sent',
+      sent: { estimate: 'Sent', invoice: 'Sent' },
+      notSent: { estimate: 'Not sent', invoice: 'Not sent' },
     },
   },
   pro: {
@@ -545,7 +552,10 @@ export const en = {
     reasons: {
       jobLimit: {
         title: 'Room for every job',
-        body: 'You have %{activeCount} of %{limit} active jobs. Siteslip Pro lifts the limit.',
+        body: {
+          one: 'You have %{count} of %{limit} active jobs. Siteslip Pro lifts the limit.',
+          other: 'You have %{count} of %{limit} active jobs. Siteslip Pro lifts the limit.',
+        },
       },
       format: { title: 'Every format', body: 'That format comes with Siteslip Pro, along with all the others.' },
       clients: { title: 'Type a client once', body: 'Siteslip Pro keeps your clients ready for the next job.' },
@@ -599,7 +609,13 @@ export const en = {
     subscription: {
       title: 'Subscription',
       freePlan: 'Free plan',
-      free: { badge: 'Current plan', body: 'Up to %{limit} active jobs, with full estimates and invoices.' },
+      free: {
+        badge: 'Current plan',
+        body: {
+          one: 'Up to %{count} active job, with full estimates and invoices.',
+          other: 'Up to %{count} active jobs, with full estimates and invoices.',
+        },
+      },
       active: { badge: 'Active', body: 'Every feature is unlocked, also while you are offline.' },
       unconfirmed: {
         badge: 'Not confirmed',
@@ -679,7 +695,7 @@ export const en = {
     revenuePaid: 'Revenue paid',
     paid: 'Paid',
     outstanding: 'Outstanding',
-    outstandingHint: 'Shows your unpaid jobs',
+    outstandingHint: 'Shows the unpaid invoices of this period',
     jobsCompleted: 'Jobs completed',
     monthByMonth: 'Month by month',
     monthDescription: '%{month}: %{invoiced} invoiced, %{paid} paid, %{outstanding} outstanding',
@@ -698,6 +714,13 @@ export const en = {
       body: 'What you invoiced, what was paid and what is still owed, by month, quarter or year.',
       expiredBody: 'Siteslip Pro is not active. Your figures are kept, and come back with Pro.',
     },
+    unpaid: {
+      body: 'The balance due on each invoice issued in this period.',
+      none: 'No invoice from this period is unpaid.',
+      showAll: 'Show all unpaid jobs',
+      showMore: 'Show more',
+    },
+    chart: 'Revenue by month',
   },
   signature: {
     title: 'Signature & stamp',
@@ -808,7 +831,10 @@ export const en = {
     copies: {
       title: 'Data replaced on %{date}',
       jobs: { one: '%{count} job', other: '%{count} jobs' },
-      hint: 'Each restore keeps a copy of what it replaced. Tap one to bring it back. The last %{limit} are kept.',
+      hint: {
+        one: 'Each restore keeps a copy of what it replaced. Tap one to bring it back. Only %{count} is kept.',
+        other: 'Each restore keeps a copy of what it replaced. Tap one to bring it back. The last %{count} are kept.',
+      },
     },
     refusals: {
       title: 'This file cannot be restored',

@@ -49,8 +49,10 @@ export const es: Catalog = {
     documentNotFound: 'Este documento ya no existe. Abre el trabajo para ver sus documentos.',
     formatLocked: 'Esta plantilla es parte de Siteslip Pro. Suscríbete o elige una gratuita.',
     invalidInput: 'Algunos datos no se han podido guardar. Revísalos e inténtalo de nuevo.',
-    jobLimitReached:
-      'El plan gratuito permite %{limit} trabajos activos. Termina o cancela uno, o pásate a Siteslip Pro.',
+    jobLimitReached: {
+      one: 'El plan gratuito permite %{count} trabajo activo. Termina o cancela uno, o pásate a Siteslip Pro.',
+      other: 'El plan gratuito permite %{count} trabajos activos. Termina o cancela uno, o pásate a Siteslip Pro.',
+    },
     jobNotFound: 'Este trabajo se ha eliminado. Vuelve a tus trabajos.',
     lineItemRequired: 'Añade primero al menos un concepto.',
     profileRequired: 'Completa primero el perfil del negocio.',
@@ -59,7 +61,7 @@ export const es: Catalog = {
   },
   validation: {
     required: 'Rellena este campo.',
-    tooLong: 'Usa como máximo %{max} caracteres.',
+    tooLong: { one: 'Usa como máximo %{count} carácter.', other: 'Usa como máximo %{count} caracteres.' },
     invalidEmail: 'Escribe un correo como nombre@example.com.',
     invalidCurrency: 'Elige una moneda de la lista.',
     invalidCountry: 'Elige un país de la lista.',
@@ -71,10 +73,13 @@ export const es: Catalog = {
     notPositive: 'Escribe un número mayor que 0.',
     noDecimals: 'Escribe un importe entero. Esta moneda no tiene decimales.',
     tooManyDecimals: { one: 'Usa como máximo %{count} decimal.', other: 'Usa como máximo %{count} decimales.' },
-    tooManyDigits: 'Usa como máximo %{max} cifras.',
+    tooManyDigits: { one: 'Usa como máximo %{count} cifra.', other: 'Usa como máximo %{count} cifras.' },
     integerRange: 'Escribe un número entero entre %{min} y %{max}.',
     percentRange: 'Escribe un porcentaje entre 0 y 100.',
-    tooManyLineItems: 'Un trabajo admite hasta %{max} conceptos. Quita uno o divide el trabajo en dos.',
+    tooManyLineItems: {
+      one: 'Un trabajo admite hasta %{count} concepto. Quita uno o divide el trabajo en dos.',
+      other: 'Un trabajo admite hasta %{count} conceptos. Quita uno o divide el trabajo en dos.',
+    },
     totalTooLarge: 'El total es demasiado alto. Revisa las cantidades y los precios.',
     depositTooLarge: 'El anticipo no puede superar el total.',
   },
@@ -339,7 +344,7 @@ export const es: Catalog = {
     },
   },
   jobs: {
-    activeCount: '%{activeCount}/%{limit} activos',
+    activeCount: { one: '%{count}/%{limit} activo', other: '%{count}/%{limit} activos' },
     newJob: 'Nuevo trabajo',
     searchPlaceholder: 'Trabajo, cliente o número',
     filterLabel: 'Filtrar por estado',
@@ -400,8 +405,8 @@ export const es: Catalog = {
       unnumberedEstimate: 'Presupuesto',
       invoice: 'Factura %{number}',
       revision: 'Revisión %{revision}',
-      sentOn: 'Se envió el %{date}',
-      notSent: 'Sin enviar',
+      sentOn: { estimate: 'Enviado el %{date}', invoice: 'Enviada el %{date}' },
+      notSent: { estimate: 'No enviado', invoice: 'No enviada' },
       issuedOn: 'Emitida el %{date}',
       void: 'Anulada',
     },
@@ -479,6 +484,7 @@ export const es: Catalog = {
       supplied: 'Fecha de operación',
       dayCount: { one: '%{count} día', other: '%{count} días' },
       onReceipt: 'Al contado',
+      title: 'Fechas y plazo',
     },
     terms: { title: 'Plazo de pago', days: 'Días para pagar', hint: 'De 0 a %{max} días desde la fecha de emisión.' },
     notices: {
@@ -511,10 +517,10 @@ export const es: Catalog = {
       title: '¿Has enviado el documento?',
       body: {
         estimate: 'Elige «Enviado» si has enviado a tu cliente el presupuesto %{number} de «%{jobTitle}».',
-        invoice: 'Elige «Enviado» si has enviado a tu cliente la factura %{number} de «%{jobTitle}».',
+        invoice: 'Elige «Enviada» si has enviado a tu cliente la factura %{number} de «%{jobTitle}».',
       },
-      sent: 'Enviado',
-      notSent: 'Sin enviar',
+      sent: { estimate: 'Enviado', invoice: 'Enviada' },
+      notSent: { estimate: 'No enviado', invoice: 'No enviada' },
     },
   },
   pro: {
@@ -533,7 +539,10 @@ export const es: Catalog = {
     reasons: {
       jobLimit: {
         title: 'Sitio para todos tus trabajos',
-        body: 'Tienes %{activeCount} de %{limit} trabajos activos. Siteslip Pro quita el límite.',
+        body: {
+          one: 'Tienes %{count} de %{limit} trabajos activos. Siteslip Pro quita el límite.',
+          other: 'Tienes %{count} de %{limit} trabajos activos. Siteslip Pro quita el límite.',
+        },
       },
       format: {
         title: 'Todas las plantillas',
@@ -606,7 +615,13 @@ export const es: Catalog = {
     subscription: {
       title: 'Suscripción',
       freePlan: 'Plan gratuito',
-      free: { badge: 'Plan actual', body: 'Hasta %{limit} trabajos activos, con presupuestos y facturas completos.' },
+      free: {
+        badge: 'Plan actual',
+        body: {
+          one: 'Hasta %{count} trabajo activo, con presupuestos y facturas completos.',
+          other: 'Hasta %{count} trabajos activos, con presupuestos y facturas completos.',
+        },
+      },
       active: { badge: 'Activo', body: 'Todas las funciones están desbloqueadas, también sin conexión.' },
       unconfirmed: {
         badge: 'Sin confirmar',
@@ -689,7 +704,7 @@ export const es: Catalog = {
     revenuePaid: 'Total cobrado',
     paid: 'Cobrado',
     outstanding: 'Por cobrar',
-    outstandingHint: 'Muestra tus trabajos sin cobrar',
+    outstandingHint: 'Muestra las facturas sin cobrar de este periodo',
     jobsCompleted: 'Trabajos terminados',
     monthByMonth: 'Mes a mes',
     monthDescription: '%{month}: facturado %{invoiced}, cobrado %{paid}, por cobrar %{outstanding}',
@@ -708,6 +723,13 @@ export const es: Catalog = {
       body: 'Lo facturado, lo cobrado y lo que aún te deben, por mes, trimestre o año.',
       expiredBody: 'Siteslip Pro no está activo. Tus cifras siguen guardadas y las recuperas con Pro.',
     },
+    unpaid: {
+      body: 'El saldo pendiente de cada factura emitida en este periodo.',
+      none: 'No hay facturas sin cobrar de este periodo.',
+      showAll: 'Ver todos los trabajos sin cobrar',
+      showMore: 'Ver más',
+    },
+    chart: 'Ingresos por mes',
   },
   signature: {
     title: 'Firma y sello',
@@ -819,7 +841,11 @@ export const es: Catalog = {
     copies: {
       title: 'Datos sustituidos el %{date}',
       jobs: { one: '%{count} trabajo', other: '%{count} trabajos' },
-      hint: 'Cada restauración guarda una copia de lo que sustituye. Toca una para recuperarla. Se conservan las %{limit} últimas.',
+      hint: {
+        one: 'Cada restauración guarda una copia de lo que sustituye. Toca una para recuperarla. Solo se conserva %{count}.',
+        other:
+          'Cada restauración guarda una copia de lo que sustituye. Toca una para recuperarla. Se conservan las %{count} últimas.',
+      },
     },
     refusals: {
       title: 'Este archivo no se puede restaurar',

@@ -50,8 +50,11 @@ export const fr: Catalog = {
     documentNotFound: 'Ce document n’existe plus. Ouvrez le chantier pour voir ses documents.',
     formatLocked: 'Ce modèle fait partie de Siteslip Pro. Abonnez-vous ou choisissez un modèle gratuit.',
     invalidInput: 'Certaines informations n’ont pas pu être enregistrées. Vérifiez-les et réessayez.',
-    jobLimitReached:
-      'La formule gratuite permet %{limit} chantiers actifs. Terminez-en un, annulez-en un ou passez à Siteslip Pro.',
+    jobLimitReached: {
+      one: 'La formule gratuite permet %{count} chantier actif. Terminez-en un, annulez-en un ou passez à Siteslip Pro.',
+      other:
+        'La formule gratuite permet %{count} chantiers actifs. Terminez-en un, annulez-en un ou passez à Siteslip Pro.',
+    },
     jobNotFound: 'Ce chantier a été supprimé. Revenez à vos chantiers.',
     lineItemRequired: 'Ajoutez d’abord au moins une ligne.',
     profileRequired: 'Remplissez d’abord votre profil d’entreprise.',
@@ -61,7 +64,7 @@ export const fr: Catalog = {
   },
   validation: {
     required: 'Remplissez ce champ.',
-    tooLong: 'Ne dépassez pas %{max} caractères.',
+    tooLong: { one: 'Ne dépassez pas %{count} caractère.', other: 'Ne dépassez pas %{count} caractères.' },
     invalidEmail: 'Saisissez une adresse e-mail du type nom@example.com.',
     invalidCurrency: 'Choisissez une devise dans la liste.',
     invalidCountry: 'Choisissez un pays dans la liste.',
@@ -73,10 +76,13 @@ export const fr: Catalog = {
     notPositive: 'Saisissez un nombre supérieur à 0.',
     noDecimals: 'Saisissez un montant entier. Cette devise n’a pas de décimales.',
     tooManyDecimals: { one: 'Ne dépassez pas %{count} décimale.', other: 'Ne dépassez pas %{count} décimales.' },
-    tooManyDigits: 'Ne dépassez pas %{max} chiffres.',
+    tooManyDigits: { one: 'Ne dépassez pas %{count} chiffre.', other: 'Ne dépassez pas %{count} chiffres.' },
     integerRange: 'Saisissez un nombre entier entre %{min} et %{max}.',
     percentRange: 'Saisissez un pourcentage entre 0 et 100.',
-    tooManyLineItems: 'Un chantier peut compter jusqu’à %{max} lignes. Retirez-en une ou scindez le chantier en deux.',
+    tooManyLineItems: {
+      one: 'Un chantier peut compter jusqu’à %{count} ligne. Retirez-en une ou scindez le chantier en deux.',
+      other: 'Un chantier peut compter jusqu’à %{count} lignes. Retirez-en une ou scindez le chantier en deux.',
+    },
     totalTooLarge: 'Le total est trop élevé. Vérifiez les quantités et les prix.',
     depositTooLarge: 'L’acompte ne peut pas dépasser le total.',
   },
@@ -346,7 +352,7 @@ export const fr: Catalog = {
     },
   },
   jobs: {
-    activeCount: '%{activeCount}/%{limit} actifs',
+    activeCount: { one: '%{count}/%{limit} actif', other: '%{count}/%{limit} actifs' },
     newJob: 'Nouveau chantier',
     searchPlaceholder: 'Chantier, client ou numéro',
     filterLabel: 'Filtrer par statut',
@@ -407,8 +413,8 @@ export const fr: Catalog = {
       unnumberedEstimate: 'Devis',
       invoice: 'Facture %{number}',
       revision: 'Révision %{revision}',
-      sentOn: 'Envoi le %{date}',
-      notSent: 'Pas d’envoi',
+      sentOn: { estimate: 'Envoyé le %{date}', invoice: 'Envoyée le %{date}' },
+      notSent: { estimate: 'Non envoyé', invoice: 'Non envoyée' },
       issuedOn: 'Émise le %{date}',
       void: 'Annulée',
     },
@@ -485,6 +491,7 @@ export const fr: Catalog = {
       supplied: 'Date de prestation',
       dayCount: { one: '%{count} jour', other: '%{count} jours' },
       onReceipt: 'À réception',
+      title: 'Dates et délai',
     },
     terms: {
       title: 'Délai de paiement',
@@ -522,11 +529,13 @@ export const fr: Catalog = {
     question: {
       title: 'Avez-vous envoyé le document ?',
       body: {
-        estimate: 'Choisissez « Envoyé » si le devis %{number} pour « %{jobTitle} » est parti chez votre client.',
-        invoice: 'Choisissez « Envoyé » si la facture %{number} pour « %{jobTitle} » est partie chez votre client.',
+        estimate:
+          'Choisissez «\u00a0Envoyé\u00a0» si le devis %{number} pour «\u00a0%{jobTitle}\u00a0» est parti chez votre client.',
+        invoice:
+          'Choisissez «\u00a0Envoyée\u00a0» si la facture %{number} pour «\u00a0%{jobTitle}\u00a0» est partie chez votre client.',
       },
-      sent: 'Envoyé',
-      notSent: 'Pas envoyé',
+      sent: { estimate: 'Envoyé', invoice: 'Envoyée' },
+      notSent: { estimate: 'Pas envoyé', invoice: 'Pas envoyée' },
     },
   },
   pro: {
@@ -545,7 +554,10 @@ export const fr: Catalog = {
     reasons: {
       jobLimit: {
         title: 'De la place pour tous vos chantiers',
-        body: 'Chantiers actifs : %{activeCount} sur %{limit}. Siteslip Pro lève la limite.',
+        body: {
+          one: 'Vous avez %{count} chantier actif sur %{limit}. Siteslip Pro lève la limite.',
+          other: 'Vous avez %{count} chantiers actifs sur %{limit}. Siteslip Pro lève la limite.',
+        },
       },
       format: { title: 'Tous les modèles', body: 'Ce modèle est inclus dans Siteslip Pro, comme tous les autres.' },
       clients: {
@@ -615,7 +627,13 @@ export const fr: Catalog = {
     subscription: {
       title: 'Abonnement',
       freePlan: 'Formule gratuite',
-      free: { badge: 'Actuelle', body: 'Jusqu’à %{limit} chantiers actifs, avec devis et factures complets.' },
+      free: {
+        badge: 'Actuelle',
+        body: {
+          one: 'Jusqu’à %{count} chantier actif, avec devis et factures complets.',
+          other: 'Jusqu’à %{count} chantiers actifs, avec devis et factures complets.',
+        },
+      },
       active: { badge: 'Actif', body: 'Toutes les fonctions sont débloquées, même hors ligne.' },
       unconfirmed: {
         badge: 'Non confirmé',
@@ -698,7 +716,7 @@ export const fr: Catalog = {
     revenuePaid: 'CA encaissé',
     paid: 'Encaissé',
     outstanding: 'À encaisser',
-    outstandingHint: 'Affiche vos chantiers non payés',
+    outstandingHint: 'Affiche les factures non payées de cette période',
     jobsCompleted: 'Chantiers terminés',
     monthByMonth: 'Mois par mois',
     monthDescription: '%{month} : facturé %{invoiced}, encaissé %{paid}, à encaisser %{outstanding}',
@@ -717,6 +735,13 @@ export const fr: Catalog = {
       body: 'Ce qui est facturé, encaissé et encore dû, par mois, trimestre ou année.',
       expiredBody: 'Siteslip Pro n’est pas actif. Vos chiffres sont conservés et vous les retrouverez avec Pro.',
     },
+    unpaid: {
+      body: 'Le reste à payer de chaque facture émise sur cette période.',
+      none: 'Aucune facture de cette période n’est impayée.',
+      showAll: 'Voir tous les chantiers non payés',
+      showMore: 'Afficher plus',
+    },
+    chart: 'Chiffre d’affaires par mois',
   },
   signature: {
     title: 'Signature et cachet',
@@ -828,7 +853,11 @@ export const fr: Catalog = {
     copies: {
       title: 'Données remplacées le %{date}',
       jobs: { one: '%{count} chantier', other: '%{count} chantiers' },
-      hint: 'Chaque restauration garde une copie des données remplacées. Touchez-en une pour la rétablir. Les %{limit} dernières sont conservées.',
+      hint: {
+        one: 'Chaque restauration garde une copie des données remplacées. Touchez-en une pour la rétablir. %{count} seule est conservée.',
+        other:
+          'Chaque restauration garde une copie des données remplacées. Touchez-en une pour la rétablir. Les %{count} dernières sont conservées.',
+      },
     },
     refusals: {
       title: 'Impossible de restaurer ce fichier',

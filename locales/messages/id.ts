@@ -49,8 +49,10 @@ export const id: Catalog = {
     documentNotFound: 'Dokumen ini sudah tidak ada. Buka pekerjaan untuk melihat dokumennya.',
     formatLocked: 'Format ini khusus Siteslip Pro. Berlangganan, atau pilih format gratis.',
     invalidInput: 'Sebagian data gagal disimpan. Periksa, lalu coba lagi.',
-    jobLimitReached:
-      'Paket gratis dibatasi %{limit} pekerjaan aktif. Selesaikan atau batalkan salah satu, atau dapatkan Siteslip Pro.',
+    jobLimitReached: {
+      other:
+        'Paket gratis dibatasi %{count} pekerjaan aktif. Selesaikan atau batalkan salah satu, atau dapatkan Siteslip Pro.',
+    },
     jobNotFound: 'Pekerjaan ini sudah dihapus. Kembali ke daftar pekerjaan.',
     lineItemRequired: 'Tambahkan minimal satu item dulu.',
     profileRequired: 'Isi profil usaha Anda dulu.',
@@ -59,7 +61,7 @@ export const id: Catalog = {
   },
   validation: {
     required: 'Isi kolom ini.',
-    tooLong: 'Gunakan maksimal %{max} karakter.',
+    tooLong: { other: 'Gunakan maksimal %{count} karakter.' },
     invalidEmail: 'Masukkan alamat email seperti nama@example.com.',
     invalidCurrency: 'Pilih mata uang dari daftar.',
     invalidCountry: 'Pilih negara dari daftar.',
@@ -71,10 +73,12 @@ export const id: Catalog = {
     notPositive: 'Masukkan angka lebih dari 0.',
     noDecimals: 'Masukkan jumlah bulat. Mata uang ini tidak memakai desimal.',
     tooManyDecimals: { other: 'Gunakan maksimal %{count} angka desimal.' },
-    tooManyDigits: 'Gunakan maksimal %{max} digit.',
+    tooManyDigits: { other: 'Gunakan maksimal %{count} digit.' },
     integerRange: 'Masukkan bilangan bulat dari %{min} sampai %{max}.',
     percentRange: 'Masukkan persentase dari 0 sampai 100.',
-    tooManyLineItems: 'Satu pekerjaan maksimal berisi %{max} item. Hapus satu, atau bagi pekerjaan menjadi dua.',
+    tooManyLineItems: {
+      other: 'Satu pekerjaan maksimal berisi %{count} item. Hapus satu, atau bagi pekerjaan menjadi dua.',
+    },
     totalTooLarge: 'Total terlalu besar. Periksa kuantitas dan harga.',
     depositTooLarge: 'Uang muka tidak boleh melebihi total.',
   },
@@ -332,7 +336,7 @@ export const id: Catalog = {
     },
   },
   jobs: {
-    activeCount: '%{activeCount}/%{limit} aktif',
+    activeCount: { other: '%{count}/%{limit} aktif' },
     newJob: 'Pekerjaan baru',
     searchPlaceholder: 'Cari pekerjaan, klien, nomor',
     filterLabel: 'Filter menurut status',
@@ -393,8 +397,8 @@ export const id: Catalog = {
       unnumberedEstimate: 'Penawaran',
       invoice: 'Faktur %{number}',
       revision: 'Revisi %{revision}',
-      sentOn: 'Dikirim %{date}',
-      notSent: 'Belum dikirim',
+      sentOn: { estimate: 'Dikirim %{date}', invoice: 'Dikirim %{date}' },
+      notSent: { estimate: 'Belum dikirim', invoice: 'Belum dikirim' },
       issuedOn: 'Terbit %{date}',
       void: 'Batal',
     },
@@ -471,6 +475,7 @@ export const id: Catalog = {
       supplied: 'Tanggal selesai',
       dayCount: { other: '%{count} hari' },
       onReceipt: 'Saat diterima',
+      title: 'Tanggal dan tempo',
     },
     terms: {
       title: 'Tempo pembayaran',
@@ -509,8 +514,8 @@ export const id: Catalog = {
         estimate: 'Pilih “Sudah dikirim” jika penawaran %{number} untuk “%{jobTitle}” sudah Anda kirim ke klien.',
         invoice: 'Pilih “Sudah dikirim” jika faktur %{number} untuk “%{jobTitle}” sudah Anda kirim ke klien.',
       },
-      sent: 'Sudah dikirim',
-      notSent: 'Belum dikirim',
+      sent: { estimate: 'Sudah dikirim', invoice: 'Sudah dikirim' },
+      notSent: { estimate: 'Belum dikirim', invoice: 'Belum dikirim' },
     },
   },
   pro: {
@@ -529,7 +534,7 @@ export const id: Catalog = {
     reasons: {
       jobLimit: {
         title: 'Muat semua pekerjaan',
-        body: 'Anda punya %{activeCount} dari %{limit} pekerjaan aktif. Siteslip Pro menghapus batasnya.',
+        body: { other: 'Anda punya %{count} dari %{limit} pekerjaan aktif. Siteslip Pro menghapus batasnya.' },
       },
       format: { title: 'Semua format', body: 'Format itu dan semua format lain tersedia di Siteslip Pro.' },
       clients: {
@@ -595,7 +600,10 @@ export const id: Catalog = {
     subscription: {
       title: 'Langganan',
       freePlan: 'Paket gratis',
-      free: { badge: 'Paket saat ini', body: 'Hingga %{limit} pekerjaan aktif, dengan penawaran dan faktur lengkap.' },
+      free: {
+        badge: 'Paket saat ini',
+        body: { other: 'Hingga %{count} pekerjaan aktif, dengan penawaran dan faktur lengkap.' },
+      },
       active: { badge: 'Aktif', body: 'Semua fitur terbuka, juga saat offline.' },
       unconfirmed: {
         badge: 'Belum dikonfirmasi',
@@ -673,7 +681,7 @@ export const id: Catalog = {
     revenuePaid: 'Pendapatan diterima',
     paid: 'Lunas',
     outstanding: 'Piutang',
-    outstandingHint: 'Menampilkan pekerjaan yang belum lunas',
+    outstandingHint: 'Menampilkan faktur periode ini yang belum lunas',
     jobsCompleted: 'Pekerjaan selesai',
     monthByMonth: 'Per bulan',
     monthDescription: '%{month}: ditagih %{invoiced}, lunas %{paid}, piutang %{outstanding}',
@@ -689,6 +697,13 @@ export const id: Catalog = {
       body: 'Tagihan, pembayaran, dan piutang per bulan, kuartal, atau tahun.',
       expiredBody: 'Siteslip Pro tidak aktif. Data Anda tetap tersimpan dan kembali dengan Pro.',
     },
+    unpaid: {
+      body: 'Sisa tagihan setiap faktur yang terbit pada periode ini.',
+      none: 'Tidak ada faktur periode ini yang belum lunas.',
+      showAll: 'Lihat semua pekerjaan belum lunas',
+      showMore: 'Lihat lainnya',
+    },
+    chart: 'Pendapatan per bulan',
   },
   signature: {
     title: 'Tanda tangan & stempel',
@@ -796,7 +811,10 @@ export const id: Catalog = {
     copies: {
       title: 'Data yang diganti pada %{date}',
       jobs: { other: '%{count} pekerjaan' },
-      hint: 'Setiap pemulihan menyimpan salinan data yang diganti. Ketuk salah satu untuk mengembalikannya. Hanya %{limit} salinan terakhir yang disimpan.',
+      hint: {
+        other:
+          'Setiap pemulihan menyimpan salinan data yang diganti. Ketuk salah satu untuk mengembalikannya. Hanya %{count} salinan terakhir yang disimpan.',
+      },
     },
     refusals: {
       title: 'File ini tidak bisa dipulihkan',

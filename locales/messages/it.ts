@@ -49,8 +49,11 @@ export const it: Catalog = {
     documentNotFound: 'Questo documento non esiste più. Apri il lavoro per vederne i documenti.',
     formatLocked: 'Questo modello fa parte di Siteslip Pro. Abbonati o scegli un modello gratuito.',
     invalidInput: 'Impossibile salvare alcuni dati. Controllali e riprova.',
-    jobLimitReached:
-      'Il piano gratuito consente %{limit} lavori attivi. Completane o annullane uno, oppure passa a Siteslip Pro.',
+    jobLimitReached: {
+      one: 'Il piano gratuito consente %{count} lavoro attivo. Completane o annullane uno, oppure passa a Siteslip Pro.',
+      other:
+        'Il piano gratuito consente %{count} lavori attivi. Completane o annullane uno, oppure passa a Siteslip Pro.',
+    },
     jobNotFound: 'Questo lavoro è stato eliminato. Torna ai tuoi lavori.',
     lineItemRequired: 'Aggiungi prima almeno una voce.',
     profileRequired: 'Compila prima il profilo aziendale.',
@@ -59,7 +62,7 @@ export const it: Catalog = {
   },
   validation: {
     required: 'Compila questo campo.',
-    tooLong: 'Usa al massimo %{max} caratteri.',
+    tooLong: { one: 'Usa al massimo %{count} carattere.', other: 'Usa al massimo %{count} caratteri.' },
     invalidEmail: 'Inserisci un indirizzo email come nome@example.com.',
     invalidCurrency: 'Scegli una valuta dall’elenco.',
     invalidCountry: 'Scegli un paese dall’elenco.',
@@ -71,10 +74,13 @@ export const it: Catalog = {
     notPositive: 'Inserisci un numero maggiore di 0.',
     noDecimals: 'Inserisci un importo intero. Questa valuta non ha decimali.',
     tooManyDecimals: { one: 'Usa al massimo %{count} decimale.', other: 'Usa al massimo %{count} decimali.' },
-    tooManyDigits: 'Usa al massimo %{max} cifre.',
+    tooManyDigits: { one: 'Usa al massimo %{count} cifra.', other: 'Usa al massimo %{count} cifre.' },
     integerRange: 'Inserisci un numero intero da %{min} a %{max}.',
     percentRange: 'Inserisci una percentuale da 0 a 100.',
-    tooManyLineItems: 'Un lavoro può avere fino a %{max} voci. Rimuovine una o dividi il lavoro in due.',
+    tooManyLineItems: {
+      one: 'Un lavoro può avere fino a %{count} voce. Rimuovine una o dividi il lavoro in due.',
+      other: 'Un lavoro può avere fino a %{count} voci. Rimuovine una o dividi il lavoro in due.',
+    },
     totalTooLarge: 'Il totale è troppo alto. Controlla quantità e prezzi.',
     depositTooLarge: 'L’acconto non può superare il totale.',
   },
@@ -343,7 +349,7 @@ export const it: Catalog = {
     },
   },
   jobs: {
-    activeCount: '%{activeCount}/%{limit} attivi',
+    activeCount: { one: '%{count}/%{limit} attivo', other: '%{count}/%{limit} attivi' },
     newJob: 'Nuovo lavoro',
     searchPlaceholder: 'Cerca lavori, clienti, numeri',
     filterLabel: 'Filtra per stato',
@@ -404,8 +410,8 @@ export const it: Catalog = {
       unnumberedEstimate: 'Preventivo',
       invoice: 'Fattura %{number}',
       revision: 'Revisione %{revision}',
-      sentOn: 'Invio: %{date}',
-      notSent: 'Da inviare',
+      sentOn: { estimate: 'Inviato: %{date}', invoice: 'Inviata: %{date}' },
+      notSent: { estimate: 'Non inviato', invoice: 'Non inviata' },
       issuedOn: 'Emissione: %{date}',
       void: 'Annullata',
     },
@@ -482,6 +488,7 @@ export const it: Catalog = {
       supplied: 'Data prestazione',
       dayCount: { one: '%{count} giorno', other: '%{count} giorni' },
       onReceipt: 'A vista',
+      title: 'Date e termini',
     },
     terms: {
       title: 'Termini di pagamento',
@@ -519,10 +526,10 @@ export const it: Catalog = {
       title: 'Hai inviato il documento?',
       body: {
         estimate: 'Scegli «Inviato» se hai mandato al cliente il preventivo %{number} per «%{jobTitle}».',
-        invoice: 'Scegli «Inviato» se hai mandato al cliente la fattura %{number} per «%{jobTitle}».',
+        invoice: 'Scegli «Inviata» se hai mandato al cliente la fattura %{number} per «%{jobTitle}».',
       },
-      sent: 'Inviato',
-      notSent: 'Non inviato',
+      sent: { estimate: 'Inviato', invoice: 'Inviata' },
+      notSent: { estimate: 'Non inviato', invoice: 'Non inviata' },
     },
   },
   pro: {
@@ -541,7 +548,10 @@ export const it: Catalog = {
     reasons: {
       jobLimit: {
         title: 'Spazio per ogni lavoro',
-        body: 'Hai %{activeCount} lavori attivi su %{limit}. Siteslip Pro toglie il limite.',
+        body: {
+          one: 'Hai %{count} lavoro attivo su %{limit}. Siteslip Pro toglie il limite.',
+          other: 'Hai %{count} lavori attivi su %{limit}. Siteslip Pro toglie il limite.',
+        },
       },
       format: {
         title: 'Tutti i modelli',
@@ -611,7 +621,13 @@ export const it: Catalog = {
     subscription: {
       title: 'Abbonamento',
       freePlan: 'Piano gratuito',
-      free: { badge: 'Piano attuale', body: 'Fino a %{limit} lavori attivi, con preventivi e fatture completi.' },
+      free: {
+        badge: 'Piano attuale',
+        body: {
+          one: 'Fino a %{count} lavoro attivo, con preventivi e fatture completi.',
+          other: 'Fino a %{count} lavori attivi, con preventivi e fatture completi.',
+        },
+      },
       active: { badge: 'Attivo', body: 'Tutte le funzioni sono sbloccate, anche offline.' },
       unconfirmed: {
         badge: 'Non confermato',
@@ -691,7 +707,7 @@ export const it: Catalog = {
     revenuePaid: 'Totale incassato',
     paid: 'Incassato',
     outstanding: 'Da incassare',
-    outstandingHint: 'Mostra i lavori non pagati',
+    outstandingHint: 'Mostra le fatture non pagate di questo periodo',
     jobsCompleted: 'Lavori completati',
     monthByMonth: 'Mese per mese',
     monthDescription: '%{month}: fatturato %{invoiced}, incassato %{paid}, da incassare %{outstanding}',
@@ -710,6 +726,13 @@ export const it: Catalog = {
       body: 'Quanto hai fatturato, incassato e devi ancora incassare, per mese, trimestre o anno.',
       expiredBody: 'Siteslip Pro non è attivo. I tuoi dati restano salvati e li ritrovi con Pro.',
     },
+    unpaid: {
+      body: 'Il saldo da pagare di ogni fattura emessa in questo periodo.',
+      none: 'Nessuna fattura di questo periodo è da pagare.',
+      showAll: 'Mostra tutti i lavori non pagati',
+      showMore: 'Mostra altro',
+    },
+    chart: 'Ricavi per mese',
   },
   signature: {
     title: 'Firma e timbro',
@@ -821,7 +844,11 @@ export const it: Catalog = {
     copies: {
       title: 'Dati sostituiti in data %{date}',
       jobs: { one: '%{count} lavoro', other: '%{count} lavori' },
-      hint: 'Ogni ripristino conserva una copia dei dati sostituiti. Toccane una per recuperarla. Restano le ultime %{limit}.',
+      hint: {
+        one: 'Ogni ripristino conserva una copia dei dati sostituiti. Toccane una per recuperarla. Ne resta solo %{count}.',
+        other:
+          'Ogni ripristino conserva una copia dei dati sostituiti. Toccane una per recuperarla. Restano le ultime %{count}.',
+      },
     },
     refusals: {
       title: 'Impossibile ripristinare questo file',

@@ -45,8 +45,10 @@ export const ja: Catalog = {
     documentNotFound: 'この書類は見つかりません。案件を開いて書類を確認してください。',
     formatLocked: 'この書式はSiteslip Pro専用です。Proに登録するか、無料の書式を選んでください。',
     invalidInput: '保存できない項目があります。内容を確認して、もう一度お試しください。',
-    jobLimitReached:
-      '無料プランで同時に進められる案件は%{limit}件までです。案件を完了または中止するか、Siteslip Proに登録してください。',
+    jobLimitReached: {
+      other:
+        '無料プランで同時に進められる案件は%{count}件までです。案件を完了または中止するか、Siteslip Proに登録してください。',
+    },
     jobNotFound: 'この案件は削除されています。案件一覧に戻ってください。',
     lineItemRequired: '先に明細を1件以上追加してください。',
     profileRequired: '先に事業者情報を設定してください。',
@@ -55,7 +57,7 @@ export const ja: Catalog = {
   },
   validation: {
     required: 'この項目を入力してください。',
-    tooLong: '%{max}文字以内で入力してください。',
+    tooLong: { other: '%{count}文字以内で入力してください。' },
     invalidEmail: 'name@example.comの形式で入力してください。',
     invalidCurrency: '一覧から通貨を選んでください。',
     invalidCountry: '一覧から国を選んでください。',
@@ -67,10 +69,10 @@ export const ja: Catalog = {
     notPositive: '0より大きい数を入力してください。',
     noDecimals: 'この通貨では小数を使えません。整数で入力してください。',
     tooManyDecimals: { other: '小数点以下は%{count}桁までです。' },
-    tooManyDigits: '%{max}桁以内で入力してください。',
+    tooManyDigits: { other: '%{count}桁以内で入力してください。' },
     integerRange: '%{min}〜%{max}の整数を入力してください。',
     percentRange: '0〜100%の範囲で入力してください。',
-    tooManyLineItems: '明細は1案件につき%{max}件までです。明細を減らすか、案件を分けてください。',
+    tooManyLineItems: { other: '明細は1案件につき%{count}件までです。明細を減らすか、案件を分けてください。' },
     totalTooLarge: '合計が大きすぎます。数量と単価を確認してください。',
     depositTooLarge: '前受金は合計以下の金額にしてください。',
   },
@@ -322,7 +324,7 @@ export const ja: Catalog = {
     },
   },
   jobs: {
-    activeCount: '進行中 %{activeCount}/%{limit}',
+    activeCount: { other: '進行中 %{count}/%{limit}' },
     newJob: '新規案件',
     searchPlaceholder: '案件、顧客、番号で検索',
     filterLabel: 'ステータスで絞り込む',
@@ -383,8 +385,8 @@ export const ja: Catalog = {
       unnumberedEstimate: '見積書',
       invoice: '請求書 %{number}',
       revision: '第%{revision}版',
-      sentOn: '%{date}送付',
-      notSent: '未送付',
+      sentOn: { estimate: '%{date}送付', invoice: '%{date}送付' },
+      notSent: { estimate: '未送付', invoice: '未送付' },
       issuedOn: '%{date}発行',
       void: '無効',
     },
@@ -460,6 +462,7 @@ export const ja: Catalog = {
       supplied: '取引年月日',
       dayCount: { other: '%{count}日以内' },
       onReceipt: '受領時',
+      title: '日付と支払条件',
     },
     terms: { title: '支払条件', days: '支払期限（日数）', hint: '発行日から0〜%{max}日の範囲で設定できます。' },
     notices: {
@@ -494,8 +497,8 @@ export const ja: Catalog = {
         estimate: '「%{jobTitle}」の見積書%{number}を顧客に送った場合は、「送付した」を選んでください。',
         invoice: '「%{jobTitle}」の請求書%{number}を顧客に送った場合は、「送付した」を選んでください。',
       },
-      sent: '送付した',
-      notSent: '送付していない',
+      sent: { estimate: '送付した', invoice: '送付した' },
+      notSent: { estimate: '送付していない', invoice: '送付していない' },
     },
   },
   pro: {
@@ -514,7 +517,7 @@ export const ja: Catalog = {
     reasons: {
       jobLimit: {
         title: '案件を何件でも',
-        body: '進行中の案件は%{activeCount}件です（上限%{limit}件）。Siteslip Proなら上限がなくなります。',
+        body: { other: '進行中の案件は%{count}件です（上限%{limit}件）。Siteslip Proなら上限がなくなります。' },
       },
       format: { title: 'すべての書式を', body: 'Siteslip Proなら、この書式を含むすべての書式を使えます。' },
       clients: { title: '顧客の入力は一度だけ', body: 'Siteslip Proなら、保存した顧客を次の案件ですぐに使えます。' },
@@ -575,7 +578,7 @@ export const ja: Catalog = {
     subscription: {
       title: 'サブスクリプション',
       freePlan: '無料プラン',
-      free: { badge: '現在のプラン', body: '進行中の案件は%{limit}件まで。見積書も請求書も作成できます。' },
+      free: { badge: '現在のプラン', body: { other: '進行中の案件は%{count}件まで。見積書も請求書も作成できます。' } },
       active: { badge: '有効', body: 'オフラインでも、すべての機能を使えます。' },
       unconfirmed: { badge: '未確認', body: '更新を確認でき次第、Proをまた使えます。データは削除されていません。' },
       expired: {
@@ -651,7 +654,7 @@ export const ja: Catalog = {
     revenuePaid: '入金額',
     paid: '入金済',
     outstanding: '未入金',
-    outstandingHint: '未入金の案件を表示します',
+    outstandingHint: 'この期間の未入金の請求書を表示します',
     jobsCompleted: '完了した案件',
     monthByMonth: '月別',
     monthDescription: '%{month}：請求額 %{invoiced}、入金済 %{paid}、未入金 %{outstanding}',
@@ -667,6 +670,13 @@ export const ja: Catalog = {
       body: '請求額、入金額、未入金額を、月・四半期・年ごとに確認できます。',
       expiredBody: 'Siteslip Proが有効ではありません。売上データは残っており、Proに再登録するとまた確認できます。',
     },
+    unpaid: {
+      body: 'この期間に発行した請求書ごとの未入金額です。',
+      none: 'この期間に未入金の請求書はありません。',
+      showAll: '未入金の案件をすべて表示',
+      showMore: 'さらに表示',
+    },
+    chart: '月別の売上',
   },
   signature: {
     title: '署名・印影',
@@ -774,7 +784,10 @@ export const ja: Catalog = {
     copies: {
       title: '%{date}に置き換えたデータ',
       jobs: { other: '案件%{count}件' },
-      hint: '復元のたびに、置き換え前のデータのコピーが残ります。タップするとその状態に戻せます。直近の%{limit}件が保管されます。',
+      hint: {
+        other:
+          '復元のたびに、置き換え前のデータのコピーが残ります。タップするとその状態に戻せます。直近の%{count}件が保管されます。',
+      },
     },
     refusals: {
       title: 'このファイルは復元できません',

@@ -49,8 +49,9 @@ export const ko: Catalog = {
     documentNotFound: '더 이상 없는 문서입니다. 작업을 열어 문서를 확인하세요.',
     formatLocked: 'Siteslip Pro 전용 양식입니다. 구독하거나 무료 양식을 선택하세요.',
     invalidInput: '일부 정보를 저장하지 못했습니다. 확인 후 다시 시도하세요.',
-    jobLimitReached:
-      '무료 요금제의 활성 작업은 최대 %{limit}건입니다. 작업을 완료 또는 취소하거나 Siteslip Pro를 구독하세요.',
+    jobLimitReached: {
+      other: '무료 요금제의 활성 작업은 최대 %{count}건입니다. 작업을 완료 또는 취소하거나 Siteslip Pro를 구독하세요.',
+    },
     jobNotFound: '삭제된 작업입니다. 작업 목록으로 돌아가세요.',
     lineItemRequired: '먼저 품목을 하나 이상 추가하세요.',
     profileRequired: '먼저 사업자 정보를 입력하세요.',
@@ -59,7 +60,7 @@ export const ko: Catalog = {
   },
   validation: {
     required: '필수 입력 항목입니다.',
-    tooLong: '%{max}자 이내로 입력하세요.',
+    tooLong: { other: '%{count}자 이내로 입력하세요.' },
     invalidEmail: 'name@example.com 형식으로 이메일 주소를 입력하세요.',
     invalidCurrency: '목록에서 통화를 선택하세요.',
     invalidCountry: '목록에서 국가를 선택하세요.',
@@ -71,10 +72,10 @@ export const ko: Catalog = {
     notPositive: '0보다 큰 숫자를 입력하세요.',
     noDecimals: '소수점 없이 입력하세요. 이 통화는 소수 단위가 없습니다.',
     tooManyDecimals: { other: '소수점 이하 %{count}자리까지 입력하세요.' },
-    tooManyDigits: '최대 %{max}자리까지 입력하세요.',
+    tooManyDigits: { other: '최대 %{count}자리까지 입력하세요.' },
     integerRange: '%{min}부터 %{max}까지의 정수를 입력하세요.',
     percentRange: '0부터 100까지의 비율을 입력하세요.',
-    tooManyLineItems: '품목은 작업당 최대 %{max}개입니다. 품목을 삭제하거나 작업을 둘로 나누세요.',
+    tooManyLineItems: { other: '품목은 작업당 최대 %{count}개입니다. 품목을 삭제하거나 작업을 둘로 나누세요.' },
     totalTooLarge: '합계가 너무 큽니다. 수량과 단가를 확인하세요.',
     depositTooLarge: '선수금은 합계 이하로 입력하세요.',
   },
@@ -326,7 +327,7 @@ export const ko: Catalog = {
     },
   },
   jobs: {
-    activeCount: '활성 %{activeCount}/%{limit}',
+    activeCount: { other: '활성 %{count}/%{limit}' },
     newJob: '새 작업',
     searchPlaceholder: '작업, 고객, 번호 검색',
     filterLabel: '상태별 필터',
@@ -387,8 +388,8 @@ export const ko: Catalog = {
       unnumberedEstimate: '견적서',
       invoice: '청구서 %{number}',
       revision: '제%{revision}판',
-      sentOn: '%{date} 발송',
-      notSent: '미발송',
+      sentOn: { estimate: '%{date} 발송', invoice: '%{date} 발송' },
+      notSent: { estimate: '미발송', invoice: '미발송' },
       issuedOn: '%{date} 발행',
       void: '무효',
     },
@@ -462,6 +463,7 @@ export const ko: Catalog = {
       supplied: '공급일',
       dayCount: { other: '%{count}일' },
       onReceipt: '수령 즉시',
+      title: '날짜 및 지급 조건',
     },
     terms: { title: '지급 조건', days: '지급 기한(일)', hint: '발행일 기준 0일부터 %{max}일까지 정할 수 있습니다.' },
     notices: {
@@ -496,8 +498,8 @@ export const ko: Catalog = {
         estimate: '‘%{jobTitle}’의 %{number} 견적서를 고객에게 보냈다면 ‘발송함’을 선택하세요.',
         invoice: '‘%{jobTitle}’의 %{number} 청구서를 고객에게 보냈다면 ‘발송함’을 선택하세요.',
       },
-      sent: '발송함',
-      notSent: '발송 안 함',
+      sent: { estimate: '발송함', invoice: '발송함' },
+      notSent: { estimate: '발송 안 함', invoice: '발송 안 함' },
     },
   },
   pro: {
@@ -516,7 +518,7 @@ export const ko: Catalog = {
     reasons: {
       jobLimit: {
         title: '작업 수 걱정 없이',
-        body: '활성 작업 %{limit}건 중 %{activeCount}건을 사용 중입니다. Siteslip Pro는 제한이 없습니다.',
+        body: { other: '활성 작업 %{limit}건 중 %{count}건을 사용 중입니다. Siteslip Pro는 제한이 없습니다.' },
       },
       format: {
         title: '모든 양식을 자유롭게',
@@ -571,7 +573,10 @@ export const ko: Catalog = {
     subscription: {
       title: '구독',
       freePlan: '무료 요금제',
-      free: { badge: '현재 요금제', body: '활성 작업 최대 %{limit}건. 견적서와 청구서도 온전히 만들 수 있습니다.' },
+      free: {
+        badge: '현재 요금제',
+        body: { other: '활성 작업 최대 %{count}건. 견적서와 청구서도 온전히 만들 수 있습니다.' },
+      },
       active: { badge: '이용 중', body: '오프라인에서도 모든 기능을 쓸 수 있습니다.' },
       unconfirmed: {
         badge: '확인 대기',
@@ -649,7 +654,7 @@ export const ko: Catalog = {
     revenuePaid: '입금된 매출',
     paid: '입금액',
     outstanding: '미수금',
-    outstandingHint: '미입금 작업을 표시합니다',
+    outstandingHint: '이 기간의 미입금 청구서를 표시합니다',
     jobsCompleted: '완료한 작업',
     monthByMonth: '월별 내역',
     monthDescription: '%{month}: 청구 %{invoiced}, 입금 %{paid}, 미수금 %{outstanding}',
@@ -665,6 +670,13 @@ export const ko: Catalog = {
       body: '청구액, 입금액, 미수금을 월별, 분기별, 연도별로 확인하세요.',
       expiredBody: 'Siteslip Pro를 이용 중이 아닙니다. 매출 기록은 보관되며 Pro를 구독하면 다시 볼 수 있습니다.',
     },
+    unpaid: {
+      body: '이 기간에 발행한 청구서별 미입금액입니다.',
+      none: '이 기간에는 미입금 청구서가 없습니다.',
+      showAll: '미입금 작업 모두 보기',
+      showMore: '더 보기',
+    },
+    chart: '월별 매출',
   },
   signature: {
     title: '서명 및 도장',
@@ -769,7 +781,10 @@ export const ko: Catalog = {
     copies: {
       title: '%{date}에 대체된 데이터',
       jobs: { other: '작업 %{count}건' },
-      hint: '복원할 때마다 기존 데이터의 사본이 보관됩니다. 사본을 누르면 되돌릴 수 있습니다. 최근 %{limit}개까지 보관됩니다.',
+      hint: {
+        other:
+          '복원할 때마다 기존 데이터의 사본이 보관됩니다. 사본을 누르면 되돌릴 수 있습니다. 최근 %{count}개까지 보관됩니다.',
+      },
     },
     refusals: {
       title: '복원할 수 없는 파일입니다',

@@ -49,8 +49,10 @@ export const nl: Catalog = {
     documentNotFound: 'Dit document bestaat niet meer. Open de klus om de documenten te zien.',
     formatLocked: 'Dit sjabloon hoort bij Siteslip Pro. Neem een abonnement of kies een gratis sjabloon.',
     invalidInput: 'Niet alle gegevens konden worden opgeslagen. Controleer ze en probeer het opnieuw.',
-    jobLimitReached:
-      'Gratis kun je %{limit} actieve klussen hebben. Rond er een af, annuleer er een of neem Siteslip Pro.',
+    jobLimitReached: {
+      one: 'Gratis kun je %{count} actieve klus hebben. Rond er een af, annuleer er een of neem Siteslip Pro.',
+      other: 'Gratis kun je %{count} actieve klussen hebben. Rond er een af, annuleer er een of neem Siteslip Pro.',
+    },
     jobNotFound: 'Deze klus is verwijderd. Ga terug naar je klussen.',
     lineItemRequired: 'Voeg eerst minstens één regel toe.',
     profileRequired: 'Vul eerst je bedrijfsprofiel in.',
@@ -59,7 +61,7 @@ export const nl: Catalog = {
   },
   validation: {
     required: 'Vul dit veld in.',
-    tooLong: 'Gebruik maximaal %{max} tekens.',
+    tooLong: { one: 'Gebruik maximaal %{count} teken.', other: 'Gebruik maximaal %{count} tekens.' },
     invalidEmail: 'Vul een e-mailadres in, zoals naam@example.com.',
     invalidCurrency: 'Kies een valuta uit de lijst.',
     invalidCountry: 'Kies een land uit de lijst.',
@@ -71,10 +73,13 @@ export const nl: Catalog = {
     notPositive: 'Vul een getal groter dan 0 in.',
     noDecimals: 'Vul een heel bedrag in. Deze valuta heeft geen decimalen.',
     tooManyDecimals: { one: 'Gebruik maximaal %{count} decimaal.', other: 'Gebruik maximaal %{count} decimalen.' },
-    tooManyDigits: 'Gebruik maximaal %{max} cijfers.',
+    tooManyDigits: { one: 'Gebruik maximaal %{count} cijfer.', other: 'Gebruik maximaal %{count} cijfers.' },
     integerRange: 'Vul een heel getal van %{min} tot en met %{max} in.',
     percentRange: 'Vul een percentage van 0 tot en met 100 in.',
-    tooManyLineItems: 'Een klus kan maximaal %{max} regels hebben. Verwijder er een of splits de klus.',
+    tooManyLineItems: {
+      one: 'Een klus kan maximaal %{count} regel hebben. Verwijder er een of splits de klus.',
+      other: 'Een klus kan maximaal %{count} regels hebben. Verwijder er een of splits de klus.',
+    },
     totalTooLarge: 'Het totaal is te hoog. Controleer de aantallen en prijzen.',
     depositTooLarge: 'De aanbetaling mag niet hoger zijn dan het totaal.',
   },
@@ -343,7 +348,7 @@ export const nl: Catalog = {
     },
   },
   jobs: {
-    activeCount: '%{activeCount}/%{limit} actief',
+    activeCount: { one: '%{count}/%{limit} actief', other: '%{count}/%{limit} actief' },
     newJob: 'Nieuwe klus',
     searchPlaceholder: 'Zoek klus, klant of nummer',
     filterLabel: 'Filteren op status',
@@ -404,8 +409,8 @@ export const nl: Catalog = {
       unnumberedEstimate: 'Offerte',
       invoice: 'Factuur %{number}',
       revision: 'Versie %{revision}',
-      sentOn: 'Verstuurd %{date}',
-      notSent: 'Niet verstuurd',
+      sentOn: { estimate: 'Verstuurd %{date}', invoice: 'Verstuurd %{date}' },
+      notSent: { estimate: 'Niet verstuurd', invoice: 'Niet verstuurd' },
       issuedOn: 'Opgemaakt %{date}',
       void: 'Geannuleerd',
     },
@@ -483,6 +488,7 @@ export const nl: Catalog = {
       supplied: 'Leverdatum',
       dayCount: { one: '%{count} dag', other: '%{count} dagen' },
       onReceipt: 'Bij ontvangst',
+      title: 'Datums en termijn',
     },
     terms: { title: 'Betaaltermijn', days: 'Aantal dagen', hint: 'Van 0 tot %{max} dagen na de factuurdatum.' },
     notices: {
@@ -517,8 +523,8 @@ export const nl: Catalog = {
         estimate: 'Kies ‘Verstuurd’ als offerte %{number} voor ‘%{jobTitle}’ naar je klant is gegaan.',
         invoice: 'Kies ‘Verstuurd’ als factuur %{number} voor ‘%{jobTitle}’ naar je klant is gegaan.',
       },
-      sent: 'Verstuurd',
-      notSent: 'Niet verstuurd',
+      sent: { estimate: 'Verstuurd', invoice: 'Verstuurd' },
+      notSent: { estimate: 'Niet verstuurd', invoice: 'Niet verstuurd' },
     },
   },
   pro: {
@@ -537,7 +543,10 @@ export const nl: Catalog = {
     reasons: {
       jobLimit: {
         title: 'Ruimte voor elke klus',
-        body: 'Je hebt %{activeCount} van de %{limit} actieve klussen. Met Siteslip Pro is er geen limiet.',
+        body: {
+          one: 'Je hebt %{count} van de %{limit} actieve klussen. Met Siteslip Pro is er geen limiet.',
+          other: 'Je hebt %{count} van de %{limit} actieve klussen. Met Siteslip Pro is er geen limiet.',
+        },
       },
       format: { title: 'Alle sjablonen', body: 'Met Siteslip Pro krijg je dit sjabloon en alle andere.' },
       clients: {
@@ -605,7 +614,13 @@ export const nl: Catalog = {
     subscription: {
       title: 'Abonnement',
       freePlan: 'Gratis versie',
-      free: { badge: 'Huidige versie', body: 'Maximaal %{limit} actieve klussen, met volledige offertes en facturen.' },
+      free: {
+        badge: 'Huidige versie',
+        body: {
+          one: 'Maximaal %{count} actieve klus, met volledige offertes en facturen.',
+          other: 'Maximaal %{count} actieve klussen, met volledige offertes en facturen.',
+        },
+      },
       active: { badge: 'Actief', body: 'Alle functies zijn beschikbaar, ook offline.' },
       unconfirmed: {
         badge: 'Niet bevestigd',
@@ -688,7 +703,7 @@ export const nl: Catalog = {
     revenuePaid: 'Ontvangen omzet',
     paid: 'Betaald',
     outstanding: 'Openstaand',
-    outstandingHint: 'Toont je onbetaalde klussen',
+    outstandingHint: 'Toont de onbetaalde facturen van deze periode',
     jobsCompleted: 'Afgeronde klussen',
     monthByMonth: 'Per maand',
     monthDescription: '%{month}: %{invoiced} gefactureerd, %{paid} betaald, %{outstanding} openstaand',
@@ -707,6 +722,13 @@ export const nl: Catalog = {
       body: 'Wat je hebt gefactureerd, wat is betaald en wat nog openstaat, per maand, kwartaal of jaar.',
       expiredBody: 'Siteslip Pro is niet actief. Je cijfers blijven bewaard en komen terug met Pro.',
     },
+    unpaid: {
+      body: 'Het openstaande bedrag van elke factuur uit deze periode.',
+      none: 'Er staan geen facturen uit deze periode open.',
+      showAll: 'Alle onbetaalde klussen tonen',
+      showMore: 'Meer tonen',
+    },
+    chart: 'Omzet per maand',
   },
   signature: {
     title: 'Handtekening en stempel',
@@ -818,7 +840,11 @@ export const nl: Catalog = {
     copies: {
       title: 'Gegevens vervangen op %{date}',
       jobs: { one: '%{count} klus', other: '%{count} klussen' },
-      hint: 'Bij elk terugzetten blijft een kopie van de vervangen gegevens bewaard. Tik op een kopie om die terug te halen. De laatste %{limit} blijven staan.',
+      hint: {
+        one: 'Bij elk terugzetten blijft een kopie van de vervangen gegevens bewaard. Tik op een kopie om die terug te halen. Er blijft er %{count} staan.',
+        other:
+          'Bij elk terugzetten blijft een kopie van de vervangen gegevens bewaard. Tik op een kopie om die terug te halen. De laatste %{count} blijven staan.',
+      },
     },
     refusals: {
       title: 'Dit bestand kan niet worden teruggezet',

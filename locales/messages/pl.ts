@@ -49,8 +49,13 @@ export const pl: Catalog = {
     documentNotFound: 'Ten dokument już nie istnieje. Otwórz zlecenie, aby zobaczyć jego dokumenty.',
     formatLocked: 'Ten szablon jest dostępny w Siteslip Pro. Subskrybuj lub wybierz bezpłatny szablon.',
     invalidInput: 'Nie udało się zapisać części danych. Sprawdź je i spróbuj ponownie.',
-    jobLimitReached:
-      'Limit aktywnych zleceń w planie bezpłatnym to %{limit}. Zakończ lub anuluj jedno albo przejdź na Siteslip Pro.',
+    jobLimitReached: {
+      one: 'Plan bezpłatny pozwala na %{count} aktywne zlecenie. Zakończ lub anuluj jedno albo przejdź na Siteslip Pro.',
+      few: 'Plan bezpłatny pozwala na %{count} aktywne zlecenia. Zakończ lub anuluj jedno albo przejdź na Siteslip Pro.',
+      many: 'Plan bezpłatny pozwala na %{count} aktywnych zleceń. Zakończ lub anuluj jedno albo przejdź na Siteslip Pro.',
+      other:
+        'Plan bezpłatny pozwala na %{count} aktywne zlecenia. Zakończ lub anuluj jedno albo przejdź na Siteslip Pro.',
+    },
     jobNotFound: 'To zlecenie zostało usunięte. Wróć do listy zleceń.',
     lineItemRequired: 'Najpierw dodaj co najmniej jedną pozycję.',
     profileRequired: 'Najpierw uzupełnij profil firmy.',
@@ -59,7 +64,12 @@ export const pl: Catalog = {
   },
   validation: {
     required: 'Wypełnij to pole.',
-    tooLong: 'Skróć tekst. Limit znaków: %{max}.',
+    tooLong: {
+      one: 'Skróć tekst do %{count} znaku.',
+      few: 'Skróć tekst do %{count} znaków.',
+      many: 'Skróć tekst do %{count} znaków.',
+      other: 'Skróć tekst do %{count} znaków.',
+    },
     invalidEmail: 'Wpisz adres e-mail, np. nazwa@example.com.',
     invalidCurrency: 'Wybierz walutę z listy.',
     invalidCountry: 'Wybierz kraj z listy.',
@@ -76,10 +86,20 @@ export const pl: Catalog = {
       many: 'Wpisz najwyżej %{count} cyfr po przecinku.',
       other: 'Wpisz najwyżej %{count} cyfry po przecinku.',
     },
-    tooManyDigits: 'Maksymalna liczba cyfr to %{max}.',
+    tooManyDigits: {
+      one: 'Wpisz najwyżej %{count} cyfrę.',
+      few: 'Wpisz najwyżej %{count} cyfry.',
+      many: 'Wpisz najwyżej %{count} cyfr.',
+      other: 'Wpisz najwyżej %{count} cyfry.',
+    },
     integerRange: 'Wpisz liczbę całkowitą od %{min} do %{max}.',
     percentRange: 'Wpisz procent od 0 do 100.',
-    tooManyLineItems: 'Limit pozycji w zleceniu to %{max}. Usuń jedną lub podziel zlecenie na dwa.',
+    tooManyLineItems: {
+      one: 'Zlecenie może mieć najwyżej %{count} pozycję. Usuń jedną lub podziel zlecenie na dwa.',
+      few: 'Zlecenie może mieć najwyżej %{count} pozycje. Usuń jedną lub podziel zlecenie na dwa.',
+      many: 'Zlecenie może mieć najwyżej %{count} pozycji. Usuń jedną lub podziel zlecenie na dwa.',
+      other: 'Zlecenie może mieć najwyżej %{count} pozycje. Usuń jedną lub podziel zlecenie na dwa.',
+    },
     totalTooLarge: 'Suma jest za duża. Sprawdź ilości i ceny.',
     depositTooLarge: 'Zaliczka nie może być wyższa niż suma.',
   },
@@ -349,7 +369,12 @@ export const pl: Catalog = {
     },
   },
   jobs: {
-    activeCount: 'Aktywne: %{activeCount}/%{limit}',
+    activeCount: {
+      one: '%{count}/%{limit} aktywne',
+      few: '%{count}/%{limit} aktywne',
+      many: '%{count}/%{limit} aktywnych',
+      other: '%{count}/%{limit} aktywne',
+    },
     newJob: 'Nowe zlecenie',
     searchPlaceholder: 'Szukaj zleceń, klientów, numerów',
     filterLabel: 'Filtruj według statusu',
@@ -415,8 +440,8 @@ export const pl: Catalog = {
       unnumberedEstimate: 'Oferta',
       invoice: 'Faktura %{number}',
       revision: 'Wersja %{revision}',
-      sentOn: 'Wysłano %{date}',
-      notSent: 'Nie wysłano',
+      sentOn: { estimate: 'Wysłana %{date}', invoice: 'Wysłana %{date}' },
+      notSent: { estimate: 'Niewysłana', invoice: 'Niewysłana' },
       issuedOn: 'Wystawiono %{date}',
       void: 'Anulowana',
     },
@@ -496,6 +521,7 @@ export const pl: Catalog = {
       supplied: 'Data wykonania',
       dayCount: { one: '%{count} dzień', few: '%{count} dni', many: '%{count} dni', other: '%{count} dnia' },
       onReceipt: 'Od razu',
+      title: 'Daty i termin',
     },
     terms: { title: 'Termin płatności', days: 'Liczba dni', hint: 'Od 0 do %{max} dni od daty wystawienia.' },
     notices: {
@@ -527,11 +553,11 @@ export const pl: Catalog = {
     question: {
       title: 'Czy dokument został wysłany?',
       body: {
-        estimate: 'Wybierz „Wysłano”, jeśli oferta %{number} do zlecenia „%{jobTitle}” trafiła do klienta.',
-        invoice: 'Wybierz „Wysłano”, jeśli faktura %{number} do zlecenia „%{jobTitle}” trafiła do klienta.',
+        estimate: 'Wybierz „Wysłana”, jeśli oferta %{number} do zlecenia „%{jobTitle}” trafiła do klienta.',
+        invoice: 'Wybierz „Wysłana”, jeśli faktura %{number} do zlecenia „%{jobTitle}” trafiła do klienta.',
       },
-      sent: 'Wysłano',
-      notSent: 'Nie wysłano',
+      sent: { estimate: 'Wysłana', invoice: 'Wysłana' },
+      notSent: { estimate: 'Niewysłana', invoice: 'Niewysłana' },
     },
   },
   pro: {
@@ -550,7 +576,12 @@ export const pl: Catalog = {
     reasons: {
       jobLimit: {
         title: 'Miejsce na każde zlecenie',
-        body: 'Aktywne zlecenia: %{activeCount} z %{limit}. Siteslip Pro znosi ten limit.',
+        body: {
+          one: 'Masz %{count} aktywne zlecenie z %{limit}. Siteslip Pro znosi ten limit.',
+          few: 'Masz %{count} aktywne zlecenia z %{limit}. Siteslip Pro znosi ten limit.',
+          many: 'Masz %{count} aktywnych zleceń z %{limit}. Siteslip Pro znosi ten limit.',
+          other: 'Masz %{count} aktywne zlecenia z %{limit}. Siteslip Pro znosi ten limit.',
+        },
       },
       format: { title: 'Wszystkie szablony', body: 'W Siteslip Pro masz ten szablon i wszystkie pozostałe.' },
       clients: { title: 'Wpisz klienta tylko raz', body: 'Siteslip Pro pamięta klientów przy kolejnych zleceniach.' },
@@ -614,7 +645,15 @@ export const pl: Catalog = {
     subscription: {
       title: 'Subskrypcja',
       freePlan: 'Plan bezpłatny',
-      free: { badge: 'Obecny plan', body: 'Do %{limit} aktywnych zleceń, z pełnymi ofertami i fakturami.' },
+      free: {
+        badge: 'Obecny plan',
+        body: {
+          one: 'Do %{count} aktywnego zlecenia, z pełnymi ofertami i fakturami.',
+          few: 'Do %{count} aktywnych zleceń, z pełnymi ofertami i fakturami.',
+          many: 'Do %{count} aktywnych zleceń, z pełnymi ofertami i fakturami.',
+          other: 'Do %{count} aktywnych zleceń, z pełnymi ofertami i fakturami.',
+        },
+      },
       active: { badge: 'Aktywna', body: 'Wszystkie funkcje są odblokowane, także bez internetu.' },
       unconfirmed: {
         badge: 'Niepotwierdzona',
@@ -701,7 +740,7 @@ export const pl: Catalog = {
     revenuePaid: 'Otrzymane wpłaty',
     paid: 'Zapłacono',
     outstanding: 'Do zapłaty',
-    outstandingHint: 'Pokazuje nieopłacone zlecenia',
+    outstandingHint: 'Pokazuje nieopłacone faktury z tego okresu',
     jobsCompleted: 'Zakończone zlecenia',
     monthByMonth: 'Miesiąc po miesiącu',
     monthDescription: '%{month}: zafakturowano %{invoiced}, zapłacono %{paid}, do zapłaty %{outstanding}',
@@ -722,6 +761,13 @@ export const pl: Catalog = {
       body: 'Faktury, wpłaty i należności według miesięcy, kwartałów lub lat.',
       expiredBody: 'Subskrypcja Siteslip Pro jest nieaktywna. Twoje dane są zachowane i wrócą z Pro.',
     },
+    unpaid: {
+      body: 'Kwota do zapłaty z każdej faktury wystawionej w tym okresie.',
+      none: 'Brak nieopłaconych faktur z tego okresu.',
+      showAll: 'Pokaż wszystkie nieopłacone zlecenia',
+      showMore: 'Pokaż więcej',
+    },
+    chart: 'Przychód według miesięcy',
   },
   signature: {
     title: 'Podpis i pieczątka',
@@ -837,7 +883,13 @@ export const pl: Catalog = {
     copies: {
       title: 'Dane zastąpione %{date}',
       jobs: { one: '%{count} zlecenie', few: '%{count} zlecenia', many: '%{count} zleceń', other: '%{count} zlecenia' },
-      hint: 'Każde przywracanie zachowuje kopię zastąpionych danych. Stuknij ją, aby do nich wrócić. Liczba przechowywanych ostatnich kopii: %{limit}.',
+      hint: {
+        one: 'Każde przywracanie zachowuje kopię zastąpionych danych. Stuknij ją, aby do nich wrócić. Przechowujemy %{count} ostatnią kopię.',
+        few: 'Każde przywracanie zachowuje kopię zastąpionych danych. Stuknij ją, aby do nich wrócić. Przechowujemy %{count} ostatnie kopie.',
+        many: 'Każde przywracanie zachowuje kopię zastąpionych danych. Stuknij ją, aby do nich wrócić. Przechowujemy %{count} ostatnich kopii.',
+        other:
+          'Każde przywracanie zachowuje kopię zastąpionych danych. Stuknij ją, aby do nich wrócić. Przechowujemy %{count} ostatnie kopie.',
+      },
     },
     refusals: {
       title: 'Nie można przywrócić tego pliku',

@@ -49,8 +49,10 @@ export const ptBR: Catalog = {
     documentNotFound: 'Este documento não existe mais. Abra o serviço para ver os documentos dele.',
     formatLocked: 'Este modelo faz parte do Siteslip Pro. Assine ou escolha um modelo grátis.',
     invalidInput: 'Não foi possível salvar alguns dados. Confira e tente de novo.',
-    jobLimitReached:
-      'O plano grátis permite %{limit} serviços ativos. Conclua ou cancele um, ou assine o Siteslip Pro.',
+    jobLimitReached: {
+      one: 'O plano grátis permite %{count} serviço ativo. Conclua ou cancele um, ou assine o Siteslip Pro.',
+      other: 'O plano grátis permite %{count} serviços ativos. Conclua ou cancele um, ou assine o Siteslip Pro.',
+    },
     jobNotFound: 'Este serviço foi excluído. Volte para seus serviços.',
     lineItemRequired: 'Adicione pelo menos um item primeiro.',
     profileRequired: 'Preencha o perfil da empresa primeiro.',
@@ -59,7 +61,7 @@ export const ptBR: Catalog = {
   },
   validation: {
     required: 'Preencha este campo.',
-    tooLong: 'Use no máximo %{max} caracteres.',
+    tooLong: { one: 'Use no máximo %{count} caractere.', other: 'Use no máximo %{count} caracteres.' },
     invalidEmail: 'Digite um e-mail como nome@example.com.',
     invalidCurrency: 'Escolha uma moeda da lista.',
     invalidCountry: 'Escolha um país da lista.',
@@ -71,10 +73,13 @@ export const ptBR: Catalog = {
     notPositive: 'Digite um número maior que 0.',
     noDecimals: 'Digite um valor inteiro. Esta moeda não tem casas decimais.',
     tooManyDecimals: { one: 'Use no máximo %{count} casa decimal.', other: 'Use no máximo %{count} casas decimais.' },
-    tooManyDigits: 'Use no máximo %{max} dígitos.',
+    tooManyDigits: { one: 'Use no máximo %{count} dígito.', other: 'Use no máximo %{count} dígitos.' },
     integerRange: 'Digite um número inteiro de %{min} a %{max}.',
     percentRange: 'Digite uma porcentagem de 0 a 100.',
-    tooManyLineItems: 'Um serviço pode ter até %{max} itens. Remova um ou divida o serviço em dois.',
+    tooManyLineItems: {
+      one: 'Um serviço pode ter até %{count} item. Remova um ou divida o serviço em dois.',
+      other: 'Um serviço pode ter até %{count} itens. Remova um ou divida o serviço em dois.',
+    },
     totalTooLarge: 'O total é alto demais. Confira as quantidades e os preços.',
     depositTooLarge: 'O sinal não pode ser maior que o total.',
   },
@@ -341,7 +346,7 @@ export const ptBR: Catalog = {
     },
   },
   jobs: {
-    activeCount: '%{activeCount}/%{limit} ativos',
+    activeCount: { one: '%{count}/%{limit} ativo', other: '%{count}/%{limit} ativos' },
     newJob: 'Novo serviço',
     searchPlaceholder: 'Serviço, cliente ou número',
     filterLabel: 'Filtrar por status',
@@ -402,8 +407,8 @@ export const ptBR: Catalog = {
       unnumberedEstimate: 'Orçamento',
       invoice: 'Fatura %{number}',
       revision: 'Revisão %{revision}',
-      sentOn: 'Envio em %{date}',
-      notSent: 'Sem envio',
+      sentOn: { estimate: 'Enviado em %{date}', invoice: 'Enviada em %{date}' },
+      notSent: { estimate: 'Não enviado', invoice: 'Não enviada' },
       issuedOn: 'Emitida em %{date}',
       void: 'Cancelada',
     },
@@ -481,6 +486,7 @@ export const ptBR: Catalog = {
       supplied: 'Data do serviço',
       dayCount: { one: '%{count} dia', other: '%{count} dias' },
       onReceipt: 'À vista',
+      title: 'Datas e prazo',
     },
     terms: { title: 'Prazo de pagamento', days: 'Dias para pagar', hint: 'De 0 a %{max} dias após a data de emissão.' },
     notices: {
@@ -512,11 +518,11 @@ export const ptBR: Catalog = {
     question: {
       title: 'Você enviou o documento?',
       body: {
-        estimate: 'Escolha “Enviei” se o orçamento %{number} de “%{jobTitle}” foi para o cliente.',
-        invoice: 'Escolha “Enviei” se a fatura %{number} de “%{jobTitle}” foi para o cliente.',
+        estimate: 'Escolha “Enviado” se o orçamento %{number} de “%{jobTitle}” foi para o cliente.',
+        invoice: 'Escolha “Enviada” se a fatura %{number} de “%{jobTitle}” foi para o cliente.',
       },
-      sent: 'Enviei',
-      notSent: 'Não enviei',
+      sent: { estimate: 'Enviado', invoice: 'Enviada' },
+      notSent: { estimate: 'Não enviado', invoice: 'Não enviada' },
     },
   },
   pro: {
@@ -535,7 +541,10 @@ export const ptBR: Catalog = {
     reasons: {
       jobLimit: {
         title: 'Espaço para todos os serviços',
-        body: 'Você tem %{activeCount} de %{limit} serviços ativos. O Siteslip Pro tira o limite.',
+        body: {
+          one: 'Você tem %{count} de %{limit} serviços ativos. O Siteslip Pro tira o limite.',
+          other: 'Você tem %{count} de %{limit} serviços ativos. O Siteslip Pro tira o limite.',
+        },
       },
       format: { title: 'Todos os modelos', body: 'Esse modelo vem com o Siteslip Pro, junto com todos os outros.' },
       clients: {
@@ -603,7 +612,13 @@ export const ptBR: Catalog = {
     subscription: {
       title: 'Meu plano',
       freePlan: 'Plano grátis',
-      free: { badge: 'Plano atual', body: 'Até %{limit} serviços ativos, com orçamentos e faturas completos.' },
+      free: {
+        badge: 'Plano atual',
+        body: {
+          one: 'Até %{count} serviço ativo, com orçamentos e faturas completos.',
+          other: 'Até %{count} serviços ativos, com orçamentos e faturas completos.',
+        },
+      },
       active: { badge: 'Ativo', body: 'Todos os recursos estão liberados, mesmo sem internet.' },
       unconfirmed: {
         badge: 'Não confirmado',
@@ -686,7 +701,7 @@ export const ptBR: Catalog = {
     revenuePaid: 'Total recebido',
     paid: 'Recebido',
     outstanding: 'A receber',
-    outstandingHint: 'Mostra seus serviços não pagos',
+    outstandingHint: 'Mostra as faturas não pagas deste período',
     jobsCompleted: 'Serviços concluídos',
     monthByMonth: 'Mês a mês',
     monthDescription: '%{month}: faturado %{invoiced}, recebido %{paid}, a receber %{outstanding}',
@@ -705,6 +720,13 @@ export const ptBR: Catalog = {
       body: 'O que você faturou, recebeu e ainda tem a receber, por mês, trimestre ou ano.',
       expiredBody: 'O Siteslip Pro não está ativo. Seus números continuam salvos e voltam com o Pro.',
     },
+    unpaid: {
+      body: 'O saldo a receber de cada fatura emitida neste período.',
+      none: 'Nenhuma fatura deste período está em aberto.',
+      showAll: 'Ver todos os serviços não pagos',
+      showMore: 'Ver mais',
+    },
+    chart: 'Receita por mês',
   },
   signature: {
     title: 'Assinatura e carimbo',
@@ -815,7 +837,11 @@ export const ptBR: Catalog = {
     copies: {
       title: 'Dados substituídos em %{date}',
       jobs: { one: '%{count} serviço', other: '%{count} serviços' },
-      hint: 'Cada restauração guarda uma cópia do que foi substituído. Toque em uma para recuperá-la. As últimas %{limit} são mantidas.',
+      hint: {
+        one: 'Cada restauração guarda uma cópia do que foi substituído. Toque em uma para recuperá-la. Só %{count} é mantida.',
+        other:
+          'Cada restauração guarda uma cópia do que foi substituído. Toque em uma para recuperá-la. As últimas %{count} são mantidas.',
+      },
     },
     refusals: {
       title: 'Este arquivo não pode ser restaurado',

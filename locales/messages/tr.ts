@@ -49,8 +49,11 @@ export const tr: Catalog = {
     documentNotFound: 'Bu belge artık yok. Belgelerini görmek için işi açın.',
     formatLocked: 'Bu şablon Siteslip Pro ile sunulur. Abone olun veya ücretsiz bir şablon seçin.',
     invalidInput: 'Bazı bilgiler kaydedilemedi. Kontrol edip tekrar deneyin.',
-    jobLimitReached:
-      'Ücretsiz planda en fazla %{limit} aktif iş olabilir. Birini tamamlayın, iptal edin veya Siteslip Pro’ya geçin.',
+    jobLimitReached: {
+      one: 'Ücretsiz planda en fazla %{count} aktif iş olabilir. Birini tamamlayın, iptal edin veya Siteslip Pro’ya geçin.',
+      other:
+        'Ücretsiz planda en fazla %{count} aktif iş olabilir. Birini tamamlayın, iptal edin veya Siteslip Pro’ya geçin.',
+    },
     jobNotFound: 'Bu iş silinmiş. İşlerinize dönün.',
     lineItemRequired: 'Önce en az bir kalem ekleyin.',
     profileRequired: 'Önce işletme profilinizi oluşturun.',
@@ -59,7 +62,7 @@ export const tr: Catalog = {
   },
   validation: {
     required: 'Bu alanı doldurun.',
-    tooLong: 'En fazla %{max} karakter kullanın.',
+    tooLong: { one: 'En fazla %{count} karakter kullanın.', other: 'En fazla %{count} karakter kullanın.' },
     invalidEmail: 'ad@example.com gibi bir e-posta adresi girin.',
     invalidCurrency: 'Listeden bir para birimi seçin.',
     invalidCountry: 'Listeden bir ülke seçin.',
@@ -74,10 +77,13 @@ export const tr: Catalog = {
       one: 'En fazla %{count} ondalık basamak kullanın.',
       other: 'En fazla %{count} ondalık basamak kullanın.',
     },
-    tooManyDigits: 'En fazla %{max} basamak kullanın.',
+    tooManyDigits: { one: 'En fazla %{count} basamak kullanın.', other: 'En fazla %{count} basamak kullanın.' },
     integerRange: '%{min} ile %{max} arasında bir tam sayı girin.',
     percentRange: '0 ile 100 arasında bir yüzde girin.',
-    tooManyLineItems: 'Bir işte en fazla %{max} kalem olabilir. Birini kaldırın veya işi ikiye bölün.',
+    tooManyLineItems: {
+      one: 'Bir işte en fazla %{count} kalem olabilir. Birini kaldırın veya işi ikiye bölün.',
+      other: 'Bir işte en fazla %{count} kalem olabilir. Birini kaldırın veya işi ikiye bölün.',
+    },
     totalTooLarge: 'Toplam çok yüksek. Miktarları ve fiyatları kontrol edin.',
     depositTooLarge: 'Ön ödeme toplamdan fazla olamaz.',
   },
@@ -338,7 +344,7 @@ export const tr: Catalog = {
     },
   },
   jobs: {
-    activeCount: '%{activeCount}/%{limit} aktif',
+    activeCount: { one: '%{count}/%{limit} aktif', other: '%{count}/%{limit} aktif' },
     newJob: 'Yeni iş',
     searchPlaceholder: 'İş, müşteri veya numara ara',
     filterLabel: 'Duruma göre filtrele',
@@ -399,8 +405,8 @@ export const tr: Catalog = {
       unnumberedEstimate: 'Teklif',
       invoice: 'Fatura %{number}',
       revision: 'Revizyon %{revision}',
-      sentOn: 'Gönderildi: %{date}',
-      notSent: 'Gönderilmedi',
+      sentOn: { estimate: 'Gönderildi: %{date}', invoice: 'Gönderildi: %{date}' },
+      notSent: { estimate: 'Gönderilmedi', invoice: 'Gönderilmedi' },
       issuedOn: 'Düzenlendi: %{date}',
       void: 'İptal',
     },
@@ -477,6 +483,7 @@ export const tr: Catalog = {
       supplied: 'Hizmet tarihi',
       dayCount: { one: '%{count} gün', other: '%{count} gün' },
       onReceipt: 'Peşin',
+      title: 'Tarihler ve vade',
     },
     terms: { title: 'Ödeme vadesi', days: 'Vade (gün)', hint: 'Fatura tarihinden itibaren 0 ile %{max} gün arası.' },
     notices: {
@@ -514,8 +521,8 @@ export const tr: Catalog = {
         invoice:
           '“%{jobTitle}” işine ait %{number} numaralı fatura müşterinize gittiyse “Gönderdim” düğmesine dokunun.',
       },
-      sent: 'Gönderdim',
-      notSent: 'Göndermedim',
+      sent: { estimate: 'Gönderdim', invoice: 'Gönderdim' },
+      notSent: { estimate: 'Göndermedim', invoice: 'Göndermedim' },
     },
   },
   pro: {
@@ -534,7 +541,10 @@ export const tr: Catalog = {
     reasons: {
       jobLimit: {
         title: 'Her işe yer var',
-        body: 'Aktif işleriniz: %{activeCount}/%{limit}. Siteslip Pro bu sınırı kaldırır.',
+        body: {
+          one: 'Aktif işleriniz: %{count}/%{limit}. Siteslip Pro bu sınırı kaldırır.',
+          other: 'Aktif işleriniz: %{count}/%{limit}. Siteslip Pro bu sınırı kaldırır.',
+        },
       },
       format: { title: 'Tüm şablonlar', body: 'Bu şablon ve diğer tüm şablonlar Siteslip Pro ile gelir.' },
       clients: { title: 'Müşteriyi bir kez yazın', body: 'Siteslip Pro müşterilerinizi sonraki iş için hazır tutar.' },
@@ -591,7 +601,13 @@ export const tr: Catalog = {
     subscription: {
       title: 'Abonelik',
       freePlan: 'Ücretsiz plan',
-      free: { badge: 'Mevcut plan', body: 'Eksiksiz teklif ve faturalarla en fazla %{limit} aktif iş.' },
+      free: {
+        badge: 'Mevcut plan',
+        body: {
+          one: 'Eksiksiz teklif ve faturalarla en fazla %{count} aktif iş.',
+          other: 'Eksiksiz teklif ve faturalarla en fazla %{count} aktif iş.',
+        },
+      },
       active: { badge: 'Aktif', body: 'Tüm özellikler internetsizken de açık.' },
       unconfirmed: {
         badge: 'Onaylanmadı',
@@ -672,7 +688,7 @@ export const tr: Catalog = {
     revenuePaid: 'Tahsil edilen gelir',
     paid: 'Ödenen',
     outstanding: 'Alacak',
-    outstandingHint: 'Ödenmemiş işlerinizi gösterir',
+    outstandingHint: 'Bu dönemin ödenmemiş faturalarını gösterir',
     jobsCompleted: 'Tamamlanan işler',
     monthByMonth: 'Aylara göre',
     monthDescription: '%{month}: faturalanan %{invoiced}, ödenen %{paid}, alacak %{outstanding}',
@@ -691,6 +707,13 @@ export const tr: Catalog = {
       body: 'Faturalar, ödemeler ve alacaklar; aylık, çeyreklik veya yıllık.',
       expiredBody: 'Siteslip Pro aktif değil. Rakamlarınız saklanıyor ve Pro ile geri gelir.',
     },
+    unpaid: {
+      body: 'Bu dönemde düzenlenen her faturanın kalan bakiyesi.',
+      none: 'Bu dönemden ödenmemiş fatura yok.',
+      showAll: 'Ödenmemiş tüm işleri göster',
+      showMore: 'Daha fazla göster',
+    },
+    chart: 'Aylara göre gelir',
   },
   signature: {
     title: 'İmza ve kaşe',
@@ -799,7 +822,11 @@ export const tr: Catalog = {
     copies: {
       title: '%{date} tarihinde değiştirilen veriler',
       jobs: { one: '%{count} iş', other: '%{count} iş' },
-      hint: 'Her geri yüklemede eski verilerin bir kopyası saklanır. Geri getirmek için birine dokunun. Son %{limit} kopya tutulur.',
+      hint: {
+        one: 'Her geri yüklemede eski verilerin bir kopyası saklanır. Geri getirmek için birine dokunun. Son %{count} kopya tutulur.',
+        other:
+          'Her geri yüklemede eski verilerin bir kopyası saklanır. Geri getirmek için birine dokunun. Son %{count} kopya tutulur.',
+      },
     },
     refusals: {
       title: 'Bu dosya geri yüklenemiyor',

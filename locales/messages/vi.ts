@@ -50,8 +50,10 @@ export const vi: Catalog = {
     documentNotFound: 'Chứng từ này không còn nữa. Hãy mở công việc để xem các chứng từ.',
     formatLocked: 'Mẫu này thuộc Siteslip Pro. Hãy đăng ký hoặc chọn mẫu miễn phí.',
     invalidInput: 'Không lưu được một số thông tin. Hãy kiểm tra rồi thử lại.',
-    jobLimitReached:
-      'Gói miễn phí cho phép %{limit} công việc đang mở. Hãy hoàn thành hoặc hủy bớt, hoặc nâng cấp Siteslip Pro.',
+    jobLimitReached: {
+      other:
+        'Gói miễn phí cho phép %{count} công việc đang mở. Hãy hoàn thành hoặc hủy bớt, hoặc nâng cấp Siteslip Pro.',
+    },
     jobNotFound: 'Công việc này đã bị xóa. Hãy quay lại danh sách công việc.',
     lineItemRequired: 'Hãy thêm ít nhất một hạng mục trước.',
     profileRequired: 'Hãy điền hồ sơ kinh doanh trước.',
@@ -60,7 +62,7 @@ export const vi: Catalog = {
   },
   validation: {
     required: 'Hãy điền ô này.',
-    tooLong: 'Nhập tối đa %{max} ký tự.',
+    tooLong: { other: 'Nhập tối đa %{count} ký tự.' },
     invalidEmail: 'Nhập địa chỉ email dạng ten@example.com.',
     invalidCurrency: 'Chọn tiền tệ trong danh sách.',
     invalidCountry: 'Chọn quốc gia trong danh sách.',
@@ -72,10 +74,10 @@ export const vi: Catalog = {
     notPositive: 'Nhập số lớn hơn 0.',
     noDecimals: 'Nhập số nguyên. Tiền tệ này không có phần thập phân.',
     tooManyDecimals: { other: 'Nhập tối đa %{count} chữ số thập phân.' },
-    tooManyDigits: 'Nhập tối đa %{max} chữ số.',
+    tooManyDigits: { other: 'Nhập tối đa %{count} chữ số.' },
     integerRange: 'Nhập số nguyên từ %{min} đến %{max}.',
     percentRange: 'Nhập phần trăm từ 0 đến 100.',
-    tooManyLineItems: 'Mỗi công việc có tối đa %{max} hạng mục. Hãy xóa bớt hoặc tách làm hai công việc.',
+    tooManyLineItems: { other: 'Mỗi công việc có tối đa %{count} hạng mục. Hãy xóa bớt hoặc tách làm hai công việc.' },
     totalTooLarge: 'Tổng tiền quá lớn. Hãy kiểm tra số lượng và đơn giá.',
     depositTooLarge: 'Tiền cọc không được lớn hơn tổng tiền.',
   },
@@ -333,7 +335,7 @@ export const vi: Catalog = {
     },
   },
   jobs: {
-    activeCount: '%{activeCount}/%{limit} đang mở',
+    activeCount: { other: '%{count}/%{limit} đang mở' },
     newJob: 'Công việc mới',
     searchPlaceholder: 'Tìm công việc, khách hàng, số',
     filterLabel: 'Lọc theo trạng thái',
@@ -394,8 +396,8 @@ export const vi: Catalog = {
       unnumberedEstimate: 'Báo giá',
       invoice: 'Hóa đơn %{number}',
       revision: 'Lần %{revision}',
-      sentOn: 'Gửi %{date}',
-      notSent: 'Chưa gửi',
+      sentOn: { estimate: 'Gửi %{date}', invoice: 'Gửi %{date}' },
+      notSent: { estimate: 'Chưa gửi', invoice: 'Chưa gửi' },
       issuedOn: 'Lập %{date}',
       void: 'Đã hủy',
     },
@@ -469,6 +471,7 @@ export const vi: Catalog = {
       supplied: 'Ngày hoàn thành',
       dayCount: { other: '%{count} ngày' },
       onReceipt: 'Ngay khi nhận',
+      title: 'Ngày và thời hạn',
     },
     terms: { title: 'Thời hạn thanh toán', days: 'Số ngày', hint: 'Từ 0 đến %{max} ngày sau ngày lập.' },
     notices: {
@@ -503,8 +506,8 @@ export const vi: Catalog = {
         estimate: 'Chọn “Đã gửi” nếu báo giá %{number} của “%{jobTitle}” đã được gửi cho khách hàng.',
         invoice: 'Chọn “Đã gửi” nếu hóa đơn %{number} của “%{jobTitle}” đã được gửi cho khách hàng.',
       },
-      sent: 'Đã gửi',
-      notSent: 'Chưa gửi',
+      sent: { estimate: 'Đã gửi', invoice: 'Đã gửi' },
+      notSent: { estimate: 'Chưa gửi', invoice: 'Chưa gửi' },
     },
   },
   pro: {
@@ -523,7 +526,7 @@ export const vi: Catalog = {
     reasons: {
       jobLimit: {
         title: 'Bao nhiêu việc cũng đủ chỗ',
-        body: 'Bạn có %{activeCount}/%{limit} công việc đang mở. Siteslip Pro bỏ giới hạn này.',
+        body: { other: 'Bạn có %{count}/%{limit} công việc đang mở. Siteslip Pro bỏ giới hạn này.' },
       },
       format: { title: 'Đủ mọi mẫu', body: 'Siteslip Pro có mẫu này và tất cả các mẫu khác.' },
       clients: {
@@ -582,7 +585,10 @@ export const vi: Catalog = {
     subscription: {
       title: 'Gói đăng ký',
       freePlan: 'Gói miễn phí',
-      free: { badge: 'Gói hiện tại', body: 'Tối đa %{limit} công việc đang mở, với đầy đủ báo giá và hóa đơn.' },
+      free: {
+        badge: 'Gói hiện tại',
+        body: { other: 'Tối đa %{count} công việc đang mở, với đầy đủ báo giá và hóa đơn.' },
+      },
       active: { badge: 'Đang dùng', body: 'Mọi tính năng đều được mở khóa, kể cả khi không có mạng.' },
       unconfirmed: {
         badge: 'Chưa xác nhận',
@@ -664,7 +670,7 @@ export const vi: Catalog = {
     revenuePaid: 'Doanh thu đã thu',
     paid: 'Đã thu',
     outstanding: 'Chưa thu',
-    outstandingHint: 'Hiện các công việc chưa thanh toán',
+    outstandingHint: 'Hiện các hóa đơn chưa thanh toán của kỳ này',
     jobsCompleted: 'Công việc hoàn thành',
     monthByMonth: 'Theo từng tháng',
     monthDescription: '%{month}: đã lập hóa đơn %{invoiced}, đã thu %{paid}, chưa thu %{outstanding}',
@@ -680,6 +686,13 @@ export const vi: Catalog = {
       body: 'Tiền đã lập hóa đơn, đã thu và chưa thu theo tháng, quý hoặc năm.',
       expiredBody: 'Siteslip Pro không còn hiệu lực. Số liệu vẫn được giữ và sẽ trở lại khi có Pro.',
     },
+    unpaid: {
+      body: 'Số tiền còn phải trả của từng hóa đơn lập trong kỳ này.',
+      none: 'Kỳ này không có hóa đơn nào chưa thanh toán.',
+      showAll: 'Xem mọi công việc chưa thanh toán',
+      showMore: 'Xem thêm',
+    },
+    chart: 'Doanh thu theo tháng',
   },
   signature: {
     title: 'Chữ ký và con dấu',
@@ -786,7 +799,10 @@ export const vi: Catalog = {
     copies: {
       title: 'Dữ liệu bị thay thế ngày %{date}',
       jobs: { other: '%{count} công việc' },
-      hint: 'Mỗi lần khôi phục đều giữ một bản sao của dữ liệu bị thay thế. Chạm vào một bản để lấy lại. Chỉ giữ %{limit} bản gần nhất.',
+      hint: {
+        other:
+          'Mỗi lần khôi phục đều giữ một bản sao của dữ liệu bị thay thế. Chạm vào một bản để lấy lại. Chỉ giữ %{count} bản gần nhất.',
+      },
     },
     refusals: {
       title: 'Không thể khôi phục tệp này',
