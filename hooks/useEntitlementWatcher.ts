@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { useAccount } from '@/context/AccountContext';
 import { getEntitlement } from '@/db/entitlement';
 import { getNextCheckDelayMs } from '@/domain/subscription';
+import { subscribeToConnectionChanges } from '@/services/connectionChanges';
 
 import { useAccountEvents } from './useAccountEvents';
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -21,7 +22,7 @@ export function useEntitlementWatcher(): void {
     if (type === 'signedInAgain') void refetch();
   });
 
-  useEffect(() => network.subscribe(() => void refetch()), [network, refetch]);
+  useEffect(() => subscribeToConnectionChanges(network, () => void refetch()), [network, refetch]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useAccount } from '@/context/AccountContext';
+import { subscribeToConnectionChanges } from '@/services/connectionChanges';
 import { loadProducts, type ProductList } from '@/services/purchases';
 
 interface Products {
@@ -15,13 +16,14 @@ export function useProducts(): Products {
   const account = useAccount();
   // As a query it would be invalidated by every write, which would then wait for the store.
   const { data, mutate: requestProducts } = useMutation({ mutationFn: () => loadProducts(account) });
-  const hasProblem = Boolean(data?.problem);
 
   useEffect(() => requestProducts(), [requestProducts]);
 
-  useEffect(() => {
-    if (hasProblem) return account.adapters.network.subscribe(() => requestProducts());
-  }, [account, hasProblem, requestProducts]);
+  // One subscription serves the screen's whole life, because a new one would take the next repeat for a change.
+  const retryAfterProblem = useEffectEvent(() => {
+    if (data?.problem) requestProducts();
+  });
+  useEffect(() => subscribeToConnectionChanges(account.adapters.network, () => retryAfterProblem()), [account]);
 
   return { productList: data ?? null, reloadProducts: () => requestProducts() };
 }

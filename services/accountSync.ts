@@ -2,6 +2,7 @@ import type { ApiSchemas } from '@/api/client';
 
 import type { Account } from './account';
 import { startAssetSync } from './assetSync';
+import { subscribeToConnectionChanges } from './connectionChanges';
 import { listenToServerEvents } from './serverEvents';
 
 export interface AccountSync {
@@ -15,7 +16,6 @@ export function startAccountSync(account: Account, refreshEntitlement: () => voi
   const assetSync = startAssetSync(account);
   let stopListening: (() => void) | undefined;
   let isForeground = true;
-  let wasConnected = false;
 
   function catchUp(): void {
     assetSync.synchronize();
@@ -36,9 +36,8 @@ export function startAccountSync(account: Account, refreshEntitlement: () => voi
     stopListening = listenToServerEvents(account, { onOpen: catchUp, onEvent: handleServerEvent });
   }
 
-  const unsubscribeFromNetwork = account.adapters.network.subscribe((isConnected) => {
-    if (isConnected && !wasConnected) reconnect();
-    wasConnected = isConnected;
+  const unsubscribeFromNetwork = subscribeToConnectionChanges(account.adapters.network, (isConnected) => {
+    if (isConnected) reconnect();
   });
   const unsubscribeFromAccount = account.events.subscribe(({ type }) => {
     if (type === 'signedInAgain') reconnect();
