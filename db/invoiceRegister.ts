@@ -2,7 +2,7 @@ import { and, count, eq } from 'drizzle-orm';
 
 import { toTimestamp } from '@/domain/calendarDate';
 import type { InvoiceSnapshot } from '@/domain/document';
-import type { RegisterEntry } from '@/domain/invoiceRegister';
+import { getInvoiceKey, type InvoiceKey, type RegisteredDocument, type RegisterEntry } from '@/domain/invoiceRegister';
 import type { DateRange } from '@/domain/period';
 
 import type { Database } from './database';
@@ -31,37 +31,35 @@ export function countRegisterEntries(database: Database, range?: DateRange): num
 
 export function toRegisterEntry(invoice: InvoiceSnapshot, now: Date): RegisterEntry {
   return {
-    invoiceNumber: invoice.documentNumber,
+    ...getInvoiceKey({ documentNumber: invoice.documentNumber, createdAt: toTimestamp(now), snapshot: invoice }),
     duplicateIndex: 0,
     status: 'issued',
-    title: invoice.title,
     issueDate: invoice.issueDate,
     supplyDate: invoice.supplyDate,
     dueDate: invoice.dueDate,
     paidDate: null,
-    clientName: invoice.client.name,
     clientCompany: invoice.client.company,
     clientTaxNumber: invoice.client.taxNumber,
-    currency: invoice.currency,
     taxGroups: invoice.totals.taxGroups,
     subtotal: invoice.totals.subtotal,
     tax: invoice.totals.tax,
-    total: invoice.totals.total,
     depositAmount: invoice.deposit?.amount ?? null,
-    createdAt: toTimestamp(now),
     updatedAt: toTimestamp(now),
   };
 }
 
 export function updateRegisterEntry(
   transaction: Database,
-  invoiceNumber: string,
+  invoice: RegisteredDocument,
   changes: Partial<Pick<RegisterEntry, 'status' | 'issueDate' | 'supplyDate' | 'dueDate' | 'paidDate'>>,
   now: Date,
 ): void {
+  const keyConditions = Object.entries(getInvoiceKey(invoice)).map(([field, value]) =>
+    eq(invoiceRegister[field as keyof InvoiceKey], value),
+  );
   transaction
     .update(invoiceRegister)
     .set({ ...changes, updatedAt: toTimestamp(now) })
-    .where(and(eq(invoiceRegister.invoiceNumber, invoiceNumber), eq(invoiceRegister.duplicateIndex, 0)))
+    .where(and(...keyConditions))
     .run();
 }

@@ -98,7 +98,7 @@ function writeInvoiceDates(
   const invoice = requireCurrentInvoice(transaction, jobId);
   const snapshot = { ...invoice.snapshot, ...dates };
   updateDocument(transaction, invoice.id, { snapshot });
-  updateRegisterEntry(transaction, invoice.documentNumber, dates, now);
+  updateRegisterEntry(transaction, invoice, dates, now);
   updateJob(transaction, job, getJobInvoiceDates(snapshot), now);
 }
 
@@ -112,7 +112,7 @@ export function updateInvoiceDates(database: Database, jobId: string, input: Inv
 function writePayment(transaction: Database, jobId: string, paidDate: CalendarDate, now: Date): void {
   const job = requireJob(transaction, jobId, 'markPaid');
   const invoice = requireCurrentInvoice(transaction, jobId);
-  updateRegisterEntry(transaction, invoice.documentNumber, { status: 'paid', paidDate }, now);
+  updateRegisterEntry(transaction, invoice, { status: 'paid', paidDate }, now);
   updateJob(transaction, job, { status: 'paid', statusDate: paidDate, paidDate }, now);
 }
 
@@ -127,7 +127,7 @@ export function reopenJob(database: Database, jobId: string, now: Date): void {
     const job = requireJob(transaction, jobId, 'reopen');
     const invoice = requireCurrentInvoice(transaction, jobId);
     updateDocument(transaction, invoice.id, { voidedAt: toTimestamp(now) });
-    updateRegisterEntry(transaction, invoice.documentNumber, { status: 'void' }, now);
+    updateRegisterEntry(transaction, invoice, { status: 'void' }, now);
     const startedAt = job.startedAt ?? toTimestamp(now);
     updateJob(
       transaction,

@@ -13,6 +13,7 @@ import { calculateTotals } from '@/domain/totals';
 
 import { getClient } from './clients';
 import { type Database, runTransaction } from './database';
+import { requireCurrentInvoice } from './documentRecords';
 import { assertNoEditorDraft, deleteEditorDraft } from './editorDrafts';
 import { getStoredAllowance } from './entitlement';
 import { updateRegisterEntry } from './invoiceRegister';
@@ -104,7 +105,9 @@ export function cancelJob(database: Database, jobId: string, now: Date): void {
 export function deleteJob(database: Database, jobId: string, now: Date): void {
   runTransaction(database, (transaction) => {
     const { invoiceNumber } = requireJob(transaction, jobId, 'delete');
-    if (invoiceNumber !== null) updateRegisterEntry(transaction, invoiceNumber, { status: 'void' }, now);
+    if (invoiceNumber !== null) {
+      updateRegisterEntry(transaction, requireCurrentInvoice(transaction, jobId), { status: 'void' }, now);
+    }
     transaction.delete(jobs).where(eq(jobs.id, jobId)).run();
   });
 }

@@ -3,7 +3,7 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Backup, BackupJob } from '@/domain/backup/schema';
 import { splitIntoBatches } from '@/domain/batches';
 import type { Branding } from '@/domain/branding';
-import { mergeRegisters, type RegisterMerge } from '@/domain/invoiceRegister';
+import { getInvoiceIdentity, mergeRegisters, type RegisterMerge } from '@/domain/invoiceRegister';
 import { mergeNumbering, type Numbering } from '@/domain/numbering';
 
 import { countRecords, type RecordCounts } from './backup';
@@ -14,6 +14,7 @@ import { type Database, runTransaction } from './database';
 import { listRegisterEntries } from './invoiceRegister';
 import { applyRegisterEntry } from './invoices';
 import { toJobRow, toLineItemRows } from './jobRecords';
+import { addKeptJobs, findInvoicedJobs, listInvoiceIdentities } from './keptJobs';
 import { getNumbering, saveNumbering } from './numbering';
 import { getProfile, writeProfile } from './profile';
 import { clients, documents, estimateRegister, invoiceRegister, jobs, lineItems } from './schema';
@@ -23,11 +24,17 @@ export interface PreparedInsert {
   run(): unknown;
 }
 
+/** A file that the user holds outside the app, or the app's own copy of the data that an earlier restore replaced. */
+export type RestoreSource = 'file' | 'replacedCopy';
+
 export interface RestoreSummary {
   restoredCounts: RecordCounts;
   /** Null on first run, when there is nothing to replace. */
   replacedCounts: RecordCounts | null;
-  localOnlyInvoiceCount: number;
+  /** This phone's jobs that stay, because the backup lacks their latest invoice. */
+  keptJobCount: number;
+  /** This phone's invoices that are not void, and stay in the register without a job. */
+  joblessInvoiceCount: number;
   sharedNumberCount: number;
   updatedInvoiceCount: number;
   /** The next numbers to propose. */
@@ -35,6 +42,7 @@ export interface RestoreSummary {
 }
 
 export interface RestorePlan {
+  /** From `includeKeptJobs`. */
   backup: Backup;
   /** From `prepareJobInserts`, for all of the backup's jobs. */
   jobInserts: PreparedInsert[];
@@ -42,8 +50,7 @@ export interface RestorePlan {
   imagePaths: Partial<Branding>;
   /** The next numbers that the user confirmed. */
   numbering: Numbering;
-  /** True when the user holds the file outside the app, so that it can count as the last backup. */
-  isSavedElsewhere: boolean;
+  source: RestoreSource;
 }
 
 function prepareInserts<Table extends SQLiteTable>(
@@ -75,9 +82,29 @@ export function prepareJobInserts(database: Database, backupJobs: BackupJob[]): 
   ];
 }
 
-/** Returns what restoring `backup` would bring, replace and keep. It writes nothing. */
-export function summarizeRestore(database: Database, backup: Backup): RestoreSummary {
+/**
+ * A job outlasts a restore when the backup lacks its latest invoice, so that the invoice can still be paid or voided.
+ * A replaced copy undoes a restore, so it keeps only the jobs invoiced since, and not those that the restore brought.
+ */
+function findKeptJobs(database: Database, backup: Backup, source: RestoreSource, merge: RegisterMerge): BackupJob[] {
+  const entries = merge.localOnlyEntries.filter(({ createdAt }) => source === 'file' || createdAt > backup.createdAt);
+  return findInvoicedJobs(database, entries);
+}
+
+/** Returns the data that restoring `backup` writes: its own, and the jobs that this phone keeps. */
+export function includeKeptJobs(database: Database, backup: Backup, source: RestoreSource): Backup {
   const merge = mergeRegisters(listRegisterEntries(database), backup.invoiceRegister);
+  return addKeptJobs(database, backup, findKeptJobs(database, backup, source, merge));
+}
+
+/** Returns what restoring `backup` would bring, replace and keep. It writes nothing. */
+export function summarizeRestore(database: Database, backup: Backup, source: RestoreSource): RestoreSummary {
+  const merge = mergeRegisters(listRegisterEntries(database), backup.invoiceRegister);
+  const keptJobs = findKeptJobs(database, backup, source, merge);
+  const keptIdentities = new Set(keptJobs.flatMap(listInvoiceIdentities));
+  const joblessEntries = merge.localOnlyEntries.filter(
+    (entry) => entry.status !== 'void' && !keptIdentities.has(getInvoiceIdentity(entry)),
+  );
   return {
     restoredCounts: {
       jobCount: backup.jobs.length,
@@ -85,7 +112,8 @@ export function summarizeRestore(database: Database, backup: Backup): RestoreSum
       clientCount: backup.clients.length,
     },
     replacedCounts: getProfile(database) && countRecords(database),
-    localOnlyInvoiceCount: merge.localOnlyCount,
+    keptJobCount: keptJobs.length,
+    joblessInvoiceCount: joblessEntries.length,
     sharedNumberCount: merge.sharedNumberCount,
     updatedInvoiceCount: merge.updatedEntries.length,
     numbering: mergeNumbering(getNumbering(database), backup.numbering),
@@ -102,10 +130,11 @@ function writeMergedRegisters(transaction: Database, backup: Backup, now: Date):
   transaction.delete(invoiceRegister).run();
   insertRows(transaction, invoiceRegister, merge.entries);
 
-  const jobIdsByNumber = new Map(backup.jobs.map((job) => [job.invoiceNumber, job.id]));
+  const unpaidJobs = backup.jobs.filter(({ status }) => status === 'completed');
+  const jobIdsByInvoice = new Map(unpaidJobs.map((job) => [listInvoiceIdentities(job).at(-1), job.id]));
   for (const entry of merge.updatedEntries) {
-    const jobId = jobIdsByNumber.get(entry.invoiceNumber);
-    if (jobId && entry.duplicateIndex === 0) applyRegisterEntry(transaction, jobId, entry, now);
+    const jobId = jobIdsByInvoice.get(getInvoiceIdentity(entry));
+    if (jobId) applyRegisterEntry(transaction, jobId, entry, now);
   }
   return merge;
 }
@@ -125,8 +154,8 @@ export function commitRestore(database: Database, plan: RestorePlan, now: Date):
     updateBranding(transaction, { ...backup.brandingToggles, ...plan.imagePaths });
     insertRows(transaction, clients, backup.clients.map(toClientRow));
     for (const insert of plan.jobInserts) insert.run();
-    const { localOnlyCount } = writeMergedRegisters(transaction, backup, now);
+    const { localOnlyEntries } = writeMergedRegisters(transaction, backup, now);
     saveNumbering(transaction, plan.numbering);
-    if (plan.isSavedElsewhere && localOnlyCount === 0) recordRestoredBackup(transaction, backup, now);
+    if (plan.source === 'file' && localOnlyEntries.length === 0) recordRestoredBackup(transaction, backup, now);
   });
 }

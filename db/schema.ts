@@ -194,7 +194,7 @@ export const invoiceRegister = sqliteTable(
   'invoice_register',
   {
     invoiceNumber: text().notNull(),
-    /** 0, unless a restore brought a different invoice with the same number. A job's invoice always has 0. */
+    /** 0, unless a restore brought a different invoice with the same number. */
     duplicateIndex: integer().notNull().default(0),
     status: text().$type<RegisterStatus>().notNull(),
     title: text().notNull(),

@@ -1,3 +1,4 @@
+import type { DocumentSnapshot } from './document';
 import type { CalendarDate, CurrencyCode, DecimalString, Timestamp } from './primitives';
 import type { TaxGroup } from './totals';
 
@@ -35,15 +36,43 @@ export interface RegisterMerge {
   /** The restored invoices that were paid, voided or redated on this phone, in that later state. */
   updatedEntries: RegisterEntry[];
   /** The invoices that only this phone has. */
-  localOnlyCount: number;
-  /** Those of them whose number the restored side uses for a different invoice. */
+  localOnlyEntries: RegisterEntry[];
+  /** How many of them have a number that the restored side uses for a different invoice. */
   sharedNumberCount: number;
 }
 
-/** Two entries are the same invoice when they agree on the fields that never change after issue. */
-function getInvoiceIdentity(entry: RegisterEntry): string {
-  const { invoiceNumber, createdAt, title, clientName, currency, total } = entry;
+/** The fields that never change after issue. The number alone is not enough, because two phones can both issue it. */
+export type InvoiceKey = Pick<
+  RegisterEntry,
+  'invoiceNumber' | 'createdAt' | 'title' | 'clientName' | 'currency' | 'total'
+>;
+
+/** The part of a stored invoice that names its entry in the register. */
+export interface RegisteredDocument {
+  documentNumber: string;
+  createdAt: Timestamp;
+  snapshot: DocumentSnapshot;
+}
+
+export function getInvoiceKey({ documentNumber, createdAt, snapshot }: RegisteredDocument): InvoiceKey {
+  const { title, client, currency, totals } = snapshot;
+  return { invoiceNumber: documentNumber, createdAt, title, clientName: client.name, currency, total: totals.total };
+}
+
+/** Returns a text that is equal for two copies of one invoice, and for nothing else. */
+export function getInvoiceIdentity({
+  invoiceNumber,
+  createdAt,
+  title,
+  clientName,
+  currency,
+  total,
+}: InvoiceKey): string {
   return JSON.stringify([invoiceNumber, createdAt, title, clientName, currency, total]);
+}
+
+export function getDocumentIdentity(document: RegisteredDocument): string {
+  return getInvoiceIdentity(getInvoiceKey(document));
 }
 
 function isLaterState(entry: RegisterEntry, other: RegisterEntry): boolean {
@@ -51,7 +80,7 @@ function isLaterState(entry: RegisterEntry, other: RegisterEntry): boolean {
   return REGISTER_STATUSES.indexOf(entry.status) > REGISTER_STATUSES.indexOf(other.status);
 }
 
-/** The restored entries keep their `duplicateIndex`, because the restored jobs refer to them. */
+/** The restored entries keep their `duplicateIndex`, and the local ones take the next free one. */
 export function mergeRegisters(local: readonly RegisterEntry[], restored: readonly RegisterEntry[]): RegisterMerge {
   const unmatchedLocal = new Map(local.map((entry) => [getInvoiceIdentity(entry), entry]));
   const nextIndexByNumber = new Map<string, number>();
@@ -69,12 +98,12 @@ export function mergeRegisters(local: readonly RegisterEntry[], restored: readon
     return updatedEntry;
   });
 
-  const localOnly = [...unmatchedLocal.values()];
-  const sharedNumberCount = localOnly.filter(({ invoiceNumber }) => nextIndexByNumber.has(invoiceNumber)).length;
-  for (const entry of localOnly) {
+  const localOnlyEntries = [...unmatchedLocal.values()];
+  const sharedNumberCount = localOnlyEntries.filter(({ invoiceNumber }) => nextIndexByNumber.has(invoiceNumber)).length;
+  for (const entry of localOnlyEntries) {
     const duplicateIndex = nextIndexByNumber.get(entry.invoiceNumber) ?? 0;
     nextIndexByNumber.set(entry.invoiceNumber, duplicateIndex + 1);
     entries.push({ ...entry, duplicateIndex });
   }
-  return { entries, updatedEntries, localOnlyCount: localOnly.length, sharedNumberCount };
+  return { entries, updatedEntries, localOnlyEntries, sharedNumberCount };
 }

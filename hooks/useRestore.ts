@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useAdapters } from '@/context/AdaptersContext';
 import { useLocalization } from '@/context/LocalizationContext';
-import { type RestoreSummary, summarizeRestore } from '@/db/restore';
+import { type RestoreSource, type RestoreSummary, summarizeRestore } from '@/db/restore';
 import { BackupError } from '@/domain/backup/backupError';
 import type { Backup } from '@/domain/backup/schema';
 import type { ProgressListener } from '@/domain/batches';
@@ -21,7 +21,7 @@ export interface RestoreCandidate {
   backup: Backup;
   backupDate: CalendarDate;
   summary: RestoreSummary;
-  isSavedElsewhere: boolean;
+  source: RestoreSource;
 }
 
 type RestoreStep =
@@ -52,13 +52,13 @@ export function useRestore(): Restore {
 
   async function reviewBackup(
     readBackup: (account: Account, onProgress: ProgressListener) => Promise<Backup>,
-    isSavedElsewhere: boolean,
+    source: RestoreSource,
   ): Promise<void> {
     const candidate = await runLongAction(
       async (account, now, onProgress) => {
         const backup = await readBackup(account, onProgress);
         const backupDate = getTimestampDate(backup.createdAt, now);
-        return { backup, backupDate, summary: summarizeRestore(account.database, backup), isSavedElsewhere };
+        return { backup, backupDate, summary: summarizeRestore(account.database, backup, source), source };
       },
       (error) => (error instanceof BackupError ? setStep({ name: 'refused', error }) : showRestoreError(error)),
     );
@@ -71,13 +71,14 @@ export function useRestore(): Restore {
     async pickFile() {
       setStep(IDLE);
       const file = await filePicker.pickFile().catch((error) => showError(error, t('backup.restore.pickerFailed')));
-      if (file) await reviewBackup((_account, onProgress) => readBackupFile(file, onProgress), true);
+      if (file) await reviewBackup((_account, onProgress) => readBackupFile(file, onProgress), 'file');
     },
-    openCopy: (copy) => reviewBackup((account, onProgress) => readReplacedCopy(account, copy, onProgress), false),
+    openCopy: (copy) =>
+      reviewBackup((account, onProgress) => readReplacedCopy(account, copy, onProgress), 'replacedCopy'),
     acceptReview: (candidate) => setStep({ name: 'numbers', candidate }),
-    async confirmRestore({ backup, isSavedElsewhere }, numbering) {
+    async confirmRestore({ backup, source }, numbering) {
       await runLongAction(async (account, now, onProgress) => {
-        await restoreBackup(account, { backup, numbering, isSavedElsewhere }, now, onProgress);
+        await restoreBackup(account, { backup, numbering, source }, now, onProgress);
         setStep(IDLE);
         system.playHaptic();
         showMessage(t('backup.restore.done'));

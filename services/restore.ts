@@ -1,7 +1,7 @@
 import type { PickedFile } from '@/adapters/pickers';
 import { getBranding } from '@/db/branding';
 import { getProfile } from '@/db/profile';
-import { commitRestore, type PreparedInsert, prepareJobInserts, type RestorePlan } from '@/db/restore';
+import { commitRestore, includeKeptJobs, type PreparedInsert, prepareJobInserts, type RestorePlan } from '@/db/restore';
 import { ASSET_KINDS } from '@/domain/assets';
 import { assertBackupSize, BackupError } from '@/domain/backup/backupError';
 import { parseBackup } from '@/domain/backup/file';
@@ -13,7 +13,7 @@ import { queueAssets, writeAssetFile } from './assets';
 import { deleteAllPdfs } from './jobFiles';
 import { deleteOldestCopies, type ReplacedCopy, writeReplacedCopy } from './replacedCopies';
 
-export type RestoreRequest = Pick<RestorePlan, 'backup' | 'numbering' | 'isSavedElsewhere'>;
+export type RestoreRequest = Pick<RestorePlan, 'backup' | 'numbering' | 'source'>;
 
 async function loadBackup(reading: Promise<string>, onProgress?: ProgressListener): Promise<Backup> {
   const text = await reading.catch((cause: unknown) => Promise.reject(new BackupError('unreadable', '', { cause })));
@@ -38,8 +38,8 @@ async function deleteFiles({ adapters: { files } }: Account, paths: string[]): P
 }
 
 /**
- * Replaces the account's data with `request.backup`. Everything before the one transaction only adds files,
- * so a failure or a crash at any point leaves either the old data or the new, whole.
+ * Replaces the account's data with `request.backup`, except for the jobs whose invoice it lacks. Everything before
+ * the one transaction only adds files, so a failure or a crash at any point leaves either the old data or the new, whole.
  */
 export async function restoreBackup(
   account: Account,
@@ -48,7 +48,8 @@ export async function restoreBackup(
   onProgress?: ProgressListener,
 ): Promise<void> {
   const { database } = account;
-  const { images, jobs } = request.backup;
+  const backup = includeKeptJobs(database, request.backup, request.source);
+  const { images, jobs } = backup;
   const isFirstRun = getProfile(database) === null;
   // First run keeps no copy, so it removes no image: one that the backup lacks may exist only on the server.
   const replacedKinds = ASSET_KINDS.filter((kind) => images[kind] || !isFirstRun);
@@ -68,7 +69,7 @@ export async function restoreBackup(
     await runInBatches(jobs, (batch) => jobInserts.push(...prepareJobInserts(database, batch)), onPrepareProgress);
     await yieldToEventLoop();
     replacedPaths = replacedKinds.flatMap((kind) => getBranding(database)[`${kind}Path`] ?? []);
-    commitRestore(database, { ...request, jobInserts, imagePaths }, now);
+    commitRestore(database, { ...request, backup, jobInserts, imagePaths }, now);
   } catch (error) {
     await deleteFiles(account, writtenPaths);
     throw error;

@@ -41,6 +41,13 @@ test('a truncated file is refused with its cause', async () => {
   expect((await app.query(countRecords)).jobCount).toBe(1);
 });
 
+test('the review says that a job whose invoice the backup lacks is kept', async () => {
+  const app = await openBackupScreen();
+  app.adapters.picks.fileText = BACKUP_TEXT;
+  await pressButton(/Restore from backup/);
+  expect(await screen.findByText(/1 job on this phone has an invoice that is not in the backup/)).toBeOnTheScreen();
+});
+
 test('first run restores a backup with the confirmed numbers, and opens Jobs', async () => {
   const app = await renderApp({ data: 'noProfile' });
   app.adapters.picks.fileText = BACKUP_TEXT;

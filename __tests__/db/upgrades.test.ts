@@ -19,7 +19,7 @@ import { renderDocument } from '@/templates/renderDocument';
 import { backUpPhone, openPhone, restoreText } from '../support/backups';
 import { NOW } from '../support/factories';
 
-const BACKUP_TEXT = readFileSync('__tests__/fixtures/backup-v1.json', 'utf8');
+const readBackupFixture = (version) => readFileSync(`__tests__/fixtures/backup-v${version}.json`, 'utf8');
 
 async function loadFirstSchema() {
   const sqlite = new (await initSqlJs()).Database();
@@ -83,20 +83,20 @@ describe('a database of the first schema', () => {
   });
 });
 
-async function restoreFirstFormat() {
+async function restoreFixture(version) {
   const account = await openPhone({ hasProfile: false });
-  await restoreText(account, BACKUP_TEXT);
+  await restoreText(account, readBackupFixture(version));
   return account;
 }
 
-test('a backup of the first format keeps every value', async () => {
-  const { version: _version, createdAt: _createdAt, ...expectedContent } = JSON.parse(BACKUP_TEXT);
-  expect(JSON.parse(await backUpPhone(await restoreFirstFormat()))).toMatchObject(expectedContent);
+test.each([1, 2])('a backup of version %i keeps every value', async (version) => {
+  const { version: _version, createdAt: _createdAt, ...expectedContent } = JSON.parse(readBackupFixture(version));
+  expect(JSON.parse(await backUpPhone(await restoreFixture(version)))).toMatchObject(expectedContent);
 });
 
 describe.each([
   ['schema', async () => openDatabase(createSqlJsClient(await loadFirstSchema()))],
-  ['backup format', async () => (await restoreFirstFormat()).database],
+  ['backup format', async () => (await restoreFixture(1)).database],
 ])('the data of the first %s', (_name, loadDatabase) => {
   test('lists a job in every status', async () => {
     expect(listJobs(await loadDatabase(), {}, NOW).groups.map(({ status }) => status)).toEqual(JOB_STATUSES);

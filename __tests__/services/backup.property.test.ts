@@ -5,8 +5,10 @@ import { setBrandingToggle } from '@/db/branding';
 import { deleteClient, listAllClients, saveClient } from '@/db/clients';
 import { listRegisterEntries } from '@/db/invoiceRegister';
 import { listJobs } from '@/db/jobList';
+import { listJobsById } from '@/db/jobRecords';
 import { getNumbering, saveNumbering } from '@/db/numbering';
 import { ASSET_KINDS } from '@/domain/assets';
+import { calculateTotals } from '@/domain/totals';
 import { saveAsset } from '@/services/assets';
 
 import { backUpPhone, createPngBase64, openPhone, readBranding, readTables, restoreText } from '../support/backups';
@@ -58,6 +60,20 @@ function listInvoices({ database }) {
   return listRegisterEntries(database).map((entry) => `${entry.invoiceNumber} ${entry.currency} ${entry.total}`);
 }
 
+function listLiveInvoices({ database }) {
+  const liveEntries = listRegisterEntries(database).filter(({ status }) => status !== 'void');
+  return liveEntries.map(({ invoiceNumber, total, status }) => `${invoiceNumber} ${total} ${status}`).sort();
+}
+
+function listJobInvoices({ database }) {
+  const invoicedJobs = listJobsById(database, listJobIds(database)).filter(({ invoiceNumber }) => invoiceNumber);
+  return invoicedJobs
+    .map(({ invoiceNumber, lineItems, currency, status }) => {
+      return `${invoiceNumber} ${calculateTotals(lineItems, currency).total} ${status === 'paid' ? 'paid' : 'issued'}`;
+    })
+    .sort();
+}
+
 test('a backup restored into an empty app gives the same jobs, documents, images and counters', async () => {
   const property = fc.asyncProperty(stepsArbitrary, imagesArbitrary, async (steps, images) => {
     const source = await openPhone();
@@ -70,7 +86,7 @@ test('a backup restored into an empty app gives the same jobs, documents, images
   await fc.assert(property, { seed: 20270307, numRuns: 25 });
 });
 
-test('restoring into diverged data loses no invoice, repeats no number and leaves data that backs up again', async () => {
+test('restoring into diverged data loses no invoice or its job, repeats no number and leaves data that backs up again', async () => {
   const property = fc.asyncProperty(stepsArbitrary, stepsArbitrary, stepsArbitrary, async (common, first, second) => {
     const [source, target] = [await openPhone(), await openPhone()];
     applySteps(source, common);
@@ -85,6 +101,7 @@ test('restoring into diverged data loses no invoice, repeats no number and leave
     await restoreText(target, await backUpPhone(source));
 
     expect(new Set(listInvoices(target))).toEqual(expectedInvoices);
+    expect(listJobInvoices(target)).toEqual(listLiveInvoices(target));
     const jobId = addCompletedJob(target.database);
     expect(issuedNumbers).not.toContain(readTables(target.database).jobs.find(({ id }) => id === jobId).invoice_number);
     await expect(backUpPhone(target)).resolves.toContain(jobId);

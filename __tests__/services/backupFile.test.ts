@@ -42,7 +42,7 @@ test.each([
   ['foreign', Buffer.from(`\ufeff${TEXT}`, 'utf16le').toString('utf8')],
   ['truncated', TEXT.slice(0, 40)],
   ['truncated', TEXT.slice(0, -3)],
-  ['newerVersion', '{"format":"siteslip-backup","version":2}'],
+  ['newerVersion', '{"format":"siteslip-backup","version":3}'],
 ])('file %# is refused as %s', async (code, text) => {
   await expect(parseBackup(text)).rejects.toMatchObject({ code });
 });

@@ -27,10 +27,10 @@ export function backUpPhone(account) {
 }
 
 /** Restores `text`, and accepts the proposed numbers. */
-export async function restoreText(account, text, now = NOW) {
+export async function restoreText(account, text, now = NOW, source = 'file') {
   const backup = await parseBackup(text);
-  const summary = summarizeRestore(account.database, backup);
-  await restoreBackup(account, { backup, numbering: summary.numbering, isSavedElsewhere: true }, now);
+  const summary = summarizeRestore(account.database, backup, source);
+  await restoreBackup(account, { backup, numbering: summary.numbering, source }, now);
   return summary;
 }
 

@@ -21,7 +21,8 @@ export function RestoreReviewSheet({ candidate, onContinue, onCancel }: RestoreR
   const { t, formatter } = useLocalization();
   const { backup, backupDate, summary } = candidate;
   const notices = [
-    { key: 'localOnly', tone: 'warning', count: summary.localOnlyInvoiceCount },
+    { key: 'keptJobs', tone: 'info', count: summary.keptJobCount },
+    { key: 'localOnly', tone: 'warning', count: summary.joblessInvoiceCount },
     { key: 'sharedNumbers', tone: 'warning', count: summary.sharedNumberCount },
     { key: 'updated', tone: 'info', count: summary.updatedInvoiceCount },
   ] as const;

@@ -1,5 +1,5 @@
 import { findDepositIssue } from '../forms/deposit';
-import type { RegisterEntry } from '../invoiceRegister';
+import { getDocumentIdentity, getInvoiceIdentity, type RegisterEntry } from '../invoiceRegister';
 import { isTotalTooLarge } from '../money';
 import { calculateTotals } from '../totals';
 import { BackupError } from './backupError';
@@ -31,14 +31,16 @@ function matchesSnapshot({ kind, documentNumber, revision, snapshot }: BackupDoc
   );
 }
 
-/** A completed or paid job has exactly one invoice that is not void, which `entry` registers. Other jobs have none. */
-function hasValidInvoice(job: BackupJob, entry: RegisterEntry | undefined): boolean {
-  const invoices = job.documents.filter(({ kind, voidedAt }) => kind === 'invoice' && voidedAt === null);
-  if (job.status !== 'completed' && job.status !== 'paid') return invoices.length === 0 && job.invoiceNumber === null;
+/** A completed or paid job has exactly one invoice that is not void, in the job's state. Other jobs have none. */
+function hasValidInvoice(job: BackupJob, entriesByIdentity: Map<string, RegisterEntry>): boolean {
+  const [invoice, ...otherInvoices] = job.documents.filter(
+    ({ kind, voidedAt }) => kind === 'invoice' && voidedAt === null,
+  );
+  if (job.status !== 'completed' && job.status !== 'paid') return !invoice && job.invoiceNumber === null;
+  const entry = invoice && entriesByIdentity.get(getDocumentIdentity(invoice));
   return (
-    invoices.length === 1 &&
-    invoices[0]?.documentNumber === job.invoiceNumber &&
-    invoices[0].snapshot.totals.total === entry?.total &&
+    otherInvoices.length === 0 &&
+    entry?.invoiceNumber === job.invoiceNumber &&
     entry.status === (job.status === 'paid' ? 'paid' : 'issued') &&
     entry.paidDate === job.paidDate
   );
@@ -57,17 +59,17 @@ export function createJobChecker(records: BackupRecords): (job: BackupJob) => st
     'clients',
   );
   const estimateNumbers = collectUnique(records.estimateNumbers, 'estimateNumbers');
-  const entriesByNumber = new Map<string | null, RegisterEntry>(
-    invoiceRegister.filter((entry) => entry.duplicateIndex === 0).map((entry) => [entry.invoiceNumber, entry]),
-  );
+  const entriesByIdentity = new Map(invoiceRegister.map((entry) => [getInvoiceIdentity(entry), entry]));
   const usedKeys = new Set<string>();
+
+  function isRegisteredOnce(identity: string): boolean {
+    return entriesByIdentity.has(identity) && addUnique(usedKeys, `invoice ${identity}`);
+  }
 
   function isValidDocument(document: BackupDocument, job: BackupJob): boolean {
     const { id, kind, revision, documentNumber } = document;
     const hasValidNumber =
-      kind === 'estimate'
-        ? documentNumber === job.estimateNumber
-        : entriesByNumber.has(documentNumber) && addUnique(usedKeys, `invoice ${documentNumber}`);
+      kind === 'estimate' ? documentNumber === job.estimateNumber : isRegisteredOnce(getDocumentIdentity(document));
     return (
       hasValidNumber &&
       matchesSnapshot(document) &&
@@ -82,6 +84,6 @@ export function createJobChecker(records: BackupRecords): (job: BackupJob) => st
     if (job.estimateNumber !== null && !estimateNumbers.has(job.estimateNumber)) return 'estimateNumber';
     if (!hasValidAmounts(job)) return 'lineItems';
     if (!job.documents.every((document) => isValidDocument(document, job))) return 'documents';
-    return hasValidInvoice(job, entriesByNumber.get(job.invoiceNumber)) ? null : 'invoiceNumber';
+    return hasValidInvoice(job, entriesByIdentity) ? null : 'invoiceNumber';
   };
 }

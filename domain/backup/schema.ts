@@ -16,7 +16,8 @@ import { DISCOUNT_TYPES } from '../totals';
 // so that a stricter form in a later release cannot make an earlier backup unreadable.
 
 export const BACKUP_FORMAT = 'siteslip-backup';
-export const BACKUP_VERSION = 1;
+/** Version 2 has the fields of version 1, and lets two jobs hold different invoices with one number. */
+export const BACKUP_VERSION = 2;
 
 const MAX_TEXT_LENGTH = 10_000;
 const MAX_IMAGE_BASE64_LENGTH = 7 * 1024 * 1024;

@@ -862,6 +862,11 @@ export const de: Catalog = {
       progress: 'Wird wiederhergestellt',
       done: 'Backup wiederhergestellt.',
       failed: 'Das Backup konnte nicht wiederhergestellt werden. Es wurde nichts geändert. Versuchen Sie es erneut.',
+      keptJobs: {
+        one: '%{count} Auftrag auf diesem Handy hat eine Rechnung, die im Backup fehlt. Er bleibt unverändert erhalten.',
+        other:
+          '%{count} Aufträge auf diesem Handy haben Rechnungen, die im Backup fehlen. Sie bleiben unverändert erhalten.',
+      },
     },
     copies: {
       title: 'Am %{date} ersetzte Daten',

@@ -827,6 +827,10 @@ export const en = {
       progress: 'Restoring',
       done: 'Backup restored.',
       failed: 'The backup could not be restored. Nothing was changed. Try again.',
+      keptJobs: {
+        one: '%{count} job on this phone has an invoice that is not in the backup. That job is kept as it is.',
+        other: '%{count} jobs on this phone have invoices that are not in the backup. Those jobs are kept as they are.',
+      },
     },
     copies: {
       title: 'Data replaced on %{date}',

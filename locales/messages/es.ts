@@ -837,6 +837,10 @@ export const es: Catalog = {
       progress: 'Restaurando',
       done: 'Copia restaurada.',
       failed: 'No se ha podido restaurar la copia. No ha cambiado nada. Inténtalo de nuevo.',
+      keptJobs: {
+        one: '%{count} trabajo de este teléfono tiene una factura que no está en la copia. Se conserva tal cual.',
+        other: '%{count} trabajos de este teléfono tienen facturas que no están en la copia. Se conservan tal cual.',
+      },
     },
     copies: {
       title: 'Datos sustituidos el %{date}',

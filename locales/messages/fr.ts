@@ -849,6 +849,11 @@ export const fr: Catalog = {
       progress: 'Restauration en cours',
       done: 'Sauvegarde restaurée.',
       failed: 'Impossible de restaurer la sauvegarde. Rien n’a été modifié. Réessayez.',
+      keptJobs: {
+        one: '%{count} chantier de ce téléphone a une facture absente de la sauvegarde. Il est conservé tel quel.',
+        other:
+          '%{count} chantiers de ce téléphone ont des factures absentes de la sauvegarde. Ils sont conservés tels quels.',
+      },
     },
     copies: {
       title: 'Données remplacées le %{date}',

@@ -807,6 +807,10 @@ export const id: Catalog = {
       progress: 'Memulihkan',
       done: 'Cadangan dipulihkan.',
       failed: 'Cadangan gagal dipulihkan. Tidak ada yang berubah. Coba lagi.',
+      keptJobs: {
+        other:
+          '%{count} pekerjaan di ponsel ini punya faktur yang tidak ada di cadangan. Pekerjaan itu tetap disimpan apa adanya.',
+      },
     },
     copies: {
       title: 'Data yang diganti pada %{date}',

@@ -840,6 +840,10 @@ export const it: Catalog = {
       progress: 'Ripristino in corso',
       done: 'Backup ripristinato.',
       failed: 'Impossibile ripristinare il backup. Non è stato modificato nulla. Riprova.',
+      keptJobs: {
+        one: '%{count} lavoro di questo telefono ha una fattura che non è nel backup. Resta così com’è.',
+        other: '%{count} lavori di questo telefono hanno fatture che non sono nel backup. Restano così come sono.',
+      },
     },
     copies: {
       title: 'Dati sostituiti in data %{date}',

@@ -777,6 +777,9 @@ export const ko: Catalog = {
       progress: '복원 중',
       done: '백업을 복원했습니다.',
       failed: '백업을 복원하지 못했습니다. 변경된 내용은 없습니다. 다시 시도하세요.',
+      keptJobs: {
+        other: '이 휴대폰의 작업 %{count}건에 백업에 없는 청구서가 있습니다. 해당 작업은 그대로 유지됩니다.',
+      },
     },
     copies: {
       title: '%{date}에 대체된 데이터',

@@ -836,6 +836,11 @@ export const nl: Catalog = {
       progress: 'Bezig met terugzetten',
       done: 'Back-up teruggezet.',
       failed: 'Terugzetten is mislukt. Er is niets gewijzigd. Probeer het opnieuw.',
+      keptJobs: {
+        one: '%{count} klus op deze telefoon heeft een factuur die niet in de back-up staat. Die klus blijft zoals hij is.',
+        other:
+          '%{count} klussen op deze telefoon hebben facturen die niet in de back-up staan. Die klussen blijven zoals ze zijn.',
+      },
     },
     copies: {
       title: 'Gegevens vervangen op %{date}',

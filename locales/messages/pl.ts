@@ -879,6 +879,12 @@ export const pl: Catalog = {
       progress: 'Przywracanie',
       done: 'Przywrócono kopię zapasową.',
       failed: 'Nie udało się przywrócić kopii. Nic nie zmieniono. Spróbuj ponownie.',
+      keptJobs: {
+        one: '%{count} zlecenie na tym telefonie ma fakturę, której nie ma w kopii. Zostanie zachowane bez zmian.',
+        few: '%{count} zlecenia na tym telefonie mają faktury, których nie ma w kopii. Zostaną zachowane bez zmian.',
+        many: '%{count} zleceń na tym telefonie ma faktury, których nie ma w kopii. Zostaną zachowane bez zmian.',
+        other: '%{count} zlecenia na tym telefonie mają faktury, których nie ma w kopii. Zostaną zachowane bez zmian.',
+      },
     },
     copies: {
       title: 'Dane zastąpione %{date}',

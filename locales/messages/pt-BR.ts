@@ -833,6 +833,10 @@ export const ptBR: Catalog = {
       progress: 'Restaurando',
       done: 'Backup restaurado.',
       failed: 'Não foi possível restaurar o backup. Nada foi alterado. Tente de novo.',
+      keptJobs: {
+        one: '%{count} serviço deste celular tem uma fatura que não está no backup. Ele é mantido como está.',
+        other: '%{count} serviços deste celular têm faturas que não estão no backup. Eles são mantidos como estão.',
+      },
     },
     copies: {
       title: 'Dados substituídos em %{date}',

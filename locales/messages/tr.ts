@@ -818,6 +818,10 @@ export const tr: Catalog = {
       progress: 'Geri yükleniyor',
       done: 'Yedek geri yüklendi.',
       failed: 'Yedek geri yüklenemedi. Hiçbir şey değişmedi. Tekrar deneyin.',
+      keptJobs: {
+        one: 'Bu telefondaki %{count} işin yedekte olmayan bir faturası var. Bu iş olduğu gibi korunur.',
+        other: 'Bu telefondaki %{count} işin yedekte olmayan faturaları var. Bu işler olduğu gibi korunur.',
+      },
     },
     copies: {
       title: '%{date} tarihinde değiştirilen veriler',

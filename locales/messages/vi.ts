@@ -795,6 +795,10 @@ export const vi: Catalog = {
       progress: 'Đang khôi phục',
       done: 'Đã khôi phục bản sao lưu.',
       failed: 'Không khôi phục được bản sao lưu. Chưa có gì thay đổi. Hãy thử lại.',
+      keptJobs: {
+        other:
+          '%{count} công việc trên điện thoại này có hóa đơn không nằm trong bản sao lưu. Các công việc đó được giữ nguyên.',
+      },
     },
     copies: {
       title: 'Dữ liệu bị thay thế ngày %{date}',

@@ -722,6 +722,7 @@ export const zhHans: Catalog = {
       progress: '正在恢复',
       done: '备份已恢复。',
       failed: '无法恢复备份，未作任何更改。请重试。',
+      keptJobs: { other: '此手机上有 %{count} 个项目的账单不在备份中。这些项目会原样保留。' },
     },
     copies: {
       title: '%{date}被替换的数据',

@@ -722,6 +722,7 @@ export const zhHant: Catalog = {
       progress: '還原中',
       done: '已還原備份。',
       failed: '無法還原備份，資料未變更。請再試一次。',
+      keptJobs: { other: '這支手機有 %{count} 個案件的請款單不在備份中。這些案件會原樣保留。' },
     },
     copies: {
       title: '%{date}被取代的資料',
