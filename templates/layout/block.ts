@@ -28,8 +28,10 @@ export function formatLength(length: number): string {
   return `${Math.round((length / PAGE_WIDTH) * 100_000) / 1000}cqw`;
 }
 
-/** Builds an inline style from `declarations`. Numbers are lengths, and undefined values are left out. */
-export function formatStyle(declarations: Record<string, string | number | undefined>): string {
+/** CSS values by property. Numbers are lengths, and undefined values are left out. */
+export type Declarations = Record<string, string | number | undefined>;
+
+export function formatStyle(declarations: Declarations): string {
   return Object.entries(declarations)
     .filter(([, value]) => value !== undefined)
     .map(([property, value]) => `${property}:${typeof value === 'number' ? formatLength(value) : value}`)

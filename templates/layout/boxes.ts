@@ -1,5 +1,6 @@
 import {
   type Block,
+  type Declarations,
   EMPTY_LAYOUT,
   formatLength,
   formatStyle,
@@ -38,7 +39,7 @@ export interface BoxStyle {
   gap?: number;
   /** A box with a minimum height is drawn even when it has no content. */
   minHeight?: number;
-  role?: 'table' | 'row' | 'columnheader' | 'cell';
+  role?: 'table' | 'row';
 }
 
 export interface Cell {
@@ -70,13 +71,8 @@ function formatBorder(border: Border | undefined): string | undefined {
   return border && `${formatLength(border.width)} ${border.isDouble ? 'double' : 'solid'} ${border.color}`;
 }
 
-function renderBox(
-  children: Block[],
-  contentHeight: number,
-  style: BoxStyle,
-  flowStyle: Record<string, string | undefined> = {},
-): Block {
-  const css = formatStyle({
+export function getBoxDeclarations(style: BoxStyle): Declarations {
+  return {
     padding: style.padding && getPadding(style).map(formatLength).join(' '),
     'border-top': formatBorder(style.borders?.top),
     'border-right': formatBorder(style.borders?.right),
@@ -86,8 +82,11 @@ function renderBox(
     'min-height': style.minHeight,
     background: style.tint,
     gap: style.gap,
-    ...flowStyle,
-  });
+  };
+}
+
+function renderBox(children: Block[], contentHeight: number, style: BoxStyle, flowStyle: Declarations): Block {
+  const css = formatStyle({ ...getBoxDeclarations(style), ...flowStyle });
   const role = style.role ? renderHtml` role="${style.role}"` : '';
   const fillClass = style.fill ? renderHtml` class="filled"` : '';
   const fill = style.fill

@@ -1,4 +1,4 @@
-import { EMPTY_LAYOUT, formatStyle, type Layout } from './block';
+import { type Declarations, EMPTY_LAYOUT, formatStyle, type Layout } from './block';
 import { type Html, renderHtml } from './html';
 import { estimateLineCount, estimateTextWidth, type FontMetrics } from './textMetrics';
 
@@ -29,11 +29,8 @@ export function getLineHeight(style: TextStyle): number {
   return style.size * (style.lineHeight ?? DEFAULT_LINE_HEIGHT);
 }
 
-/** Wrapping text that keeps its line breaks. `overlay` is placed at the end of the text and must take no space. */
-export function createText(value: string | null, style: TextStyle, overlay: Html | '' = ''): Layout {
-  const text = splitLines(value).join('\n');
-  if (text === '') return EMPTY_LAYOUT;
-  const css = formatStyle({
+export function getTextDeclarations(style: TextStyle): Declarations {
+  return {
     'font-size': style.size,
     'line-height': getLineHeight(style),
     'font-weight': style.isBold ? 'bold' : undefined,
@@ -41,7 +38,14 @@ export function createText(value: string | null, style: TextStyle, overlay: Html
     'text-transform': style.isUppercase ? 'uppercase' : undefined,
     'text-align': style.align,
     color: style.color,
-  });
+  };
+}
+
+/** Wrapping text that keeps its line breaks. `overlay` is placed at the end of the text and must take no space. */
+export function createText(value: string | null, style: TextStyle, overlay: Html | '' = ''): Layout {
+  const text = splitLines(value).join('\n');
+  if (text === '') return EMPTY_LAYOUT;
+  const css = formatStyle(getTextDeclarations(style));
   return (width) => ({
     html: renderHtml`<p style="${css}">${text}${overlay}</p>`,
     height: estimateLineCount(text, style, width) * getLineHeight(style),

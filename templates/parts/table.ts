@@ -1,7 +1,8 @@
 import { type Layout, sumLengths } from '../layout/block';
-import { type BoxStyle, createRow, createStack } from '../layout/boxes';
+import { type BoxStyle, createRow } from '../layout/boxes';
 import type { Section } from '../layout/pagination';
-import { createText, getLineHeight, type TextStyle } from '../layout/text';
+import { type CellFactory, type CellRole, createCellFactory } from '../layout/tableCell';
+import { getLineHeight, type TextStyle } from '../layout/text';
 import { estimateTextWidth } from '../layout/textMetrics';
 import type { RenderContext } from '../theme';
 
@@ -64,35 +65,41 @@ export function createTable(context: RenderContext, columns: TableColumn[], widt
   const verticalPadding = table.cellPadding[context.density];
   const { widths, sidePadding, textScale } = fitColumns(columns.slice(1), body, width);
 
-  function createTableRow(texts: string[], text: TextStyle, rowBox: BoxStyle, role: BoxStyle['role']): Layout {
-    const cells = columns.map((column, index) => {
+  function createCellFactories(role: CellRole, text: TextStyle): CellFactory[] {
+    return columns.map((column, index) => {
       const style: TextStyle =
         index === 0 ? text : { align: column.align ?? 'right', ...text, size: text.size * textScale };
-      const content = createStack(
-        [createText(texts[index] ?? '', { ...style, lineHeight: getLineHeight(body) / style.size })],
+      return createCellFactory(
+        role,
+        { ...style, lineHeight: getLineHeight(body) / style.size },
         {
-          role,
           padding: [verticalPadding, index === 0 ? CELL_SIDE_PADDING : sidePadding],
-          minHeight: getLineHeight(body) + 2 * verticalPadding,
           borders: { left: index === 0 ? undefined : table.columnBorder },
         },
       );
-      return { content, width: widths[index - 1] };
     });
+  }
+
+  function createTableRow(texts: string[], cellFactories: CellFactory[], rowBox: BoxStyle): Layout {
+    const cells = cellFactories.map((createCell, index) => ({
+      content: createCell(texts[index] ?? ''),
+      width: widths[index - 1],
+    }));
     return createRow(cells, { ...rowBox, role: 'row' });
   }
 
   const headings = columns.map((column) => column.heading);
   const headerText = { size: body.size - 0.5, isBold: true, ...table.headerText };
+  const bodyCellFactories = createCellFactories('cell', body);
   const rowCount = Math.max(...columns.map((column) => column.cells.length));
   return {
     frame: { role: 'table' },
     spaceBefore: context.gap,
-    header: createTableRow(headings, headerText, table.headerBox, 'columnheader'),
+    header: createTableRow(headings, createCellFactories('columnheader', headerText), table.headerBox),
     items: Array.from({ length: rowCount }, (_, rowIndex) => {
       const texts = columns.map((column) => column.cells[rowIndex] ?? '');
       const tint = rowIndex % 2 === 1 ? table.stripeTint : undefined;
-      return createTableRow(texts, body, { ...table.rowBox, tint }, 'cell');
+      return createTableRow(texts, bodyCellFactories, { ...table.rowBox, tint });
     }),
   };
 }
