@@ -1,7 +1,7 @@
 import { createServer } from 'node:http';
 import { json as readJson } from 'node:stream/consumers';
 
-import type { Browser } from 'playwright-core';
+import type { Browser } from '@playwright/test';
 
 import type { PrintRequest } from '@/adapters/documents';
 
