@@ -16,7 +16,9 @@ import { DEFAULT_NUMBERING, formatDocumentNumber } from '@/domain/numbering';
 import { createInvoiceSnapshot } from '@/domain/snapshots';
 
 import { DAYTON_ELECTRICIAN } from './daytonElectrician';
+import { generateLines } from './generatedLines';
 import { loadSampleProfile } from './index';
+import { createPicker, type PickItem } from './picker';
 
 export interface BulkDataOptions {
   jobCount: number;
@@ -27,17 +29,8 @@ export interface BulkDataOptions {
 
 const HISTORY_DAY_COUNT = 5 * 365;
 const STATUS_MIX: JobStatus[] = ['draft', 'in_progress', 'cancelled', 'completed', ...Array(16).fill('paid')];
-
-type PickItem = <Item>(items: readonly Item[]) => Item;
-
-/** Picks items with the Park–Miller generator, so that one seed always gives the same data. */
-function createPicker(seed: number): PickItem {
-  let state = seed;
-  return <Item>(items: readonly Item[]) => {
-    state = (state * 48_271) % 2_147_483_647;
-    return items[state % items.length] as Item;
-  };
-}
+/** The number of one-off lines that follow a sample job's own. */
+const GENERATED_LINE_COUNTS = [0, 0, 1, 2, 3, 6];
 
 function generateJob(index: number, date: Date, client: Client, pickItem: PickItem): Job {
   const { profile, jobs: sampleJobs } = DAYTON_ELECTRICIAN;
@@ -51,6 +44,10 @@ function generateJob(index: number, date: Date, client: Client, pickItem: PickIt
     cancelledAt: status === 'cancelled' ? job.createdAt : null,
     paidDate: status === 'paid' ? job.statusDate : null,
   };
+}
+
+function addGeneratedLines(job: Job, pickItem: PickItem): Job {
+  return { ...job, lineItems: [...job.lineItems, ...generateLines('en', pickItem(GENERATED_LINE_COUNTS), pickItem)] };
 }
 
 function insertJobs(database: Database, batch: Job[], allocateNumber: () => string): void {
@@ -90,7 +87,7 @@ export function generateBulkData(database: Database, options: BulkDataOptions): 
   const generatedJobs = Array.from({ length: jobCount }, (_, index) => {
     const date = addDays(now, -Math.floor((1 - (index + 1) / jobCount) * HISTORY_DAY_COUNT));
     return generateJob(index, date, pickItem(generatedClients), pickItem);
-  });
+  }).map((job) => addGeneratedLines(job, pickItem));
   const counter = { ...DEFAULT_NUMBERING.invoice };
 
   function allocateNumber(): string {
