@@ -1,6 +1,6 @@
 export const DEFAULT_METRO_PORT = 8081;
 
-export interface DevPorts {
+interface DevPorts {
   api: number;
   metro: number;
   printer: number;

@@ -19,9 +19,9 @@ import { LYON_ELECTRICIAN } from './lyonElectrician';
 import { OSAKA_CARPENTER } from './osakaCarpenter';
 import type { SampleBusiness } from './sampleBusiness';
 
-export const SAMPLE_BUSINESSES = { US: DAYTON_ELECTRICIAN, FR: LYON_ELECTRICIAN, JP: OSAKA_CARPENTER };
+const SAMPLE_BUSINESSES = { US: DAYTON_ELECTRICIAN, FR: LYON_ELECTRICIAN, JP: OSAKA_CARPENTER };
 
-export type SampleCountry = keyof typeof SAMPLE_BUSINESSES;
+type SampleCountry = keyof typeof SAMPLE_BUSINESSES;
 
 type Step = 'estimate' | 'start' | 'invoice' | 'pay' | 'cancel';
 

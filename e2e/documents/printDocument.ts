@@ -9,7 +9,7 @@ import { renderDocument } from '@/templates/renderDocument';
 /** Chromium lays a page out at 4/3 px to the point, and iOS at 1.25 px: 794 px against 744 px for A4. */
 export const PRINT_SCALES = { Chromium: 1, iOS: 4 / 3 / 1.25 };
 
-export interface PrintedDocument {
+interface PrintedDocument {
   pdf: Buffer;
   pages: PdfPage[];
   text: string;

@@ -14,7 +14,7 @@ export interface Section {
   keepWithPrevious?: boolean;
 }
 
-export interface PageArea {
+interface PageArea {
   width: number;
   firstPageHeight: number;
   laterPageHeight: number;

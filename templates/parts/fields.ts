@@ -11,7 +11,7 @@ import { COLORS, type RenderContext } from '../theme';
 /** The share of a field list's width beyond which its labels wrap. */
 const MAX_LABEL_RATIO = 0.55;
 
-export interface FieldListStyle {
+interface FieldListStyle {
   label: TextStyle;
   value: TextStyle;
   rowBox?: BoxStyle;

@@ -5,7 +5,7 @@ import { COLORS } from '../theme';
 /** The usual 21 mm of a company seal. */
 export const SEAL_SIZE = 59;
 
-export interface ImageBox {
+interface ImageBox {
   width: number;
   height: number;
   align: 'left' | 'right';
