@@ -75,7 +75,7 @@ export function completeJob(
         jobId,
         kind: 'invoice',
         documentNumber: invoiceNumber,
-        revision: listDocuments(transaction, jobId, 'invoice').length + 1,
+        revision: (listDocuments(transaction, jobId, 'invoice')[0]?.revision ?? 0) + 1,
         formatId: job.formatId,
         language: resolveDocumentLanguage(job.language, requireProfile(transaction).language, appLanguage),
         snapshot,

@@ -46,32 +46,42 @@ function isEarlierVersion(restoredJob: BackupJob, keptJob: BackupJob): boolean {
   );
 }
 
-/** Returns `job` under new ids, without the void invoices that a restored job already holds. */
-function copyAsSeparateJob(job: BackupJob, restoredIdentities: Set<string>): BackupJob {
-  const estimates = job.documents.filter(({ kind }) => kind === 'estimate');
-  const invoices = listInvoices(job)
-    .filter((invoice) => !restoredIdentities.has(getDocumentIdentity(invoice)))
-    .map((invoice, index) => ({ ...invoice, revision: index + 1 }));
-  const copiedDocuments = [...estimates, ...invoices].map((document) => ({ ...document, id: uuid.v4() }));
-  return { ...job, id: uuid.v4(), documents: copiedDocuments };
+function removeInvoices(job: BackupJob, identities: Set<string>): BackupJob {
+  const isRemoved = (document: BackupDocument): boolean =>
+    document.kind === 'invoice' && identities.has(getDocumentIdentity(document));
+  return { ...job, documents: job.documents.filter((document) => !isRemoved(document)) };
 }
 
-/** Returns `backup` with `keptJobs` and their clients added. A kept job replaces its own earlier version. */
-export function addKeptJobs(database: Database, backup: Backup, keptJobs: BackupJob[]): Backup {
-  if (keptJobs.length === 0) return backup;
+function assignNewIds(job: BackupJob): BackupJob {
+  return { ...job, id: uuid.v4(), documents: job.documents.map((document) => ({ ...document, id: uuid.v4() })) };
+}
+
+/**
+ * A kept job replaces its own earlier version. Beside any other version it becomes a second job. Each invoice belongs to
+ * one job: the kept job holds its latest one, and the restored job any earlier one that they share.
+ */
+function mergeJobs(backupJobs: BackupJob[], keptJobs: BackupJob[]): BackupJob[] {
   const keptJobsById = new Map(keptJobs.map((job) => [job.id, job]));
-  const restoredJobs = backup.jobs.filter((job) => {
-    const keptJob = keptJobsById.get(job.id);
-    return !keptJob || !isEarlierVersion(job, keptJob);
-  });
+  const latestKeptIdentities = new Set(keptJobs.flatMap((job) => listInvoiceIdentities(job).slice(-1)));
+  const restoredJobs = backupJobs
+    .filter((job) => {
+      const keptJob = keptJobsById.get(job.id);
+      return !keptJob || !isEarlierVersion(job, keptJob);
+    })
+    .map((job) => removeInvoices(job, latestKeptIdentities));
   const restoredJobIds = new Set(restoredJobs.map(({ id }) => id));
   const restoredIdentities = new Set(restoredJobs.flatMap(listInvoiceIdentities));
-  const hasConflict = (job: BackupJob): boolean =>
-    restoredJobIds.has(job.id) || listInvoiceIdentities(job).some((identity) => restoredIdentities.has(identity));
-  const addedJobs = keptJobs.map((job) => (hasConflict(job) ? copyAsSeparateJob(job, restoredIdentities) : job));
+  const addedJobs = keptJobs
+    .map((job) => removeInvoices(job, restoredIdentities))
+    .map((job) => (restoredJobIds.has(job.id) ? assignNewIds(job) : job));
+  return [...restoredJobs, ...addedJobs];
+}
 
+/** Returns `backup` with `keptJobs` and their saved clients added. */
+export function addKeptJobs(database: Database, backup: Backup, keptJobs: BackupJob[]): Backup {
+  if (keptJobs.length === 0) return backup;
   const missingClientIds = new Set(keptJobs.flatMap(({ clientId }) => clientId ?? []));
   for (const { id } of backup.clients) missingClientIds.delete(id);
   const addedClients = [...missingClientIds].flatMap((clientId) => getClient(database, clientId) ?? []);
-  return { ...backup, jobs: [...restoredJobs, ...addedJobs], clients: [...backup.clients, ...addedClients] };
+  return { ...backup, jobs: mergeJobs(backup.jobs, keptJobs), clients: [...backup.clients, ...addedClients] };
 }

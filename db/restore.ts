@@ -3,7 +3,7 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Backup, BackupJob } from '@/domain/backup/schema';
 import { splitIntoBatches } from '@/domain/batches';
 import type { Branding } from '@/domain/branding';
-import { getInvoiceIdentity, mergeRegisters, type RegisterMerge } from '@/domain/invoiceRegister';
+import { getInvoiceIdentity, mergeRegisters, type RegisterEntry, type RegisterMerge } from '@/domain/invoiceRegister';
 import { mergeNumbering, type Numbering } from '@/domain/numbering';
 
 import { countRecords, type RecordCounts } from './backup';
@@ -82,12 +82,19 @@ export function prepareJobInserts(database: Database, backupJobs: BackupJob[]): 
   ];
 }
 
+/** The invoices that no job of the backup holds: it lacks them, or has voided one that this phone was paid for. */
+function listUnrestoredEntries(merge: RegisterMerge): RegisterEntry[] {
+  return [...merge.localOnlyEntries, ...merge.reinstatedEntries];
+}
+
 /**
  * A job outlasts a restore when the backup lacks its latest invoice, so that the invoice can still be paid or voided.
  * A replaced copy undoes a restore, so it keeps only the jobs invoiced since, and not those that the restore brought.
  */
 function findKeptJobs(database: Database, backup: Backup, source: RestoreSource, merge: RegisterMerge): BackupJob[] {
-  const entries = merge.localOnlyEntries.filter(({ createdAt }) => source === 'file' || createdAt > backup.createdAt);
+  const entries = listUnrestoredEntries(merge).filter(
+    ({ createdAt }) => source === 'file' || createdAt > backup.createdAt,
+  );
   return findInvoicedJobs(database, entries);
 }
 
@@ -102,7 +109,7 @@ export function summarizeRestore(database: Database, backup: Backup, source: Res
   const merge = mergeRegisters(listRegisterEntries(database), backup.invoiceRegister);
   const keptJobs = findKeptJobs(database, backup, source, merge);
   const keptIdentities = new Set(keptJobs.flatMap(listInvoiceIdentities));
-  const joblessEntries = merge.localOnlyEntries.filter(
+  const joblessEntries = listUnrestoredEntries(merge).filter(
     (entry) => entry.status !== 'void' && !keptIdentities.has(getInvoiceIdentity(entry)),
   );
   return {

@@ -35,6 +35,8 @@ export interface RegisterMerge {
   entries: RegisterEntry[];
   /** The restored invoices that were paid, voided or redated on this phone, in that later state. */
   updatedEntries: RegisterEntry[];
+  /** Those of them that the restored side had voided, and that were paid on this phone. */
+  reinstatedEntries: RegisterEntry[];
   /** The invoices that only this phone has. */
   localOnlyEntries: RegisterEntry[];
   /** How many of them have a number that the restored side uses for a different invoice. */
@@ -85,6 +87,7 @@ export function mergeRegisters(local: readonly RegisterEntry[], restored: readon
   const unmatchedLocal = new Map(local.map((entry) => [getInvoiceIdentity(entry), entry]));
   const nextIndexByNumber = new Map<string, number>();
   const updatedEntries: RegisterEntry[] = [];
+  const reinstatedEntries: RegisterEntry[] = [];
 
   const entries = restored.map((restoredEntry) => {
     const { invoiceNumber, duplicateIndex } = restoredEntry;
@@ -95,6 +98,7 @@ export function mergeRegisters(local: readonly RegisterEntry[], restored: readon
     if (!localEntry || !isLaterState(localEntry, restoredEntry)) return restoredEntry;
     const updatedEntry = { ...localEntry, duplicateIndex };
     updatedEntries.push(updatedEntry);
+    if (restoredEntry.status === 'void') reinstatedEntries.push(updatedEntry);
     return updatedEntry;
   });
 
@@ -105,5 +109,5 @@ export function mergeRegisters(local: readonly RegisterEntry[], restored: readon
     nextIndexByNumber.set(entry.invoiceNumber, duplicateIndex + 1);
     entries.push({ ...entry, duplicateIndex });
   }
-  return { entries, updatedEntries, localOnlyEntries, sharedNumberCount };
+  return { entries, updatedEntries, reinstatedEntries, localOnlyEntries, sharedNumberCount };
 }

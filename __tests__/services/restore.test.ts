@@ -178,6 +178,20 @@ describe('an older backup', () => {
     ]);
   });
 
+  test('keeps a paid job whose invoice the other phone replaced', async () => {
+    const otherPhone = await openPhone({ hasProfile: false });
+    await restoreText(otherPhone, text);
+    reopenJob(otherPhone.database, jobId, LATER);
+    completeJob(otherPhone.database, jobId, 'en', LATER);
+    markJobPaid(account.database, jobId, '2027-03-19', LATER);
+    await restoreText(account, await backUpPhone(otherPhone));
+    expect(listJobStates(account)).toEqual([
+      'First completed INV-0002',
+      'First estimate_sent null',
+      'First paid INV-0001',
+    ]);
+  });
+
   test('replaces a later job that has no invoice', async () => {
     const draftId = addJob(account.database, {}, LATER);
     await restoreText(account, text);
