@@ -215,6 +215,7 @@ export const de: Catalog = {
       choose: 'Anderes Bild wählen',
       remove: 'Logo entfernen',
       hint: 'Steht oben auf Ihren Dokumenten',
+      removeTitle: 'Logo entfernen?',
     },
   },
   settings: {

@@ -180,7 +180,7 @@ export const en = {
       currency: 'Existing jobs keep their own currency.',
       defaultTaxNote: 'Printed with the totals of new jobs, such as a tax exemption.',
       paymentInstructions: 'Bank details or other ways to pay, printed on invoices.',
-      legalFooter: 'Licence, insurance or legal wording, printed on every document.',
+      legalFooter: 'License, insurance or legal wording, printed on every document.',
       malformedTaxNumber: 'A qualified invoice needs a registration number of T and 13 digits.',
     },
     statutoryNotice: 'In this country, a PDF may not count as a statutory tax invoice. Check with your accountant.',
@@ -200,6 +200,7 @@ export const en = {
       choose: 'Choose another image',
       remove: 'Remove logo',
       hint: 'Printed at the top of your documents',
+      removeTitle: 'Remove your logo?',
     },
   },
   settings: {

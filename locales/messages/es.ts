@@ -200,6 +200,7 @@ export const es: Catalog = {
       choose: 'Elegir otra imagen',
       remove: 'Quitar logotipo',
       hint: 'Aparece en la cabecera de tus documentos',
+      removeTitle: '¿Quitar tu logotipo?',
     },
   },
   settings: {

@@ -204,6 +204,7 @@ export const fr: Catalog = {
       choose: 'Choisir une autre image',
       remove: 'Retirer le logo',
       hint: 'Imprimé en haut de vos documents',
+      removeTitle: 'Retirer votre logo\u00a0?',
     },
   },
   settings: {

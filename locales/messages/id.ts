@@ -193,6 +193,7 @@ export const id: Catalog = {
       choose: 'Pilih gambar lain',
       remove: 'Hapus logo',
       hint: 'Dicetak di bagian atas dokumen',
+      removeTitle: 'Hapus logo Anda?',
     },
   },
   settings: {

@@ -201,6 +201,7 @@ export const it: Catalog = {
       choose: 'Scegli un’altra immagine',
       remove: 'Rimuovi logo',
       hint: 'Stampato in alto sui tuoi documenti',
+      removeTitle: 'Rimuovere il logo?',
     },
   },
   settings: {

@@ -181,6 +181,7 @@ export const ja: Catalog = {
       choose: '別の画像を選択',
       remove: 'ロゴを削除',
       hint: '書類の上部に入ります',
+      removeTitle: 'ロゴを削除しますか？',
     },
   },
   settings: {

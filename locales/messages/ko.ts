@@ -184,6 +184,7 @@ export const ko: Catalog = {
       choose: '다른 이미지 선택',
       remove: '로고 삭제',
       hint: '문서 상단에 표시됩니다',
+      removeTitle: '로고를 삭제할까요?',
     },
   },
   settings: {

@@ -200,6 +200,7 @@ export const nl: Catalog = {
       choose: 'Andere afbeelding kiezen',
       remove: 'Logo verwijderen',
       hint: 'Staat bovenaan je documenten',
+      removeTitle: 'Je logo verwijderen?',
     },
   },
   settings: {

@@ -223,6 +223,7 @@ export const pl: Catalog = {
       choose: 'Wybierz inny obraz',
       remove: 'Usuń logo',
       hint: 'Widoczne u góry dokumentów',
+      removeTitle: 'Usunąć logo?',
     },
   },
   settings: {

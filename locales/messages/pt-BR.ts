@@ -199,6 +199,7 @@ export const ptBR: Catalog = {
       choose: 'Escolher outra imagem',
       remove: 'Remover logotipo',
       hint: 'Impresso no topo dos seus documentos',
+      removeTitle: 'Remover seu logotipo?',
     },
   },
   settings: {

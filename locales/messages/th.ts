@@ -177,6 +177,7 @@ export const th: Catalog = {
       choose: 'เลือกรูปอื่น',
       remove: 'ลบโลโก้',
       hint: 'แสดงที่หัวเอกสาร',
+      removeTitle: 'ลบโลโก้ไหม',
     },
   },
   settings: {

@@ -198,6 +198,7 @@ export const tr: Catalog = {
       choose: 'Başka görsel seç',
       remove: 'Logoyu kaldır',
       hint: 'Belgelerinizin üst kısmında yer alır',
+      removeTitle: 'Logonuz kaldırılsın mı?',
     },
   },
   settings: {

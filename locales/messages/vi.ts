@@ -191,6 +191,7 @@ export const vi: Catalog = {
       choose: 'Chọn ảnh khác',
       remove: 'Xóa logo',
       hint: 'In ở đầu chứng từ',
+      removeTitle: 'Xóa logo của bạn?',
     },
   },
   settings: {

@@ -177,6 +177,7 @@ export const zhHans: Catalog = {
       choose: '选择其他图片',
       remove: '移除标志',
       hint: '显示在单据顶部',
+      removeTitle: '要移除标志吗？',
     },
   },
   settings: {

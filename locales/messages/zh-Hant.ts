@@ -177,6 +177,7 @@ export const zhHant: Catalog = {
       choose: '選擇其他圖片',
       remove: '移除標誌',
       hint: '顯示在單據頂端',
+      removeTitle: '要移除標誌嗎？',
     },
   },
   settings: {
