@@ -30,10 +30,10 @@ export async function openTestDatabase(bytes?: Uint8Array) {
       return queryCount;
     },
     restart: async () => (await openTestDatabase(sqlite.export())).database,
-    /** Returns every row of every table. */
-    dumpTables: () =>
-      sqlite
-        .exec("select name from sqlite_master where type = 'table'")[0]
-        .values.map(([name]) => sqlite.exec(`select * from "${name}"`)),
+    /** Returns every row of every table, as JSON. */
+    dumpTables() {
+      const [{ values: tables }] = sqlite.exec("select name from sqlite_master where type = 'table'");
+      return JSON.stringify(sqlite.exec(tables.map(([name]) => `select * from "${name}";`).join('')));
+    },
   };
 }
