@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, type Download, type Page } from '@playwright/test';
+import { expect, type Download, type Locator, type Page } from '@playwright/test';
 
 import { createRegionalSettings } from '@/dev/regions';
 import type { SimulationSettings, Tier } from '@/dev/simulation';
@@ -84,13 +84,13 @@ export class AppDriver {
     return checkAccessibility(this.page);
   }
 
-  /** Saves four images under `output/screenshots/<language>/`, and checks accessibility. */
-  captureScreen(name: string) {
-    return captureScreen(this.page, `${this.language}/${name}`);
+  /** Saves four images under `output/screenshots/<language>/`, and checks accessibility. `scrollTarget` is scrolled to the top first. */
+  captureScreen(name: string, scrollTarget?: Locator) {
+    return captureScreen(this.page, `${this.language}/${name}`, scrollTarget);
   }
 
   /** Saves two images with 200% text under `output/screenshots/<language>/`. */
-  captureLargeText(name: string) {
-    return captureLargeText(this.page, `${this.language}/${name}`);
+  captureLargeText(name: string, scrollTarget?: Locator) {
+    return captureLargeText(this.page, `${this.language}/${name}`, scrollTarget);
   }
 }

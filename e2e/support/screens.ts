@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type CDPSession, type Page } from '@playwright/test';
+import { expect, type CDPSession, type Locator, type Page } from '@playwright/test';
 
 import { PHONE, SMALL_PHONE } from './environment';
 
@@ -56,16 +56,22 @@ export async function checkAccessibility(page: Page, label = 'the screen') {
   expect.soft(problems, `accessibility violations in ${label}`).toEqual([]);
 }
 
+/** Saves an image, with `scrollTarget` scrolled to the top of its scroll view. */
+async function saveScreenshot(page: Page, fileName: string, scrollTarget?: Locator) {
+  await waitUntilSettled(page);
+  await scrollTarget?.evaluate((element) => element.scrollIntoView({ block: 'start', behavior: 'instant' }));
+  const path = `${OUTPUT_DIRECTORY}/${fileName}.png`;
+  await page.screenshot({ path, animations: 'disabled' });
+}
+
 /** Saves the current state as `<name>-<light|dark>-<390|320>.png`, and checks its accessibility in both appearances. */
-export async function captureScreen(page: Page, name: string) {
+export async function captureScreen(page: Page, name: string, scrollTarget?: Locator) {
   const wasDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
   for (const phone of [SMALL_PHONE, PHONE]) {
     await emulatePhone(page, phone);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
-      await waitUntilSettled(page);
-      const path = `${OUTPUT_DIRECTORY}/${name}-${colorScheme}-${phone.viewport.width}.png`;
-      await page.screenshot({ path, animations: 'disabled' });
+      await saveScreenshot(page, `${name}-${colorScheme}-${phone.viewport.width}`, scrollTarget);
       if (phone === PHONE) await checkAccessibility(page, `${name} (${colorScheme})`);
     }
   }
@@ -77,13 +83,11 @@ function setFontScale(page: Page, scale: number) {
 }
 
 /** Saves the current state with 200% text as `<name>-large-<390|320>.png`, then restores the text size. */
-export async function captureLargeText(page: Page, name: string) {
+export async function captureLargeText(page: Page, name: string, scrollTarget?: Locator) {
   await setFontScale(page, LARGE_FONT_SCALE);
   for (const phone of [SMALL_PHONE, PHONE]) {
     await emulatePhone(page, phone);
-    await waitUntilSettled(page);
-    const path = `${OUTPUT_DIRECTORY}/${name}-large-${phone.viewport.width}.png`;
-    await page.screenshot({ path, animations: 'disabled' });
+    await saveScreenshot(page, `${name}-large-${phone.viewport.width}`, scrollTarget);
   }
   await setFontScale(page, 1);
   await waitUntilSettled(page);
