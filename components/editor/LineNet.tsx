@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { MAX_SHEET_TITLE_SCALE } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useLocalization } from '@/context/LocalizationContext';
 import type { CurrencyCode } from '@/domain/primitives';
@@ -19,7 +20,13 @@ export function LineNet({
   const line = usePricedLine(control);
   if (!line) return null;
   return (
-    <Text size="title" weight="bold" isNumeric className="shrink text-right">
+    <Text
+      size="title"
+      weight="bold"
+      isNumeric
+      maxFontSizeMultiplier={MAX_SHEET_TITLE_SCALE}
+      className="shrink text-right"
+    >
       {formatter.formatMoney(calculateLineNet(line, currency), currency)}
     </Text>
   );

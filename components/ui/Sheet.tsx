@@ -20,6 +20,9 @@ const FULL_HEIGHT = ['100%'];
 // The sheet follows only vertical drags. On Android it would otherwise take sideways ones from a row of chips.
 const DRAG_THRESHOLD: [number, number] = [-10, 10];
 
+/** The title is pinned, and has to leave room for a field above the keyboard. */
+export const MAX_SHEET_TITLE_SCALE = 1.3;
+
 export interface SheetProps extends PropsWithChildren {
   title: string;
   /** Drawn at the end of the title's row. */
@@ -64,6 +67,23 @@ function SheetOverlay({
     onOpened?.();
   }
 
+  const header = (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <Text
+        ref={titleRef}
+        accessible
+        role="heading"
+        size="title"
+        weight="bold"
+        maxFontSizeMultiplier={MAX_SHEET_TITLE_SCALE}
+        className="shrink"
+      >
+        {title}
+      </Text>
+      {titleAccessory}
+    </View>
+  );
+
   return (
     <View
       role="dialog"
@@ -103,13 +123,7 @@ function SheetOverlay({
             onChange={(index) => index === 0 && handleOpened()}
             onClose={onClose}
           >
-            <SheetScrollView hasFooter={Boolean(footer)}>
-              <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-                <Text ref={titleRef} accessible role="heading" size="title" weight="bold" className="shrink">
-                  {title}
-                </Text>
-                {titleAccessory}
-              </View>
+            <SheetScrollView header={header} hasFooter={Boolean(footer)}>
               {children}
             </SheetScrollView>
           </BottomSheet>

@@ -1,6 +1,7 @@
 import { BottomSheetFooter, type BottomSheetBackgroundProps, type BottomSheetFooterProps } from '@gorhom/bottom-sheet';
 import { createContext, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 // The library's own handle and background carry English accessibility labels.
@@ -17,9 +18,15 @@ export const FooterContext = createContext<ReactNode>(null);
 // A component defined inline would be remounted on each render, so the content arrives by context.
 export function SheetFooter(props: BottomSheetFooterProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  // The keyboard covers the home indicator.
+  const bottomInset = useKeyboardState((state) => state.isVisible) ? 0 : bottom;
   return (
     <BottomSheetFooter {...props}>
-      <View className="gap-3 bg-background px-4 pt-3" style={{ paddingBottom: Math.max(bottom, 12) }}>
+      <View
+        testID="sheet-footer"
+        className="gap-3 bg-background px-4 pt-3"
+        style={{ paddingBottom: Math.max(bottomInset, 12) }}
+      >
         {useContext(FooterContext)}
       </View>
     </BottomSheetFooter>

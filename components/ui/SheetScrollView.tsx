@@ -3,8 +3,7 @@ import { createContext, useCallback, useMemo, useRef, type PropsWithChildren, ty
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** The height of the title and its gap, so that focusing the first field scrolls nothing. */
-const SPACE_ABOVE_FOCUSED_FIELD = 40;
+const HEADER_INDICES = [0];
 
 interface SheetContent {
   /** Keeps `field` clear of the keyboard and the footer until the returned function is called. */
@@ -14,19 +13,23 @@ interface SheetContent {
 /** Null outside the content of a sheet. */
 export const SheetContentContext = createContext<SheetContent | null>(null);
 
+interface SheetScrollViewProps extends PropsWithChildren {
+  /** Stays at the top while `children` scroll. */
+  header: ReactNode;
+  hasFooter: boolean;
+}
+
 /** A sheet's scrolling content. The library shortens it for the keyboard, but does not scroll to the focused field. */
-export function SheetScrollView({ hasFooter, children }: PropsWithChildren<{ hasFooter: boolean }>): ReactNode {
+export function SheetScrollView({ header, hasFooter, children }: SheetScrollViewProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
   const focusedFieldRef = useRef<View>(null);
 
-  // The scroll view clamps the offset, so content that fits stays still.
+  // Puts the field just under the header. The scroll view clamps the offset, so content that fits stays still.
   const scrollToFocusedField = useCallback(() => {
     if (!contentRef.current) return;
-    focusedFieldRef.current?.measureLayout(contentRef.current, (_left, top) =>
-      scrollRef.current?.scrollTo({ y: Math.max(top - SPACE_ABOVE_FOCUSED_FIELD, 0) }),
-    );
+    focusedFieldRef.current?.measureLayout(contentRef.current, (_left, top) => scrollRef.current?.scrollTo({ y: top }));
   }, []);
 
   const sheetContent = useMemo(
@@ -48,8 +51,10 @@ export function SheetScrollView({ hasFooter, children }: PropsWithChildren<{ has
       // Without a footer, the adjustment would add the library's placeholder height of -999.
       enableFooterMarginAdjustment={hasFooter}
       keyboardShouldPersistTaps="handled"
+      stickyHeaderIndices={HEADER_INDICES}
       onLayout={scrollToFocusedField}
     >
+      <View className="bg-background px-4 pb-3">{header}</View>
       <View ref={contentRef} className="gap-3 px-4" style={{ paddingBottom: hasFooter ? 0 : Math.max(bottom, 16) }}>
         <SheetContentContext value={sheetContent}>{children}</SheetContentContext>
       </View>

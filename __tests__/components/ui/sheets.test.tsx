@@ -29,17 +29,17 @@ afterEach(() => jest.clearAllMocks());
 describe('a field in a sheet', () => {
   afterEach(() => View.prototype.measureLayout.mockReset());
 
-  test('is scrolled near the top when it gains focus', async () => {
+  test('is scrolled to the title when it gains focus', async () => {
     await openLineSheet();
     focusFieldAt('Discount', 240);
-    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 200 });
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 240 });
   });
 
   test('is scrolled to again when the keyboard shortens the sheet', async () => {
     await openLineSheet();
     focusFieldAt('Discount', 240);
     shortenSheet();
-    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 200 });
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 240 });
   });
 
   test('is not scrolled to after it loses focus', async () => {
