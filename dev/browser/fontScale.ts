@@ -1,10 +1,6 @@
 import { Dimensions, type TextProps } from 'react-native';
 
-/** The part of a React fiber that is read here. react-native-web does not write the scaling props to the DOM. */
-interface Fiber {
-  memoizedProps: TextProps | null;
-  return: Fiber | null;
-}
+import { getAncestorProps } from './componentProps';
 
 /** The elements that react-native-web renders for `Text` and `TextInput`. */
 const TEXT_SELECTOR = '[dir=auto], [dir=auto] span, input, textarea';
@@ -15,11 +11,9 @@ const originalStyles = new WeakMap<HTMLElement, Pick<CSSStyleDeclaration, 'fontS
 
 /** Returns the scale that the nearest `allowFontScaling` or `maxFontSizeMultiplier` prop allows for `element`. */
 function getAllowedScale(element: HTMLElement): number {
-  const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$')) ?? '';
-  for (let fiber: Fiber | null = Reflect.get(element, fiberKey); fiber; fiber = fiber.return) {
-    if (fiber.memoizedProps?.allowFontScaling === false) return 1;
-    const maxScale = fiber.memoizedProps?.maxFontSizeMultiplier;
-    if (maxScale) return Math.min(fontScale, maxScale);
+  for (const { allowFontScaling, maxFontSizeMultiplier } of getAncestorProps<TextProps>(element)) {
+    if (allowFontScaling === false) return 1;
+    if (maxFontSizeMultiplier) return Math.min(fontScale, maxFontSizeMultiplier);
   }
   return fontScale;
 }

@@ -1,5 +1,7 @@
 import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
 
+import { getAncestorProps } from './componentProps';
+
 type BackListener = () => boolean | null | undefined;
 
 function addStyleRules(rules: string): void {
@@ -18,7 +20,7 @@ function installBackButton(): void {
   addEventListener('keydown', ({ key }) => key === 'Escape' && listeners.some((listener) => listener()), true);
 }
 
-/** As on a phone, a multiline field grows with its text, and its Next key moves on. Shift-Enter adds a line. */
+/** As on a phone, a multiline field grows with its text, and its Next key calls `onSubmitEditing`. Shift-Enter adds a line. */
 function installMultilineFields(): void {
   addStyleRules('textarea { field-sizing: content }');
   addEventListener(
@@ -28,8 +30,9 @@ function installMultilineFields(): void {
       const isNextKey = event.key === 'Enter' && !event.shiftKey && !event.isComposing;
       if (!isNextKey || !field.matches('textarea[enterkeyhint=next]')) return;
       event.preventDefault();
-      const fields = Array.from(document.querySelectorAll<HTMLElement>('input, textarea'));
-      fields[fields.indexOf(field) + 1]?.focus();
+      getAncestorProps<{ onSubmitEditing?(): void }>(field)
+        .find((props) => props.onSubmitEditing)
+        ?.onSubmitEditing?.();
     },
     true,
   );
