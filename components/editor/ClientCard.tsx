@@ -3,19 +3,21 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/Card';
-import { FieldMessage } from '@/components/ui/FieldFrame';
 import { FormField } from '@/components/ui/FormField';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLocalization } from '@/context/LocalizationContext';
 import { useAllowance } from '@/hooks/useAllowance';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useJobClient } from '@/hooks/useJobClient';
 import { CLIENT_DETAIL_FIELDS, type JobFormState } from '@/hooks/useJobForm';
-import { joinDetails } from '@/locales/formatting';
 
 import { ActionRow } from './ActionRow';
 import { ClientDetailFields } from './ClientDetailFields';
 import { ClientPickerSheet } from './ClientPickerSheet';
+import { ClientSummary } from './ClientSummary';
 import { TypedClientActions } from './TypedClientActions';
+
+const MAX_SUMMARY_DETAIL_COUNT = 2;
 
 /** The job's client, typed or picked, and the site address. */
 export function ClientCard({ formState }: { formState: JobFormState }): ReactNode {
@@ -27,8 +29,20 @@ export function ClientCard({ formState }: { formState: JobFormState }): ReactNod
   const [isPicking, setIsPicking] = useState(false);
   const [clientId, name] = useWatch({ control, name: ['clientId', 'clientName'] });
   const details = useWatch({ control, name: CLIENT_DETAIL_FIELDS });
-  const summary = isExpanded ? '' : joinDetails(details.filter(Boolean).slice(0, 2));
-  const hasDetails = isExpanded || summary !== '';
+  const summaryDetails = isExpanded ? [] : details.filter(Boolean).slice(0, MAX_SUMMARY_DETAIL_COUNT);
+  const hasDetails = isExpanded || summaryDetails.length > 0;
+  // Large text needs the name's whole row, so the buttons beside it become rows of their own.
+  const isLargeText = useIsLargeText();
+  const chooseAction = {
+    icon: 'people-outline',
+    label: t('editor.client.choose'),
+    onPress: () => setIsPicking(true),
+  } as const;
+  const detailsAction = {
+    icon: isExpanded ? 'chevron-up' : 'chevron-down',
+    label: t(isExpanded ? 'editor.client.hideDetails' : 'editor.client.showDetails'),
+    onPress: () => setIsClientExpanded(!isExpanded),
+  } as const;
 
   return (
     <>
@@ -42,32 +56,23 @@ export function ClientCard({ formState }: { formState: JobFormState }): ReactNod
               rowIcon="person-outline"
               autoCapitalize="words"
               autoCorrect={false}
+              isWrapping
               className="flex-1"
               // Another name is another client.
               onChangeText={unlinkClient}
               onNext={() => form.setFocus(isExpanded ? 'clientEmail' : 'siteAddress')}
             />
-            <View className="flex-row pr-1 pt-1">
-              {canUseClients && (
-                <IconButton
-                  icon="people-outline"
-                  label={t('editor.client.choose')}
-                  onPress={() => setIsPicking(true)}
-                />
-              )}
-              {hasDetails && (
-                <IconButton
-                  icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-                  size={18}
-                  color="textMuted"
-                  label={t(isExpanded ? 'editor.client.hideDetails' : 'editor.client.showDetails')}
-                  onPress={() => setIsClientExpanded(!isExpanded)}
-                />
-              )}
-            </View>
+            {!isLargeText && (
+              <View className="flex-row pr-1 pt-1">
+                {canUseClients && <IconButton {...chooseAction} />}
+                {hasDetails && <IconButton {...detailsAction} size={18} color="textMuted" />}
+              </View>
+            )}
           </View>
-          <FieldMessage hint={summary} isInRow />
+          {summaryDetails.length > 0 && <ClientSummary details={summaryDetails} />}
         </View>
+        {isLargeText && canUseClients && <ActionRow {...chooseAction} />}
+        {isLargeText && hasDetails && <ActionRow {...detailsAction} />}
         {isExpanded && <ClientDetailFields form={form} />}
         {canUseClients && clientId === null && name.trim() !== '' && (
           <TypedClientActions name={name} onPick={pickClient} onSave={saveTypedClient} />

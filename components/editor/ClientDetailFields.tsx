@@ -35,6 +35,7 @@ export function ClientDetailFields({ form: { control, setFocus } }: { form: JobF
         name="clientCompany"
         label={t('editor.client.company')}
         rowIcon="business-outline"
+        isWrapping
         autoCapitalize="words"
         onNext={() => setFocus('clientAddress')}
       />

@@ -47,6 +47,7 @@ export function JobEditor({ source }: { source: EditorSource }): ReactNode {
           control={control}
           name="title"
           label={t('editor.title')}
+          isWrapping
           autoFocus={isNewJob && !source.draft}
           onNext={() => setFocus('clientName')}
         />

@@ -12,6 +12,7 @@ import { useProfile } from '@/hooks/useProfile';
 
 import { DiscountHint } from './DiscountHint';
 import { DiscountTypeControl } from './DiscountTypeControl';
+import { LineField } from './LineField';
 import { LineFieldError } from './LineFieldError';
 import { LineSuggestions } from './LineSuggestions';
 import { UnitChips } from './UnitChips';
@@ -33,8 +34,6 @@ export function LineItemFields({ form, currency, onFieldFocus, onDone }: LineIte
 
   const narrowField = {
     control,
-    isMessageHidden: true,
-    selectTextOnFocus: true,
     onFocus() {
       setIsSuggesting(false);
       onFieldFocus();
@@ -65,14 +64,14 @@ export function LineItemFields({ form, currency, onFieldFocus, onDone }: LineIte
       {isSuggesting && <LineSuggestions control={control} currency={currency} onPick={applySuggestion} />}
       <View>
         <View className="flex-row flex-wrap gap-2">
-          <FormField
+          <LineField
             {...numberField}
             name="quantity"
             label={t('editor.item.quantity')}
             className={`grow-[4] ${basis}`}
             onNext={() => setFocus('unit')}
           />
-          <FormField
+          <LineField
             {...narrowField}
             name="unit"
             label={t('editor.item.unit')}
@@ -81,7 +80,7 @@ export function LineItemFields({ form, currency, onFieldFocus, onDone }: LineIte
             className={`grow-[4] ${basis}`}
             onNext={() => setFocus('unitPrice')}
           />
-          <FormField
+          <LineField
             {...numberField}
             name="unitPrice"
             label={t('editor.item.unitPrice')}
@@ -96,7 +95,7 @@ export function LineItemFields({ form, currency, onFieldFocus, onDone }: LineIte
       <UnitChips form={form} />
       <View>
         <View className="flex-row flex-wrap items-center gap-2">
-          <FormField
+          <LineField
             {...numberField}
             name="discountValue"
             label={t('editor.item.discount')}
@@ -104,7 +103,7 @@ export function LineItemFields({ form, currency, onFieldFocus, onDone }: LineIte
             onNext={() => setFocus('taxRate')}
           />
           <DiscountTypeControl form={form} currency={currency} />
-          <FormField
+          <LineField
             {...numberField}
             name="taxRate"
             label={taxRateLabel}

@@ -10,6 +10,8 @@ interface FormFieldProps<Values extends FieldValues> extends Omit<TextFieldProps
   name: FieldPathByValue<Values, string>;
   /** Makes the return key a Next key. Pass `() => form.setFocus('nextField')`. */
   onNext?(): void;
+  /** For text without line breaks that can be longer than the field is wide, such as a name. It needs `onNext`. */
+  isWrapping?: boolean;
 }
 
 /** A `TextField` bound to a react-hook-form value. Only this field renders again on a keystroke. */
@@ -17,6 +19,7 @@ export function FormField<Values extends FieldValues>({
   control,
   name,
   onNext,
+  isWrapping,
   onChangeText,
   ...fieldProps
 }: FormFieldProps<Values>): ReactNode {
@@ -30,7 +33,10 @@ export function FormField<Values extends FieldValues>({
       value={value}
       error={useIssueText(fieldState.error?.message)}
       onBlur={onBlur}
-      onChangeText={(text) => {
+      multiline={isWrapping}
+      onChangeText={(typedText) => {
+        // A multiline input keeps the line breaks of pasted text.
+        const text = isWrapping ? typedText.replace(/[\r\n]+/g, ' ') : typedText;
         onChange(text);
         onChangeText?.(text);
       }}

@@ -3,14 +3,17 @@ import { useContext, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { useLocalization } from '@/context/LocalizationContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { SheetContentContext } from './SheetScrollView';
+import { MAX_FONT_SCALE } from './Text';
 
 const MAX_QUERY_LENGTH = 200;
 
 interface SearchFieldProps {
+  /** Also the label. With large text it would be cut short, so the field shows only "Search". */
   placeholder: string;
   value: string;
   onChangeText(text: string): void;
@@ -18,6 +21,7 @@ interface SearchFieldProps {
 
 export function SearchField({ placeholder, value, onChangeText }: SearchFieldProps): ReactNode {
   const { t } = useLocalization();
+  const isLargeText = useIsLargeText();
   const Input = useContext(SheetContentContext) ? BottomSheetTextInput : TextInput;
   return (
     <View className="flex-row items-center gap-2 rounded-field bg-surface-muted pl-3.5">
@@ -25,11 +29,11 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
       <Input
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        placeholder={isLargeText ? t('common.search') : placeholder}
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

@@ -33,7 +33,7 @@ const COLOR_CLASSES = {
 };
 
 const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 /** For headings, which are large already, and for controls that are pinned and take their height from the content. */
 export const LIMITED_FONT_SCALE = 1.5;
 

@@ -8,7 +8,7 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { FieldMessage, getFieldClassName, getRowIndentClassName } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 import { SheetContentContext } from './SheetScrollView';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 import { useColors } from './theme';
 
 export interface TextFieldProps extends TextInputProps {
@@ -81,7 +81,7 @@ export function TextField({
             ref={inputRef}
             aria-label={label}
             accessibilityHint={error ?? hint}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             cursorColor={colors.primary}
             textAlignVertical={inputProps.multiline ? 'top' : 'center'}
             inputAccessoryViewButtonLabel={NUMBER_PADS.includes(inputProps.keyboardType) ? returnKeyLabel : undefined}

@@ -40,6 +40,13 @@ describe('saving', () => {
     expect(app.adapters.recorded.hapticCount).toBe(1);
   });
 
+  test('a line break pasted into the client name is saved as a space', async () => {
+    const app = await renderApp({ path: '/jobs/new' });
+    await typeInto('Job title', 'Kitchen rewire');
+    await typeInto('Client name', 'Harlow\r\nBakery');
+    expect(await saveAndReadJob(app)).toMatchObject({ clientName: 'Harlow Bakery' });
+  });
+
   test('an error in a collapsed section expands it', async () => {
     await renderApp({ path: '/jobs/new' });
     await typeInto('Job title', 'Kitchen rewire');
