@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
@@ -10,6 +10,7 @@ import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useLocalization } from '@/context/LocalizationContext';
+import { calculateTotals } from '@/domain/totals';
 import type { EditorSource } from '@/hooks/useEditorSource';
 import { useJobEditor } from '@/hooks/useJobEditor';
 
@@ -19,6 +20,7 @@ import { LineItemsSection } from './LineItemsSection';
 import { PaymentSection } from './PaymentSection';
 import { RecoveredInputNotice } from './RecoveredInputNotice';
 import { TotalsBar } from './TotalsBar';
+import { TotalsBreakdown, useIsBreakdownPinned } from './TotalsBreakdown';
 
 export function JobEditor({ source }: { source: EditorSource }): ReactNode {
   const { t } = useLocalization();
@@ -26,6 +28,9 @@ export function JobEditor({ source }: { source: EditorSource }): ReactNode {
   const { formState, lineList, lineEditor, leaveGuard } = editor;
   const { control, setFocus } = formState.form;
   const currency = useWatch({ control, name: 'currency' });
+  const totals = useMemo(() => calculateTotals(lineList.lines, currency), [currency, lineList.lines]);
+  const isBreakdownPinned = useIsBreakdownPinned();
+  const hasLines = lineList.lines.length > 0;
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const isNewJob = source.jobId === null;
 
@@ -38,9 +43,7 @@ export function JobEditor({ source }: { source: EditorSource }): ReactNode {
       />
       <ScrollBody
         ref={scrollRef}
-        footer={
-          <TotalsBar lines={lineList.lines} currency={currency} onPreview={() => editor.saveAndOpen('estimate')} />
-        }
+        footer={<TotalsBar totals={totals} currency={currency} onPreview={() => editor.saveAndOpen('estimate')} />}
       >
         {editor.isRecovered && <RecoveredInputNotice onDiscard={editor.discardRecoveredInput} />}
         <FormField
@@ -53,8 +56,9 @@ export function JobEditor({ source }: { source: EditorSource }): ReactNode {
         />
         <ClientCard formState={formState} />
         <LineItemsSection list={lineList} currency={currency} scrollRef={scrollRef} onOpenLine={lineEditor.openSheet} />
+        {hasLines && !isBreakdownPinned && <TotalsBreakdown totals={totals} currency={currency} />}
         <FormField control={control} name="notes" label={t('editor.notes')} multiline />
-        <PaymentSection formState={formState} currency={currency} hasPrices={lineList.lines.length > 0} />
+        <PaymentSection formState={formState} currency={currency} hasPrices={hasLines} />
       </ScrollBody>
       {lineEditor.openLine && (
         <LineItemSheet editor={lineEditor} index={lineEditor.openLine.index} currency={currency} />

@@ -6,16 +6,15 @@ import { useLocalization } from '@/context/LocalizationContext';
 import type { LineSuggestion } from '@/db/suggestions';
 import { formatDecimalInput } from '@/domain/decimalInput';
 import type { CurrencyCode } from '@/domain/primitives';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { LineItemForm } from '@/hooks/useLineItemEditor';
 import { useProfile } from '@/hooks/useProfile';
 
 import { DiscountHint } from './DiscountHint';
 import { DiscountTypeControl } from './DiscountTypeControl';
-import { LineField } from './LineField';
 import { LineFieldError } from './LineFieldError';
 import { LineSuggestions } from './LineSuggestions';
 import { UnitChips } from './UnitChips';
+import { useFieldBasis } from './useFieldBasis';
 
 interface LineItemFieldsProps {
   form: LineItemForm;
@@ -30,10 +29,13 @@ export function LineItemFields({ form, currency, onFieldFocus, onDone }: LineIte
   const { control, setFocus, setValue } = form;
   const taxRateLabel = useProfile().taxLabel ?? t('editor.item.taxRate');
   const [isSuggesting, setIsSuggesting] = useState(false);
-  const basis = useIsLargeText() ? 'basis-[45%]' : 'basis-0';
+  const priceBasis = useFieldBasis(control, ['quantity', 'unitPrice']);
+  const discountBasis = useFieldBasis(control, ['discountValue']);
 
   const narrowField = {
     control,
+    isMessageHidden: true,
+    selectTextOnFocus: true,
     onFocus() {
       setIsSuggesting(false);
       onFieldFocus();
@@ -64,27 +66,27 @@ export function LineItemFields({ form, currency, onFieldFocus, onDone }: LineIte
       {isSuggesting && <LineSuggestions control={control} currency={currency} onPick={applySuggestion} />}
       <View>
         <View className="flex-row flex-wrap gap-2">
-          <LineField
+          <FormField
             {...numberField}
             name="quantity"
             label={t('editor.item.quantity')}
-            className={`grow-[4] ${basis}`}
+            className={`grow-[4] ${priceBasis}`}
             onNext={() => setFocus('unit')}
           />
-          <LineField
+          <FormField
             {...narrowField}
             name="unit"
             label={t('editor.item.unit')}
             autoCapitalize="none"
             autoCorrect={false}
-            className={`grow-[4] ${basis}`}
+            className={`grow-[4] ${priceBasis}`}
             onNext={() => setFocus('unitPrice')}
           />
-          <LineField
+          <FormField
             {...numberField}
             name="unitPrice"
             label={t('editor.item.unitPrice')}
-            className={`grow-[5] ${basis}`}
+            className={`grow-[5] ${priceBasis}`}
             onNext={() => setFocus('discountValue')}
           />
         </View>
@@ -95,21 +97,21 @@ export function LineItemFields({ form, currency, onFieldFocus, onDone }: LineIte
       <UnitChips form={form} />
       <View>
         <View className="flex-row flex-wrap items-center gap-2">
-          <LineField
+          <FormField
             {...numberField}
             name="discountValue"
             label={t('editor.item.discount')}
-            className={`grow ${basis}`}
+            className={`grow ${discountBasis}`}
             onNext={() => setFocus('taxRate')}
           />
           <DiscountTypeControl form={form} currency={currency} />
-          <LineField
+          <FormField
             {...numberField}
             name="taxRate"
             label={taxRateLabel}
             suffix="%"
             returnKeyType="done"
-            className={`grow ${basis}`}
+            className={`grow ${discountBasis}`}
             onSubmitEditing={onDone}
           />
         </View>

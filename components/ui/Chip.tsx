@@ -46,7 +46,7 @@ export function Chip({ label, isSelected, icon, accessibilityLabel, onPress }: C
       className="min-h-12 min-w-12 justify-center active:opacity-70"
     >
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full px-3.5 ${isSelected ? 'bg-primary' : 'bg-surface-muted'}`}
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full px-3.5 py-1 ${isSelected ? 'bg-primary' : 'bg-surface-muted'}`}
       >
         {icon && <Icon name={icon} size={15} color={color} />}
         <Text size="detail" weight="semibold" color={color}>

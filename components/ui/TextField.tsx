@@ -53,6 +53,10 @@ export function TextField({
   // iOS number pads have no return key; this label adds one above the pad.
   const returnKeyLabel = inputProps.returnKeyType === 'next' ? t('common.next') : t('common.done');
   const frameClassName = getFieldClassName({ hasError: Boolean(error), isFocused });
+  // An empty field shows its label at the size of its text. A narrow field and large text have no room for that.
+  const isEmpty = inputProps.value === '' && !inputProps.placeholder;
+  const isLabelResting = isEmpty && !isFocused && !isMessageHidden && !isLargeText;
+  const labelColor = isFocused ? 'primary' : 'textMuted';
 
   useImperativeHandle(ref, () => inputRef.current as TextInput);
 
@@ -66,17 +70,17 @@ export function TextField({
         accessible={false}
         tabIndex={-1}
         onPress={() => inputRef.current?.focus()}
-        className={rowIcon ? rowClassName : `px-3.5 py-2 ${frameClassName}`}
+        className={`justify-center ${rowIcon ? rowClassName : `px-3.5 py-2 ${frameClassName}`}`}
       >
         {rowIcon && !isLargeText && (
           <View className="absolute left-4 top-4">
             <Icon name={rowIcon} color={error ? 'danger' : 'primary'} />
           </View>
         )}
-        <Text aria-hidden size="caption" color={error ? 'danger' : 'textMuted'}>
+        <Text aria-hidden size={isLabelResting ? 'body' : 'caption'} color={error ? 'danger' : labelColor}>
           {label}
         </Text>
-        <View className="flex-row items-center gap-1">
+        <View className={`flex-row items-center gap-1 ${isLabelResting ? 'absolute inset-0' : ''}`}>
           <Input
             ref={inputRef}
             aria-label={label}
@@ -96,7 +100,7 @@ export function TextField({
             className="max-h-40 min-h-[22px] min-w-0 flex-1 p-0 font-inter text-[16px] text-text outline-none placeholder:text-text-muted"
             {...inputProps}
           />
-          {suffix ? (
+          {suffix && !isLabelResting ? (
             <Text aria-hidden color="textMuted">
               {suffix}
             </Text>

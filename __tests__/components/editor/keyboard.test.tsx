@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { pressButton } from '../../support/interactions';
@@ -12,6 +13,8 @@ async function openEditor({ isKeyboardVisible }) {
   const insets = { top: 0, right: 0, bottom: HOME_INDICATOR_HEIGHT, left: 0 };
   act(() => fireEvent(screen.UNSAFE_getByType('RNCSafeAreaProvider'), 'insetsChange', { nativeEvent: { insets } }));
 }
+
+beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 
 describe('with the keyboard closed', () => {
   beforeEach(() => openEditor({ isKeyboardVisible: false }));
