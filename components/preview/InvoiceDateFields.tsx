@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { DateField } from '@/components/ui/DateField';
 import { SelectField } from '@/components/ui/SelectField';
@@ -13,15 +12,15 @@ import type { DocumentActions } from '@/hooks/useDocumentActions';
 import { formatTerms } from './formatTerms';
 import { TermsSheet } from './TermsSheet';
 
-const FIELD_LAYOUT = { icon: null, className: 'min-w-[86px] grow' };
-
-interface InvoiceDateFieldsProps {
+export interface InvoiceDateFieldsProps {
   invoice: InvoiceSnapshot;
+  /** For a row: the fields have no icons, and the supply date is left out. */
+  isCompact?: boolean;
   onChange: DocumentActions['setInvoiceDates'];
 }
 
-/** One row that scrolls sideways, so that the document keeps the screen's height. */
-export function InvoiceDateFields({ invoice, onChange }: InvoiceDateFieldsProps): ReactNode {
+/** The invoice's dates and terms, each saved as soon as it changes. The parent lays them out. */
+export function InvoiceDateFields({ invoice, isCompact, onChange }: InvoiceDateFieldsProps): ReactNode {
   const { t } = useLocalization();
   const [isEditingTerms, setIsEditingTerms] = useState(false);
   const dates = getInvoiceDates(invoice);
@@ -31,38 +30,34 @@ export function InvoiceDateFields({ invoice, onChange }: InvoiceDateFieldsProps)
   }
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="-mx-4 mb-1.5"
-      contentContainerClassName="grow gap-2 px-4"
-    >
+    <>
       <DateField
-        {...FIELD_LAYOUT}
+        isCompact={isCompact}
         label={t('preview.dates.issued')}
         value={dates.issueDate}
         onChange={(issueDate) => void onChange({ ...dates, issueDate })}
       />
       <SelectField
-        {...FIELD_LAYOUT}
+        isCompact={isCompact}
         label={t('preview.dates.terms')}
         value={formatTerms(t, dates.paymentTermsDays)}
         onPress={() => setIsEditingTerms(true)}
       />
       <DateField
-        {...FIELD_LAYOUT}
+        isCompact={isCompact}
         label={t('preview.dates.due')}
         value={invoice.dueDate}
         minimumDate={dates.issueDate}
         maximumDate={addCalendarDays(dates.issueDate, LIMITS.paymentTermsDays)}
         onChange={(dueDate) => void onChange(getInvoiceDates({ ...invoice, dueDate }))}
       />
-      <DateField
-        {...FIELD_LAYOUT}
-        label={t('preview.dates.supplied')}
-        value={dates.supplyDate}
-        onChange={(supplyDate) => void onChange({ ...dates, supplyDate })}
-      />
+      {!isCompact && (
+        <DateField
+          label={t('preview.dates.supplied')}
+          value={dates.supplyDate}
+          onChange={(supplyDate) => void onChange({ ...dates, supplyDate })}
+        />
+      )}
       {isEditingTerms && (
         <TermsSheet
           dates={dates}
@@ -70,6 +65,6 @@ export function InvoiceDateFields({ invoice, onChange }: InvoiceDateFieldsProps)
           onClose={() => setIsEditingTerms(false)}
         />
       )}
-    </ScrollView>
+    </>
   );
 }

@@ -18,7 +18,7 @@ import { useDocumentImages, useDocumentPreview } from '@/hooks/useDocumentPrevie
 import { DocumentView } from './DocumentView';
 import { EstimateCaption } from './EstimateCaption';
 import { FormatChips } from './FormatChips';
-import { InvoiceDateFields } from './InvoiceDateFields';
+import { InvoiceDateBar } from './InvoiceDateBar';
 import { LanguageButton } from './LanguageButton';
 import { PreviewNotice } from './PreviewNotice';
 
@@ -77,7 +77,7 @@ function PreviewContent({ target, preview }: { target: DocumentTarget; preview: 
           />
         )}
         {canEditInvoice && snapshot.kind === 'invoice' && (
-          <InvoiceDateFields invoice={snapshot} onChange={actions.setInvoiceDates} />
+          <InvoiceDateBar invoice={snapshot} onChange={actions.setInvoiceDates} />
         )}
         <PreviewNotice
           preview={preview}

@@ -10,9 +10,9 @@ export interface SelectFieldProps {
   value: string;
   error?: string;
   hint?: string;
-  /** Null leaves the icon out, for narrow fields. */
-  icon?: IconName | null;
-  className?: string;
+  icon?: IconName;
+  /** For fields that share a row: leaves the icon out, and grows from the width of its text. */
+  isCompact?: boolean;
   onPress(): void;
 }
 
@@ -23,24 +23,24 @@ export function SelectField({
   error,
   hint,
   icon = 'chevron-down',
-  className,
+  isCompact,
   onPress,
 }: SelectFieldProps): ReactNode {
   return (
-    <View className={className}>
+    <View className={isCompact ? 'grow' : undefined}>
       <Pressable
         role="button"
         aria-label={`${label}, ${value}`}
         onPress={onPress}
-        className={`grow flex-row items-center gap-2 px-3.5 py-2 active:bg-surface-muted ${getFieldClassName({ hasError: Boolean(error) })}`}
+        className={`flex-row items-center justify-between gap-2 py-2 active:bg-surface-muted ${isCompact ? 'px-3' : 'px-3.5'} ${getFieldClassName({ hasError: Boolean(error) })}`}
       >
-        <View className="flex-1">
+        <View className="shrink">
           <Text size="caption" color={error ? 'danger' : 'textMuted'}>
             {label}
           </Text>
           <Text>{value}</Text>
         </View>
-        {icon && <Icon name={icon} size={18} color="textMuted" />}
+        {!isCompact && <Icon name={icon} size={18} color="textMuted" />}
       </Pressable>
       <FieldMessage error={error} hint={hint} />
     </View>
