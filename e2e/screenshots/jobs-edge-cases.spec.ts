@@ -69,6 +69,9 @@ test('the first invoice of a new business', async ({ app, page, t }) => {
   await tapButton(page, t('job.complete.confirm'));
   await expect(page.getByText(t('preview.notices.noPaymentInstructions'))).toBeVisible();
   await app.captureScreen('invoice-preview-payment-hint');
+  await app.captureLargeText('invoice-preview-payment-hint');
+  await tapButton(page, t('common.back'));
+  await app.captureScreen('job-invoice-not-sent');
 });
 
 test('a preview that cannot be shown', async ({ app, page, t }) => {

@@ -20,6 +20,7 @@ describeInLanguages(() => {
     await app.open();
     await expect(page.getByText(t('jobs.empty.title'))).toBeVisible();
     await app.captureScreen('jobs-empty');
+    await app.captureLargeText('jobs-empty');
   });
 
   test('from a job in progress to its paid invoice', async ({ app, page, t }) => {
@@ -35,6 +36,10 @@ describeInLanguages(() => {
     await page.getByRole('radio', { name: t('common.formats.intl_modern') }).tap();
     await app.captureScreen('invoice-preview');
     await app.captureLargeText('invoice-preview');
+    await tapButton(page, t('preview.dates.title'));
+    await app.captureScreen('invoice-dates-sheet');
+    await app.captureLargeText('invoice-dates-sheet');
+    await tapButton(page, t('common.done'));
     await tapButton(page, t('job.actions.markPaid'));
     await app.captureScreen('job-mark-paid-sheet');
     await app.captureLargeText('job-mark-paid-sheet');
@@ -50,6 +55,7 @@ describeInLanguages(() => {
     await app.captureScreen('job-draft');
     await tapButton(page, t('common.moreActions'));
     await app.captureScreen('job-actions-sheet');
+    await app.captureLargeText('job-actions-sheet');
     await page.keyboard.press('Escape');
     await tapButton(page, t('job.actions.previewEstimate'));
     await app.captureScreen('estimate-preview');
@@ -109,9 +115,14 @@ test('reopening an overdue job', async ({ app, page, t }) => {
 test('invoice terms, language and a failed PDF', async ({ app, page, t }) => {
   await app.open({ data: 'sampleData', path: '/?status=completed', simulation: { printOutcome: 'failed' } });
   await openJob(page, 'Sign repair');
+  await app.captureScreen('job-invoice-sent');
   await tapButton(page, /INV-/);
   await page.getByRole('button', { name: t('preview.dates.terms') }).tap();
   await app.captureScreen('invoice-terms-sheet');
+  await app.captureLargeText('invoice-terms-sheet');
+  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: t('preview.dates.issued') }).tap();
+  await app.captureScreen('invoice-calendar-sheet');
   await page.keyboard.press('Escape');
   await tapButton(page, t('preview.language.title'));
   await app.captureScreen('preview-language-sheet');

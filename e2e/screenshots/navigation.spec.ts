@@ -17,4 +17,5 @@ test('a link to an unknown route', async ({ app, page, t }) => {
   await app.open({ path: '/unknown' });
   await expect(page.getByText(t('common.notFound.title'))).toBeVisible();
   await app.captureScreen('not-found');
+  await app.captureLargeText('not-found');
 });

@@ -40,6 +40,7 @@ for (const [fault, faultStatement] of [
     await restartWithDatabase(app, faultStatement);
     await expect(page.getByText(t(`storage.openError.${fault}.title`))).toBeVisible();
     await app.captureScreen(`storage-${fault}`);
+    await app.captureLargeText(`storage-${fault}`);
   });
 }
 
