@@ -46,7 +46,7 @@ export function JobList({ filter, ...listProps }: JobListProps): ReactNode {
   const { groups, jobs, loadNextPage } = useJobList({ ...filter, collapsedStatuses });
   const items = useMemo(() => createListItems(groups, jobs, collapsedStatuses), [collapsedStatuses, groups, jobs]);
 
-  function toggleGroup(status: JobStatus): void {
+  function toggleStatusGroup(status: JobStatus): void {
     setCollapsedStatuses((statuses) =>
       statuses.includes(status) ? statuses.filter((other) => other !== status) : [...statuses, status],
     );
@@ -61,7 +61,7 @@ export function JobList({ filter, ...listProps }: JobListProps): ReactNode {
       <DisclosureHeader
         title={joinDetails([t(`jobs.statuses.${item.status}`), formatter.formatDecimal(String(item.jobCount))])}
         isExpanded={item.isExpanded}
-        onToggle={() => toggleGroup(item.status)}
+        onToggle={() => toggleStatusGroup(item.status)}
       />
     );
   }

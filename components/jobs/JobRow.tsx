@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { useLocalization } from '@/context/LocalizationContext';
 import type { JobSummary } from '@/db/jobList';
 import { getClientLabel, getJobBadge, type JobBadge } from '@/domain/job';
+import type { DecimalString } from '@/domain/primitives';
 import { openJob } from '@/hooks/navigation';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useToday } from '@/hooks/useToday';
@@ -20,12 +21,20 @@ function RowBadge({ badge, hasUnsentChanges }: { badge: JobBadge; hasUnsentChang
   return <JobStatusBadge badge={badge} />;
 }
 
+interface JobRowProps {
+  job: JobSummary;
+  /** Replaces the job's total, such as with its balance due. */
+  amount?: DecimalString;
+  /** For a list of one client's jobs. */
+  isClientHidden?: boolean;
+}
+
 /** A job in a list. It opens Job Detail. Put it in a `RowGroup` or a `CardSegment`. */
-export function JobRow({ job }: { job: JobSummary }): ReactNode {
+export function JobRow({ job, amount = job.total, isClientHidden }: JobRowProps): ReactNode {
   const { formatter } = useLocalization();
   const today = useToday();
   const isLargeText = useIsLargeText();
-  const clientLabel = getClientLabel(job);
+  const clientLabel = isClientHidden ? null : getClientLabel(job);
   return (
     <Pressable
       role="button"
@@ -41,7 +50,7 @@ export function JobRow({ job }: { job: JobSummary }): ReactNode {
           {job.title}
         </Text>
         <Text weight="semibold" isNumeric className="max-w-full">
-          {formatter.formatMoney(job.total, job.currency)}
+          {formatter.formatMoney(amount, job.currency)}
         </Text>
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">

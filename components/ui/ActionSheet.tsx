@@ -4,7 +4,7 @@ import { RowGroup } from './Card';
 import { Row, type RowProps } from './Row';
 import { Sheet } from './Sheet';
 
-export type SheetAction = Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'isDestructive'> & { onPress(): void };
+type SheetAction = Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'isDestructive'> & { onPress(): void };
 
 interface ActionSheetProps {
   title: string;

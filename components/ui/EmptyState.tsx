@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+
 import { Icon, type IconName } from './Icon';
 import { Mark } from './Mark';
 import { Text } from './Text';
@@ -14,16 +16,19 @@ interface EmptyStateProps extends PropsWithChildren {
 
 /** A centred picture and message for empty, missing and failed content. `children` are its buttons. */
 export function EmptyState({ title, body, icon, children }: EmptyStateProps): ReactNode {
+  const isShortScreen = useIsShortScreen();
   return (
-    <View className="grow items-center justify-center px-6 py-8">
+    <View className={`grow items-center justify-center ${isShortScreen ? 'px-2 py-3' : 'px-6 py-8'}`}>
       {icon ? (
-        <View className="h-24 w-24 items-center justify-center rounded-full bg-surface-muted">
-          <Icon name={icon} size={42} />
+        <View
+          className={`items-center justify-center rounded-full bg-surface-muted ${isShortScreen ? 'h-16 w-16' : 'h-24 w-24'}`}
+        >
+          <Icon name={icon} size={isShortScreen ? 30 : 42} />
         </View>
       ) : (
-        <Mark size={164} />
+        <Mark size={isShortScreen ? 120 : 164} />
       )}
-      <Text role="heading" size="title" weight="bold" className="mt-5 text-center">
+      <Text role="heading" size="title" weight="bold" className={`text-center ${isShortScreen ? 'mt-3' : 'mt-5'}`}>
         {title}
       </Text>
       {body ? (
@@ -31,7 +36,7 @@ export function EmptyState({ title, body, icon, children }: EmptyStateProps): Re
           {body}
         </Text>
       ) : null}
-      {children ? <View className="mt-6 w-full max-w-80 gap-3">{children}</View> : null}
+      {children ? <View className={`w-full max-w-80 gap-3 ${isShortScreen ? 'mt-4' : 'mt-6'}`}>{children}</View> : null}
     </View>
   );
 }

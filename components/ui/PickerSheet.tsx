@@ -13,7 +13,7 @@ import { Text } from './Text';
 /** More than a screen's worth. */
 const FIRST_RENDER_ROW_COUNT = 20;
 
-export interface PickerOption<Value> extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'trailing'> {
+interface PickerOption<Value> extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'trailing'> {
   value: Value;
 }
 

@@ -1,7 +1,16 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
-import { useContext, useEffect, useId, useLayoutEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo, Keyboard, Pressable, StyleSheet, View, type Text as NativeText } from 'react-native';
 import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,7 +32,7 @@ const DRAG_THRESHOLD: [number, number] = [-10, 10];
 /** The title is pinned, and has to leave room for a field above the keyboard. */
 export const MAX_SHEET_TITLE_SCALE = 1.3;
 
-export interface SheetProps extends PropsWithChildren {
+interface SheetProps extends PropsWithChildren {
   title: string;
   /** Drawn at the end of the title's row. */
   titleAccessory?: ReactNode;
@@ -54,6 +63,7 @@ function SheetOverlay({
   const registerSheet = useContext(RegisterSheetContext);
   const sheetId = useId();
   const titleRef = useRef<NativeText>(null);
+  const [isOverflowing, setIsOverflowing] = useState(false);
   // Only the top sheet answers the back button and is read by screen readers.
   const isCovered = useContext(OpenSheetIdsContext).slice(0, -1).includes(sheetId);
 
@@ -106,7 +116,7 @@ function SheetOverlay({
         pointerEvents="box-none"
         style={StyleSheet.absoluteFill}
       >
-        <FooterContext value={footer}>
+        <FooterContext value={{ footer, isOverflowing }}>
           <BottomSheet
             accessible={false}
             accessibilityRole={null}
@@ -123,7 +133,7 @@ function SheetOverlay({
             onChange={(index) => index === 0 && handleOpened()}
             onClose={onClose}
           >
-            <SheetScrollView header={header} hasFooter={Boolean(footer)}>
+            <SheetScrollView header={header} hasFooter={Boolean(footer)} onOverflowChange={setIsOverflowing}>
               {children}
             </SheetScrollView>
           </BottomSheet>

@@ -13,21 +13,26 @@ export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNod
   return <View style={style} className="pointer-events-none rounded-t-bar border-t border-border bg-background" />;
 }
 
-export const FooterContext = createContext<ReactNode>(null);
+export const FooterContext = createContext<{ footer: ReactNode; isOverflowing: boolean }>({
+  footer: null,
+  isOverflowing: false,
+});
 
 // A component defined inline would be remounted on each render, so the content arrives by context.
 export function SheetFooter(props: BottomSheetFooterProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const { footer, isOverflowing } = useContext(FooterContext);
   // The keyboard covers the home indicator.
   const bottomInset = useKeyboardState((state) => state.isVisible) ? 0 : bottom;
   return (
     <BottomSheetFooter {...props}>
       <View
         testID="sheet-footer"
-        className="gap-3 bg-background px-4 pt-3"
+        // The line shows that more content lies under the footer.
+        className={`gap-3 border-t bg-background px-4 pt-[11px] ${isOverflowing ? 'border-border' : 'border-background'}`}
         style={{ paddingBottom: Math.max(bottomInset, 12) }}
       >
-        {useContext(FooterContext)}
+        {footer}
       </View>
     </BottomSheetFooter>
   );

@@ -17,14 +17,22 @@ interface SheetScrollViewProps extends PropsWithChildren {
   /** Stays at the top while `children` scroll. */
   header: ReactNode;
   hasFooter: boolean;
+  onOverflowChange(isOverflowing: boolean): void;
 }
 
 /** A sheet's scrolling content. The library shortens it for the keyboard, but does not scroll to the focused field. */
-export function SheetScrollView({ header, hasFooter, children }: SheetScrollViewProps): ReactNode {
+export function SheetScrollView({ header, hasFooter, onOverflowChange, children }: SheetScrollViewProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
   const focusedFieldRef = useRef<View>(null);
+  const heightsRef = useRef({ viewport: Infinity, content: 0 });
+
+  function updateHeights(changes: Partial<typeof heightsRef.current>): void {
+    const { viewport, content } = Object.assign(heightsRef.current, changes);
+    // The two are rounded to pixels separately.
+    onOverflowChange(content - viewport > 1);
+  }
 
   // Puts the field just under the header. The scroll view clamps the offset, so content that fits stays still.
   const scrollToFocusedField = useCallback(() => {
@@ -52,7 +60,11 @@ export function SheetScrollView({ header, hasFooter, children }: SheetScrollView
       enableFooterMarginAdjustment={hasFooter}
       keyboardShouldPersistTaps="handled"
       stickyHeaderIndices={HEADER_INDICES}
-      onLayout={scrollToFocusedField}
+      onContentSizeChange={(_width, height) => updateHeights({ content: height })}
+      onLayout={(event) => {
+        updateHeights({ viewport: event.nativeEvent.layout.height });
+        scrollToFocusedField();
+      }}
     >
       <View className="bg-background px-4 pb-3">{header}</View>
       <View ref={contentRef} className="gap-3 px-4" style={{ paddingBottom: hasFooter ? 0 : Math.max(bottom, 16) }}>

@@ -37,9 +37,9 @@ export const MAX_FONT_SCALE = 2;
 /** For headings, which are large already, and for controls that are pinned and take their height from the content. */
 export const LIMITED_FONT_SCALE = 1.5;
 
-export type TextColor = keyof typeof COLOR_CLASSES;
+type TextColor = keyof typeof COLOR_CLASSES;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   /** 30, 22, 16, 14, 13 or 12 pt. */
   size?: keyof typeof SIZE_CLASSES;
   weight?: keyof typeof INTER_CLASSES;

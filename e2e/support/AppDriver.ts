@@ -12,7 +12,7 @@ import { createCredentials } from './accounts';
 import { PHONE } from './environment';
 import { captureLargeText, captureScreen, checkAccessibility, emulatePhone } from './screens';
 
-export interface OpenOptions extends StartingState {
+interface OpenOptions extends StartingState {
   /** The phone's appearance. Defaults to `light`. */
   appearance?: 'light' | 'dark';
   /** The account to sign in to. Defaults to a new one. */

@@ -21,7 +21,9 @@ function focusFieldAt(label, top) {
 
 function shortenSheet() {
   ScrollView.prototype.scrollTo.mockClear();
-  act(() => screen.UNSAFE_getByType(BottomSheetScrollView.type).props.onLayout());
+  act(() =>
+    screen.UNSAFE_getByType(BottomSheetScrollView.type).props.onLayout({ nativeEvent: { layout: { height: 200 } } }),
+  );
 }
 
 afterEach(() => jest.clearAllMocks());
