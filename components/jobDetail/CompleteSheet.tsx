@@ -30,7 +30,7 @@ export function CompleteSheet({ invoice, ...handlers }: CompleteSheetProps): Rea
       {...handlers}
     >
       <RowGroup>
-        <FigureRow label={t('job.complete.invoice')} value={invoice.documentNumber} />
+        <FigureRow label={t('job.complete.invoice')} value={invoice.documentNumber} isNumeric={false} />
         <FigureRow
           label={t('job.complete.due')}
           value={joinDetails([dueDate, formatTerms(t, getInvoiceDates(invoice).paymentTermsDays)])}

@@ -7,12 +7,14 @@ interface FigureRowProps {
   label: string;
   value: string;
   isEmphasized?: boolean;
+  /** Turn it off for a value that is not an amount. Tabular figures also widen a hyphen. */
+  isNumeric?: boolean;
   /** For a block of totals, which has no dividers. */
   isCompact?: boolean;
 }
 
 /** A label and its value. A value that does not fit beside the label goes beneath it. */
-export function FigureRow({ label, value, isEmphasized, isCompact }: FigureRowProps): ReactNode {
+export function FigureRow({ label, value, isEmphasized, isNumeric = true, isCompact }: FigureRowProps): ReactNode {
   return (
     <View
       accessible
@@ -22,7 +24,7 @@ export function FigureRow({ label, value, isEmphasized, isCompact }: FigureRowPr
         {label}
       </Text>
       <Text
-        isNumeric
+        isNumeric={isNumeric}
         size={isEmphasized ? 'title' : 'body'}
         weight={isEmphasized ? 'bold' : 'semibold'}
         className="ml-auto max-w-full text-right"

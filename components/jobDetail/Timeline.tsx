@@ -21,10 +21,15 @@ function StepMarker({ step }: { step: TimelineStep }): ReactNode {
   );
 }
 
-/** Half of the line between two markers. `laterStep` is the second of them, and is missing at either end. */
-function Connector({ laterStep, isVertical }: { laterStep?: TimelineStep; isVertical: boolean }): ReactNode {
-  const colorClassName = laterStep?.state === 'upcoming' ? 'bg-border' : 'bg-primary';
-  return <View className={`grow ${isVertical ? 'min-h-1 w-0.5' : 'h-0.5'} ${laterStep ? colorClassName : ''}`} />;
+// Connectors are out of the flow: on a phone, a growing child would stretch its step past the label's width.
+const CONNECTOR_CLASSES = {
+  horizontal: { before: 'left-0 top-[11px] h-0.5 w-1/2', after: 'right-0 top-[11px] h-0.5 w-1/2' },
+  vertical: { before: 'left-[11px] top-0 h-1/2 w-0.5', after: 'bottom-0 left-[11px] h-1/2 w-0.5' },
+};
+
+/** Half of the line between two markers. `laterStep` is the second of them. */
+function Connector({ laterStep, className }: { laterStep: TimelineStep; className: string }): ReactNode {
+  return <View className={`absolute ${className} ${laterStep.state === 'upcoming' ? 'bg-border' : 'bg-primary'}`} />;
 }
 
 export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
@@ -33,11 +38,13 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const isVertical = width / fontScale < MIN_HORIZONTAL_WIDTH;
   const textSize = isVertical ? 'label' : 'caption';
+  const connectorClasses = CONNECTOR_CLASSES[isVertical ? 'vertical' : 'horizontal'];
 
   return (
     <View role="list" className={isVertical ? '' : '-mx-2 flex-row'}>
       {steps.map((step, index) => {
         const name = t(`job.timeline.${step.kind}`);
+        const nextStep = steps[index + 1];
         const date = step.date && formatter.formatShortDate(step.date, today);
         return (
           <View
@@ -45,19 +52,17 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
             accessible
             role="listitem"
             aria-label={`${name}, ${step.state === 'done' ? date : t(`job.timeline.${step.state}`)}`}
-            className={isVertical ? 'flex-row gap-3' : 'shrink grow gap-1.5'}
+            className={`items-center ${isVertical ? 'min-h-8 flex-row gap-3' : 'min-w-[16%] shrink grow gap-1.5'}`}
           >
-            <View className={`items-center ${isVertical ? '' : 'flex-row'}`}>
-              <Connector laterStep={index > 0 ? step : undefined} isVertical={isVertical} />
-              <StepMarker step={step} />
-              <Connector laterStep={steps[index + 1]} isVertical={isVertical} />
-            </View>
-            <View className={isVertical ? 'flex-1 flex-row items-center justify-between gap-3' : 'px-0.5'}>
+            {index > 0 && <Connector laterStep={step} className={connectorClasses.before} />}
+            {nextStep && <Connector laterStep={nextStep} className={connectorClasses.after} />}
+            <StepMarker step={step} />
+            <View className={isVertical ? 'flex-1 flex-row items-center justify-between gap-3' : 'max-w-full px-0.5'}>
               <Text
                 size={textSize}
                 weight="semibold"
                 color={date ? 'text' : 'textMuted'}
-                className="shrink text-center"
+                className={isVertical ? 'shrink' : 'text-center'}
               >
                 {name}
               </Text>

@@ -35,6 +35,8 @@ export function JobRow({ job, amount = job.total, isClientHidden }: JobRowProps)
   const today = useToday();
   const isLargeText = useIsLargeText();
   const clientLabel = isClientHidden ? null : getClientLabel(job);
+  // An amount or a badge that moves to the next line stays in its column.
+  const endClassName = isLargeText ? '' : 'ml-auto';
   return (
     <Pressable
       role="button"
@@ -49,11 +51,11 @@ export function JobRow({ job, amount = job.total, isClientHidden }: JobRowProps)
         >
           {job.title}
         </Text>
-        <Text weight="semibold" isNumeric className="max-w-full">
+        <Text weight="semibold" isNumeric className={`max-w-full ${endClassName}`}>
           {formatter.formatMoney(amount, job.currency)}
         </Text>
       </View>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         {/* A long name moves the badge to the next line. A longer one is cut short, and the date stays whole. */}
         <View className={`max-w-full ${isLargeText ? 'w-full' : 'flex-row'}`}>
           {clientLabel ? (
@@ -66,7 +68,9 @@ export function JobRow({ job, amount = job.total, isClientHidden }: JobRowProps)
             {formatter.formatShortDate(job.statusDate, today)}
           </Text>
         </View>
-        <RowBadge badge={getJobBadge(job, today)} hasUnsentChanges={job.hasUnsentChanges} />
+        <View className={`max-w-full flex-row ${endClassName}`}>
+          <RowBadge badge={getJobBadge(job, today)} hasUnsentChanges={job.hasUnsentChanges} />
+        </View>
       </View>
     </Pressable>
   );

@@ -24,7 +24,7 @@ export function InvoiceDateBar(fieldProps: Omit<InvoiceDateFieldsProps, 'isCompa
   const closeSheet = (): void => setIsSheetOpen(false);
 
   return (
-    <View className="mb-1.5">
+    <View className="mb-1.5 mt-1">
       {width / fontScale < MIN_ROW_WIDTH ? (
         <SelectField
           label={title}

@@ -131,7 +131,7 @@ export function PreviewNotice({
         ].find((candidate) => candidate && !dismissedTexts.includes(candidate.text));
   if (!notice) return null;
   return (
-    <View className="mb-1.5">
+    <View className="mb-1.5 mt-1">
       <Banner onDismiss={() => setDismissedTexts([...dismissedTexts, notice.text])} {...notice} />
     </View>
   );

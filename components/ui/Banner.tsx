@@ -39,11 +39,11 @@ export function Banner({
       className={`flex-row gap-2.5 rounded-field pl-3.5 ${onDismiss ? '' : 'pr-3.5'} ${className}`}
     >
       {!isLargeText && (
-        <View className="pt-3">
+        <View className="pt-3.5">
           <Icon name={icon} size={20} color={color} />
         </View>
       )}
-      <View className={`flex-1 items-start pt-3 ${action && !isLargeText ? '' : 'pb-3'}`}>
+      <View className={`flex-1 items-start pt-3.5 ${action && !isLargeText ? '' : 'pb-3.5'}`}>
         <Text size="detail" color={color}>
           {text}
         </Text>

@@ -11,7 +11,7 @@ import {
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { LIMITED_FONT_SCALE, Text } from './Text';
 
 /** Scrolls a `ChipGroup` so that the given x coordinate is in the middle of the screen. */
 const CenterChipContext = createContext<(centerX: number) => void>(() => undefined);
@@ -49,7 +49,7 @@ export function Chip({ label, isSelected, icon, accessibilityLabel, onPress }: C
         className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full px-3.5 py-1 ${isSelected ? 'bg-primary' : 'bg-surface-muted'}`}
       >
         {icon && <Icon name={icon} size={15} color={color} />}
-        <Text size="detail" weight="semibold" color={color}>
+        <Text size="detail" weight="semibold" color={color} maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {label}
         </Text>
       </View>
