@@ -9,6 +9,7 @@ import { FormField } from '@/components/ui/FormField';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { useLocalization } from '@/context/LocalizationContext';
 import { calculateTotals } from '@/domain/totals';
 import type { EditorSource } from '@/hooks/useEditorSource';
@@ -20,7 +21,7 @@ import { LineItemsSection } from './LineItemsSection';
 import { PaymentSection } from './PaymentSection';
 import { RecoveredInputNotice } from './RecoveredInputNotice';
 import { TotalsBar } from './TotalsBar';
-import { TotalsBreakdown, useIsBreakdownPinned } from './TotalsBreakdown';
+import { TotalsBreakdown } from './TotalsBreakdown';
 
 export function JobEditor({ source }: { source: EditorSource }): ReactNode {
   const { t } = useLocalization();
@@ -29,7 +30,7 @@ export function JobEditor({ source }: { source: EditorSource }): ReactNode {
   const { control, setFocus } = formState.form;
   const currency = useWatch({ control, name: 'currency' });
   const totals = useMemo(() => calculateTotals(lineList.lines, currency), [currency, lineList.lines]);
-  const isBreakdownPinned = useIsBreakdownPinned();
+  const isNarrowScreen = useIsNarrowScreen();
   const hasLines = lineList.lines.length > 0;
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const isNewJob = source.jobId === null;
@@ -56,7 +57,7 @@ export function JobEditor({ source }: { source: EditorSource }): ReactNode {
         />
         <ClientCard formState={formState} />
         <LineItemsSection list={lineList} currency={currency} scrollRef={scrollRef} onOpenLine={lineEditor.openSheet} />
-        {hasLines && !isBreakdownPinned && <TotalsBreakdown totals={totals} currency={currency} />}
+        {hasLines && isNarrowScreen && <TotalsBreakdown totals={totals} currency={currency} />}
         <FormField control={control} name="notes" label={t('editor.notes')} multiline />
         <PaymentSection formState={formState} currency={currency} hasPrices={hasLines} />
       </ScrollBody>

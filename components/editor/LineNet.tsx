@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { MAX_SHEET_TITLE_SCALE } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { PINNED_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useLocalization } from '@/context/LocalizationContext';
 import type { CurrencyCode } from '@/domain/primitives';
 import { calculateLineNet } from '@/domain/totals';
@@ -20,13 +19,7 @@ export function LineNet({
   const line = usePricedLine(control);
   if (!line) return null;
   return (
-    <Text
-      size="title"
-      weight="bold"
-      isNumeric
-      maxFontSizeMultiplier={MAX_SHEET_TITLE_SCALE}
-      className="shrink text-right"
-    >
+    <Text size="title" weight="bold" isNumeric maxFontSizeMultiplier={PINNED_FONT_SCALE} className="shrink text-right">
       {formatter.formatMoney(calculateLineNet(line, currency), currency)}
     </Text>
   );

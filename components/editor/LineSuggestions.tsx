@@ -41,7 +41,7 @@ export function LineSuggestions({ control, currency, onPick }: LineSuggestionsPr
           >
             <Icon name="time-outline" size={20} color="textMuted" />
             <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-              <Text numberOfLines={2} className="shrink grow basis-[50%]">
+              <Text numberOfLines={2} className="grow basis-[50%]">
                 <Text weight="bold">{description.slice(0, prefixLength)}</Text>
                 {description.slice(prefixLength)}
               </Text>

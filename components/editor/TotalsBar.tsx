@@ -4,16 +4,14 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/ui/Button';
 import { FieldMessage } from '@/components/ui/FieldFrame';
-import { Text } from '@/components/ui/Text';
+import { PINNED_FONT_SCALE, Text } from '@/components/ui/Text';
+import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { useLocalization } from '@/context/LocalizationContext';
 import { isTotalTooLarge } from '@/domain/money';
 import type { CurrencyCode } from '@/domain/primitives';
 import type { Totals } from '@/domain/totals';
 
-import { TotalsBreakdown, useIsBreakdownPinned } from './TotalsBreakdown';
-
-// The bar rides above the keyboard, and has to leave room for the focused field.
-const MAX_BAR_FONT_SCALE = 1.3;
+import { TotalsBreakdown } from './TotalsBreakdown';
 
 interface TotalsBarProps {
   totals: Totals;
@@ -25,18 +23,18 @@ interface TotalsBarProps {
 export function TotalsBar({ totals, currency, onPreview }: TotalsBarProps): ReactNode {
   const { t, formatter } = useLocalization();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const isBreakdownPinned = useIsBreakdownPinned();
+  const isNarrowScreen = useIsNarrowScreen();
 
   if (isTotalTooLarge(totals.total, currency)) return <FieldMessage error={t('validation.totalTooLarge')} />;
   return (
     <>
-      {isBreakdownPinned && !isKeyboardVisible && <TotalsBreakdown totals={totals} currency={currency} />}
+      {!isNarrowScreen && !isKeyboardVisible && <TotalsBreakdown totals={totals} currency={currency} />}
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
         <View accessible className="grow">
-          <Text size="detail" color="textMuted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          <Text size="detail" color="textMuted" maxFontSizeMultiplier={PINNED_FONT_SCALE}>
             {t('editor.totals.total')}
           </Text>
-          <Text size="title" weight="bold" isNumeric maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          <Text size="title" weight="bold" isNumeric maxFontSizeMultiplier={PINNED_FONT_SCALE}>
             {formatter.formatMoney(totals.total, currency)}
           </Text>
         </View>

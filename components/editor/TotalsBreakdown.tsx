@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useLocalization } from '@/context/LocalizationContext';
@@ -7,16 +7,7 @@ import type { CurrencyCode } from '@/domain/primitives';
 import type { Totals } from '@/domain/totals';
 import { useTaxLabel } from '@/hooks/useTaxLabel';
 
-/** In points at the normal text size. */
-const MIN_PINNED_WIDTH = 340;
-
-/** False when the breakdown would take too much of the screen in the totals bar, and follows the lines instead. */
-export function useIsBreakdownPinned(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale >= MIN_PINNED_WIDTH;
-}
-
-/** The subtotal and the tax. */
+/** The subtotal and the tax. They are in the totals bar, or after the lines on a narrow screen. */
 export function TotalsBreakdown({ totals, currency }: { totals: Totals; currency: CurrencyCode }): ReactNode {
   const { t, formatter } = useLocalization();
   const getTaxLabel = useTaxLabel();

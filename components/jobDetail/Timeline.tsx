@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { useLocalization } from '@/context/LocalizationContext';
 import type { TimelineStep } from '@/domain/job';
 import { useToday } from '@/hooks/useToday';
-
-/** Below this window width, in points at the normal text size, five labels no longer fit side by side. */
-const MIN_HORIZONTAL_WIDTH = 340;
 
 function StepMarker({ step }: { step: TimelineStep }): ReactNode {
   const isDone = step.state === 'done';
@@ -35,8 +33,7 @@ function Connector({ laterStep, className }: { laterStep: TimelineStep; classNam
 export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
   const { t, formatter } = useLocalization();
   const today = useToday();
-  const { width, fontScale } = useWindowDimensions();
-  const isVertical = width / fontScale < MIN_HORIZONTAL_WIDTH;
+  const isVertical = useIsNarrowScreen();
   const textSize = isVertical ? 'label' : 'caption';
   const connectorClasses = CONNECTOR_CLASSES[isVertical ? 'vertical' : 'horizontal'];
 
@@ -57,12 +54,16 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
             {index > 0 && <Connector laterStep={step} className={connectorClasses.before} />}
             {nextStep && <Connector laterStep={nextStep} className={connectorClasses.after} />}
             <StepMarker step={step} />
-            <View className={isVertical ? 'flex-1 flex-row items-center justify-between gap-3' : 'max-w-full px-0.5'}>
+            <View
+              className={
+                isVertical ? 'flex-1 flex-row flex-wrap items-center justify-between gap-x-3' : 'max-w-full px-0.5'
+              }
+            >
               <Text
                 size={textSize}
                 weight="semibold"
                 color={date ? 'text' : 'textMuted'}
-                className={isVertical ? 'shrink' : 'text-center'}
+                className={isVertical ? 'max-w-full' : 'text-center'}
               >
                 {name}
               </Text>

@@ -44,11 +44,7 @@ export function JobRow({ job, amount = job.total, isClientHidden }: JobRowProps)
       className="min-h-[70px] justify-center gap-0.5 px-4 py-3 active:bg-surface-muted"
     >
       <View className="flex-row flex-wrap gap-x-3">
-        <Text
-          weight="semibold"
-          numberOfLines={2}
-          className={`shrink grow ${isLargeText ? 'basis-full' : 'basis-[45%]'}`}
-        >
+        <Text weight="semibold" numberOfLines={2} className={`grow ${isLargeText ? 'basis-full' : 'basis-[45%]'}`}>
           {job.title}
         </Text>
         <Text weight="semibold" isNumeric className={`max-w-full ${endClassName}`}>

@@ -73,6 +73,7 @@ function FilteredJobs({ status }: { status: JobStatus | null }): ReactNode {
         ListHeaderComponent={status || search ? null : JobsBanners}
         ListEmptyComponent={
           <EmptyState
+            isInList
             icon={search ? 'search' : 'file-tray-outline'}
             title={t('jobs.noResults.title')}
             body={t(search ? 'jobs.noResults.searchBody' : 'jobs.noResults.statusBody')}

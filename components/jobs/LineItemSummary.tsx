@@ -29,7 +29,7 @@ export function LineItemSummary({ line, currency, taxLabel, maxLineCount }: Line
       : formatter.formatMoney(line.discountValue, currency);
   return (
     <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-      <View className={`shrink grow ${basis}`}>
+      <View className={`grow ${basis}`}>
         <Text weight="semibold" numberOfLines={maxLineCount}>
           {line.description}
         </Text>

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
+import { PINNED_FONT_SCALE } from '@/components/ui/Text';
 import { useLocalization } from '@/context/LocalizationContext';
 import { useToday } from '@/hooks/useToday';
 
@@ -30,6 +31,7 @@ export function InvoiceDateBar(fieldProps: Omit<InvoiceDateFieldsProps, 'isCompa
           label={title}
           value={t('job.dueOn', { date: formatter.formatShortDate(fieldProps.invoice.dueDate, today) })}
           icon="calendar-outline"
+          maxFontSizeMultiplier={PINNED_FONT_SCALE}
           onPress={openSheet}
         />
       ) : (

@@ -12,22 +12,27 @@ interface EmptyStateProps extends PropsWithChildren {
   body?: string;
   /** Without an icon the Siteslip mark is drawn. */
   icon?: IconName;
+  /** Leaves the picture out on a short screen, where a list's filters and floating button take its room. */
+  isInList?: boolean;
+}
+
+function Picture({ icon, isSmall }: { icon?: IconName; isSmall: boolean }): ReactNode {
+  if (!icon) return <Mark size={isSmall ? 120 : 164} />;
+  return (
+    <View
+      className={`items-center justify-center rounded-full bg-surface-muted ${isSmall ? 'h-16 w-16' : 'h-24 w-24'}`}
+    >
+      <Icon name={icon} size={isSmall ? 30 : 42} />
+    </View>
+  );
 }
 
 /** A centred picture and message for empty, missing and failed content. `children` are its buttons. */
-export function EmptyState({ title, body, icon, children }: EmptyStateProps): ReactNode {
+export function EmptyState({ title, body, icon, isInList, children }: EmptyStateProps): ReactNode {
   const isShortScreen = useIsShortScreen();
   return (
     <View className={`grow items-center justify-center ${isShortScreen ? 'px-2 py-3' : 'px-6 py-8'}`}>
-      {icon ? (
-        <View
-          className={`items-center justify-center rounded-full bg-surface-muted ${isShortScreen ? 'h-16 w-16' : 'h-24 w-24'}`}
-        >
-          <Icon name={icon} size={isShortScreen ? 30 : 42} />
-        </View>
-      ) : (
-        <Mark size={isShortScreen ? 120 : 164} />
-      )}
+      {!(isInList && isShortScreen) && <Picture icon={icon} isSmall={isShortScreen} />}
       <Text role="heading" size="title" weight="bold" className={`text-center ${isShortScreen ? 'mt-3' : 'mt-5'}`}>
         {title}
       </Text>

@@ -5,12 +5,9 @@ import { useLocalization } from '@/context/LocalizationContext';
 import { goBack } from '@/hooks/navigation';
 
 import { IconButton } from './IconButton';
-import { LIMITED_FONT_SCALE, Text } from './Text';
+import { PINNED_FONT_SCALE, Text } from './Text';
 
 const ICON_BUTTON_WIDTH = 48;
-
-/** A title of one long word still fits a 320 pt screen at this scale. */
-const MAX_TAB_TITLE_SCALE = 1.3;
 
 interface HeaderProps {
   title?: string;
@@ -41,7 +38,7 @@ export function Header({ title, exit = 'back', action, onExit = goBack }: Header
           role="heading"
           weight="semibold"
           numberOfLines={2}
-          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          maxFontSizeMultiplier={PINNED_FONT_SCALE}
           className="shrink grow text-center"
         >
           {title}
@@ -58,7 +55,7 @@ export function Header({ title, exit = 'back', action, onExit = goBack }: Header
 export function TabHeader({ title, accessory }: { title: string; accessory?: ReactNode }): ReactNode {
   return (
     <View className="min-h-16 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-4 py-2">
-      <Text role="heading" size="display" weight="bold" maxFontSizeMultiplier={MAX_TAB_TITLE_SCALE}>
+      <Text role="heading" size="display" weight="bold" maxFontSizeMultiplier={PINNED_FONT_SCALE}>
         {title}
       </Text>
       {accessory}

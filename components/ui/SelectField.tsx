@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { FieldMessage, getFieldClassName } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 
 export interface SelectFieldProps {
   label: string;
@@ -13,6 +13,7 @@ export interface SelectFieldProps {
   icon?: IconName;
   /** For fields that share a row: leaves the icon out, and grows from the width of its text. */
   isCompact?: boolean;
+  maxFontSizeMultiplier?: number;
   onPress(): void;
 }
 
@@ -24,6 +25,7 @@ export function SelectField({
   hint,
   icon = 'chevron-down',
   isCompact,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   onPress,
 }: SelectFieldProps): ReactNode {
   return (
@@ -35,10 +37,10 @@ export function SelectField({
         className={`flex-row items-center justify-between gap-2 py-2 active:bg-surface-muted ${isCompact ? 'px-3' : 'px-3.5'} ${getFieldClassName({ hasError: Boolean(error) })}`}
       >
         <View className="shrink">
-          <Text size="caption" color={error ? 'danger' : 'textMuted'}>
+          <Text size="caption" color={error ? 'danger' : 'textMuted'} maxFontSizeMultiplier={maxFontSizeMultiplier}>
             {label}
           </Text>
-          <Text>{value}</Text>
+          <Text maxFontSizeMultiplier={maxFontSizeMultiplier}>{value}</Text>
         </View>
         {!isCompact && <Icon name={icon} size={18} color="textMuted" />}
       </Pressable>

@@ -21,16 +21,13 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { OpenSheetIdsContext, RegisterSheetContext } from './SheetHost';
 import { FooterContext, SheetBackground, SheetFooter, SheetHandle } from './SheetParts';
 import { SheetScrollView } from './SheetScrollView';
-import { Text } from './Text';
+import { PINNED_FONT_SCALE, Text } from './Text';
 
 const TRANSITION_MS = 200;
 const TOP_GAP = 12;
 const FULL_HEIGHT = ['100%'];
 // The sheet follows only vertical drags. On Android it would otherwise take sideways ones from a row of chips.
 const DRAG_THRESHOLD: [number, number] = [-10, 10];
-
-/** The title is pinned, and has to leave room for a field above the keyboard. */
-export const MAX_SHEET_TITLE_SCALE = 1.3;
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -85,7 +82,7 @@ function SheetOverlay({
         role="heading"
         size="title"
         weight="bold"
-        maxFontSizeMultiplier={MAX_SHEET_TITLE_SCALE}
+        maxFontSizeMultiplier={PINNED_FONT_SCALE}
         className="shrink"
       >
         {title}

@@ -36,6 +36,8 @@ const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
 export const MAX_FONT_SCALE = 2;
 /** For headings, which are large already, and for controls that are pinned and take their height from the content. */
 export const LIMITED_FONT_SCALE = 1.5;
+/** For titles and bars that stay on screen, and have to leave room for the content above a keyboard. */
+export const PINNED_FONT_SCALE = 1.3;
 
 type TextColor = keyof typeof COLOR_CLASSES;
 
