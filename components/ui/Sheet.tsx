@@ -11,7 +11,15 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, Keyboard, Pressable, StyleSheet, View, type Text as NativeText } from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type Text as NativeText,
+} from 'react-native';
 import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -56,7 +64,8 @@ function SheetOverlay({
   children,
 }: SheetProps): ReactNode {
   const { t } = useLocalization();
-  const insets = useSafeAreaInsets();
+  const topInset = useSafeAreaInsets().top + TOP_GAP;
+  const { height } = useWindowDimensions();
   const registerSheet = useContext(RegisterSheetContext);
   const sheetId = useId();
   const titleRef = useRef<NativeText>(null);
@@ -118,7 +127,9 @@ function SheetOverlay({
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
-            topInset={insets.top + TOP_GAP}
+            topInset={topInset}
+            // When the window is resized, the library ignores a move to position 0, so the sheet stops 1 pt short of it.
+            maxDynamicContentSize={height - topInset - 1}
             snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
             enableDynamicSizing={!isFullHeight}
             enablePanDownToClose={canSwipeToClose}
