@@ -41,7 +41,7 @@ function TabButton({ tab, isSelected, onPress }: { tab: Tab; isSelected: boolean
       aria-selected={isSelected}
       aria-label={t(tab.labelKey)}
       onPress={onPress}
-      className="grow items-center gap-0.5 px-0.5 pb-2 pt-2.5 active:opacity-60"
+      className="min-w-12 grow items-center gap-0.5 px-0.5 pb-2 pt-2.5 active:opacity-60"
     >
       <Animated.View style={iconStyle}>
         <Icon name={isSelected ? tab.selectedIcon : tab.icon} color={color} />

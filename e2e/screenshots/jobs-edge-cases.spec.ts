@@ -26,8 +26,7 @@ test('long names and a huge amount', async ({ app, page, t }) => {
   await tapButton(page, t('common.save'));
   await page.getByRole('button', { name: t('common.moreActions') }).waitFor();
   await app.captureScreen('job-long-text');
-  await page.getByText(t('job.deposit.add')).scrollIntoViewIfNeeded();
-  await app.captureScreen('job-long-text-totals');
+  await app.captureScreen('job-long-text-totals', page.getByRole('heading', { name: t('job.items.title') }));
   await tapButton(page, t('common.back'));
   await app.captureScreen('jobs-long-text');
 });

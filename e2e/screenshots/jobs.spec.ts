@@ -77,9 +77,10 @@ test('deposit', async ({ app, page, t }) => {
   await app.captureScreen('job-deposit-sheet');
   await page.getByRole('textbox').fill('300');
   await tapButton(page, t('common.save'));
-  await page.getByText('Power is off').scrollIntoViewIfNeeded();
-  await app.captureScreen('job-totals');
-  await app.captureLargeText('job-totals');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  const subtotal = page.getByText(t('job.totals.subtotal'));
+  await app.captureScreen('job-totals', subtotal);
+  await app.captureLargeText('job-totals', subtotal);
 });
 
 test('cancelling and deleting', async ({ app, page, t }) => {
