@@ -4,7 +4,6 @@ import { useLocalization } from '@/context/LocalizationContext';
 import { normalizeSearchText } from '@/domain/search';
 
 import { RowGroup } from './Card';
-import { Icon } from './Icon';
 import { Row, type RowProps } from './Row';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
@@ -13,7 +12,7 @@ import { Text } from './Text';
 /** More than a screen's worth. */
 const FIRST_RENDER_ROW_COUNT = 20;
 
-interface PickerOption<Value> extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'trailing'> {
+interface PickerOption<Value> extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'leading' | 'trailing'> {
   value: Value;
 }
 
@@ -61,7 +60,8 @@ function OptionList<Value>({
               role="radio"
               aria-checked={optionValue === value}
               isEmphasized={optionValue === value}
-              trailing={optionValue === value ? <Icon name="checkmark-circle" /> : trailing}
+              trailing={optionValue !== value && trailing}
+              trailingIcon={optionValue === value ? 'checkmark-circle' : undefined}
               onPress={() => {
                 onClose();
                 onSelect(optionValue);

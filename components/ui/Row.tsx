@@ -17,6 +17,8 @@ export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked' |
   /** Replaces the icon, for an avatar or a tile. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Stays at the row's end with large text, where `trailing` can wrap. */
+  trailingIcon?: IconName;
   hasChevron?: boolean;
   isEmphasized?: boolean;
   isDestructive?: boolean;
@@ -37,6 +39,7 @@ export function Row({
   icon,
   leading,
   trailing,
+  trailingIcon,
   hasChevron,
   isEmphasized,
   isDestructive,
@@ -66,6 +69,7 @@ export function Row({
         {isLargeText && trailing}
       </View>
       {!isLargeText && trailing}
+      {trailingIcon && <Icon name={trailingIcon} />}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
     </>
   );

@@ -36,6 +36,7 @@ export function TextField({
   rowIcon,
   className,
   ref,
+  selectTextOnFocus,
   onFocus,
   onBlur,
   ...inputProps
@@ -86,6 +87,8 @@ export function TextField({
             aria-label={label}
             accessibilityHint={error ?? hint}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
+            // While this is set, Android also selects the text when the focused field is resized, and the next key replaces it.
+            selectTextOnFocus={selectTextOnFocus && !isFocused}
             cursorColor={colors.primary}
             textAlignVertical={inputProps.multiline ? 'top' : 'center'}
             inputAccessoryViewButtonLabel={NUMBER_PADS.includes(inputProps.keyboardType) ? returnKeyLabel : undefined}

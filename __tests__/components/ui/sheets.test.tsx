@@ -52,6 +52,13 @@ describe('a field in a sheet', () => {
     expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
   });
 
+  test('selects its text on focus, and not again while it is focused', async () => {
+    await openLineSheet();
+    expect(screen.getByLabelText('Unit price')).toHaveProp('selectTextOnFocus', true);
+    focusFieldAt('Unit price', 80);
+    expect(screen.getByLabelText('Unit price')).toHaveProp('selectTextOnFocus', false);
+  });
+
   test('has its error spoken', async () => {
     await openLineSheet();
     await fillLine({ Description: 'Cable', Quantity: '0', 'Unit price': '5' });
