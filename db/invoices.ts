@@ -5,6 +5,7 @@ import type { InvoiceSnapshot } from '@/domain/document';
 import { parseInput } from '@/domain/forms/fields';
 import {
   createPaidDateSchema,
+  getInvoiceDates,
   type InvoiceDates,
   invoiceDatesSchema,
   toInvoiceDatesFormValues,
@@ -121,6 +122,13 @@ export function markJobPaid(database: Database, jobId: string, date: CalendarDat
   runTransaction(database, (transaction) => writePayment(transaction, jobId, paidDate, now));
 }
 
+/** Terms that were changed on the invoice become the job's own, so that its replacement has them too. */
+function getReplacementTerms(database: Database, job: Job, invoice: InvoiceSnapshot): Job['paymentTermsDays'] {
+  const { paymentTermsDays } = getInvoiceDates(invoice);
+  const isDefault = job.paymentTermsDays === null && paymentTermsDays === requireProfile(database).paymentTermsDays;
+  return isDefault ? null : paymentTermsDays;
+}
+
 /** Voids the invoice and returns the job to `in_progress`, even past the free limit. */
 export function reopenJob(database: Database, jobId: string, now: Date): void {
   runTransaction(database, (transaction) => {
@@ -128,11 +136,12 @@ export function reopenJob(database: Database, jobId: string, now: Date): void {
     const invoice = requireCurrentInvoice(transaction, jobId);
     updateDocument(transaction, invoice.id, { voidedAt: toTimestamp(now) });
     updateRegisterEntry(transaction, invoice, { status: 'void' }, now);
+    const paymentTermsDays = getReplacementTerms(transaction, job, invoice.snapshot);
     const startedAt = job.startedAt ?? toTimestamp(now);
     updateJob(
       transaction,
       job,
-      { ...NO_INVOICE, status: 'in_progress', statusDate: toCalendarDate(now), startedAt },
+      { ...NO_INVOICE, status: 'in_progress', statusDate: toCalendarDate(now), startedAt, paymentTermsDays },
       now,
     );
   });

@@ -169,6 +169,19 @@ describe('reopen', () => {
     expect(getPreview(jobId, documentId)).toMatchObject({ isVoid: true, snapshot: { documentNumber: 'INV-0001' } });
   });
 
+  test('the replacement keeps the terms that were chosen for the void invoice', () => {
+    const jobId = addCompletedJob(database);
+    updateInvoiceDates(
+      database,
+      jobId,
+      { issueDate: '2027-03-05', supplyDate: '2027-03-05', paymentTermsDays: 7 },
+      NOW,
+    );
+    reopenJob(database, jobId, NOW);
+    completeJob(database, jobId, 'en', NOW);
+    expect(getInvoice(jobId).dueDate).toBe('2027-03-12');
+  });
+
   test('the replacement names the last invoice that was shared', () => {
     const jobId = addCompletedJob(database);
     sendInvoice(database, jobId);
