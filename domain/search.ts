@@ -41,3 +41,19 @@ const MAX_QUERY_LENGTH = 200;
 export function getSearchTerms(query: string): string[] {
   return [...new Set(normalizeSearchText(query.slice(0, MAX_QUERY_LENGTH)).split(' '))].filter(Boolean);
 }
+
+// Kana, Han and Hangul.
+const EAST_ASIAN_LETTER = /[\u3041-\u30ff\u3400-\u9fff\uac00-\ud7a3]/;
+const HIRAGANA = /[\u3041-\u3096]/g;
+const KATAKANA_OFFSET = 0x60;
+
+/** True for the scripts in which a name is written both with and without spaces. */
+export function hasOptionalSpaces(term: string): boolean {
+  return EAST_ASIAN_LETTER.test(term);
+}
+
+/** Returns `term` and, when it has hiragana, its katakana form: a Japanese keyboard types hiragana first. */
+export function listSpellings(term: string): string[] {
+  const katakana = term.replace(HIRAGANA, (letter) => String.fromCharCode(letter.charCodeAt(0) + KATAKANA_OFFSET));
+  return katakana === term ? [term] : [term, katakana];
+}

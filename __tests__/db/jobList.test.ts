@@ -156,6 +156,21 @@ describe('search', () => {
   });
 });
 
+describe('search in Japanese', () => {
+  beforeEach(() => {
+    addJob(database, { title: 'カウンター造作', clientName: '山田　太郎' });
+    addJob(database, { title: '山の家', clientName: '田中' });
+  });
+
+  test.each(['山田太郎', '山田　太郎', 'かうんたー', 'ｶｳﾝﾀｰ'])('"%s" finds the job', (search) => {
+    expect(listTitles({ search })).toEqual(['カウンター造作']);
+  });
+
+  test('a word does not match across two fields', () => {
+    expect(listTitles({ search: '家田' })).toEqual([]);
+  });
+});
+
 describe('line suggestions', () => {
   const addLines = (lines, currency = 'USD') => addJob(database, { currency, lineItems: lines.map(buildLine) });
   const listDescriptions = (query) => listLineSuggestions(database, query, 'USD').map(({ description }) => description);
