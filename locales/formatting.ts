@@ -99,7 +99,9 @@ export function createFormatter(language: Language, country: CountryCode | null)
   }
 
   function formatPattern(date: CalendarDate, pattern: string): string {
-    return format(parseISO(date), pattern, { locale: patterns.locale });
+    const text = format(parseISO(date), pattern, { locale: patterns.locale });
+    // French writes the first of a month as an ordinal, and no other day.
+    return language === 'fr' ? text.replace(/^1 /, '1er ') : text;
   }
 
   return {

@@ -5,7 +5,6 @@ import { createFormatter, type Formatter } from '@/locales/formatting';
 import { fillPlaceholders } from '@/locales/placeholders';
 
 const AUSTRALIAN_TITLE = 'Tax Invoice';
-const AUSTRALIAN_TAX_NUMBER_LABEL = 'ABN';
 
 /** A labelled value. One with an empty value is not printed. */
 export interface Field {
@@ -32,7 +31,6 @@ export interface DocumentContent extends PrintableDocument {
   /** The amount that the reader looks for first: the balance while one is due, otherwise the total. */
   headline: Field & { isBalance?: boolean };
   taxLabel: string;
-  taxNumberLabel: string;
 }
 
 function qualifyTitle(title: string, { snapshot, language }: PrintableDocument): string {
@@ -63,7 +61,6 @@ export function createContent(document: PrintableDocument): DocumentContent {
     title: qualifyTitle(labels[snapshot.kind], document),
     issueDate: { label: labels.issueDate, value: formatter.formatDate(snapshot.issueDate) },
     taxLabel: snapshot.issuer.taxLabel ?? labels.tax,
-    taxNumberLabel: snapshot.issuer.country === 'AU' ? AUSTRALIAN_TAX_NUMBER_LABEL : labels.taxNumber,
   };
   if (snapshot.kind === 'estimate') {
     return {

@@ -27,6 +27,13 @@ test.each([
 });
 
 test.each([
+  ['2027-05-01', '1er mai 2027'],
+  ['2027-05-11', '11 mai 2027'],
+])('French writes %s as %s', (date, expected) => {
+  expect(createFormatter('fr', 'FR').formatDate(date)).toBe(expected);
+});
+
+test.each([
   ['2027-03-02', 'Mar 2'],
   ['2026-03-02', 'Mar 2, 2026'],
 ])('a short date shows its year only outside the current one: %s', (date, expected) => {

@@ -165,3 +165,12 @@ test('an image address cannot end its attribute', () => {
 test('the root element names the document’s language', () => {
   expect(renderDocument(buildDocument({ language: 'zh-Hant' }))).toContain('<html lang="zh-Hant">');
 });
+
+test.each([
+  ['812 345 678 00019', '· SIRET 812 345 678 00019'],
+  ['812345678', '· SIREN 812345678'],
+  ['FR32812345678', '· N° de TVA FR32812345678'],
+  ['SIRET 81234567800019', '· SIRET 81234567800019'],
+])('the French number %s prints as "%s"', (taxNumber, expected) => {
+  expect(renderText({ issuer: { country: 'FR', taxNumber }, language: 'fr' })).toContain(expected);
+});

@@ -1,3 +1,4 @@
+import { getTaxNumberLabel } from '@/domain/taxNumber';
 import { fillPlaceholders } from '@/locales/placeholders';
 
 import type { Layout } from '../layout/block';
@@ -21,8 +22,10 @@ export function formatIssuerAddress({ snapshot }: RenderContext): string {
   return formatAddress(snapshot.issuer.addressLines.join('\n'));
 }
 
-export function formatTaxNumber({ taxNumberLabel }: RenderContext, taxNumber: string | null): string | null {
-  return taxNumber && `${taxNumberLabel} ${taxNumber}`;
+export function formatTaxNumber({ snapshot, labels }: RenderContext, taxNumber: string | null): string | null {
+  return (
+    taxNumber && joinText([getTaxNumberLabel(taxNumber, snapshot.issuer.country, labels.taxNumber), taxNumber], ' ')
+  );
 }
 
 /** Returns the client's company and name, one a line. Only the last carries an honorific, in languages that use one. */
