@@ -5,8 +5,11 @@ import type { DecimalString } from './primitives';
 
 export type DecimalSeparator = '.' | ',';
 
-export type DecimalInputResult =
-  | { ok: true; value: DecimalString }
+/** What a number measures, when a `%` or a currency is typed beside it. */
+export type NumberUnit = 'percent' | 'amount';
+
+type DecimalInputResult =
+  | { ok: true; value: DecimalString; unit?: NumberUnit }
   | { ok: false; reason: 'empty' | 'negative' | 'invalid' }
   | { ok: false; reason: 'ambiguous'; asInteger: DecimalString; asFraction: DecimalString };
 
@@ -24,6 +27,15 @@ const NUMBER_WITH_AFFIXES = /^((?:rp\.|kr\.)|[^\d.,]*)([\d.,]*\d[.,]?)(\D*)$/i;
 // A first group of 1 to 3 digits, then groups of 3; the groups of 2 are India's lakh and crore.
 const GROUPED_INTEGER = /^[1-9]\d{0,2}((\|\d{3})+|(\|\d{2})+\|\d{3})$/;
 const SINGLE_GROUP = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
+/** Folds full-width and Thai digits, and the `、` and `。` that a Japanese or Chinese keyboard has for `,` and `.`. */
+function normalizeCharacters(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(THAI_DIGIT, (digit) => String(digit.charCodeAt(0) - THAI_ZERO))
+    .replaceAll('、', ',')
+    .replaceAll('。', '.');
+}
 
 function isUnitSymbol(affix: string): boolean {
   return UNIT_SYMBOL.test(affix) || isCurrencyCode(affix.toUpperCase());
@@ -65,7 +77,7 @@ function parseDigitsAndSeparators(text: string, decimalSeparator: DecimalSeparat
 /** Reads a non-negative number as typed or pasted in a region that writes `decimalSeparator`. */
 export function parseDecimalInput(text: string, decimalSeparator: DecimalSeparator): DecimalInputResult {
   if (text.length > MAX_TEXT_LENGTH || SUPERSCRIPT_OR_SUBSCRIPT.test(text)) return { ok: false, reason: 'invalid' };
-  const normalizedText = text.normalize('NFKC').replace(THAI_DIGIT, (digit) => String(digit.charCodeAt(0) - THAI_ZERO));
+  const normalizedText = normalizeCharacters(text);
   if (MISPLACED_SPACE.test(normalizedText)) return { ok: false, reason: 'invalid' };
   const compactText = normalizedText.replace(IGNORED_CHARACTERS, '');
   if (compactText === '') return { ok: false, reason: 'empty' };
@@ -73,7 +85,9 @@ export function parseDecimalInput(text: string, decimalSeparator: DecimalSeparat
 
   const [, prefix = '', numberText, suffix = ''] = NUMBER_WITH_AFFIXES.exec(compactText) ?? [];
   if (!numberText || !isUnitSymbol(prefix) || !isUnitSymbol(suffix)) return { ok: false, reason: 'invalid' };
-  return parseDigitsAndSeparators(numberText, decimalSeparator);
+  const result = parseDigitsAndSeparators(numberText, decimalSeparator);
+  const symbols = prefix + suffix;
+  return result.ok && symbols ? { ...result, unit: symbols.includes('%') ? 'percent' : 'amount' } : result;
 }
 
 /** Returns field text that `parseDecimalInput` reads back as `value`. It has no grouping, which could be misread. */

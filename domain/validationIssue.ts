@@ -11,6 +11,8 @@ export type IssueKey =
   | 'invalidNumber'
   | 'negativeNumber'
   | 'noDecimals'
+  | 'notAnAmount'
+  | 'notAPercentage'
   | 'notPositive'
   | 'percentRange'
   | 'required'

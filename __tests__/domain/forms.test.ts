@@ -44,6 +44,8 @@ describe('line item', () => {
     ['unitPrice', '', 'required'],
     ['unitPrice', 'abc', 'invalidNumber'],
     ['unitPrice', '1234567890123,456', 'tooManyDigits|{"count":15}'],
+    ['unitPrice', '15 %', 'notAnAmount'],
+    ['taxRate', '20 €', 'notAPercentage'],
     ['taxRate', '100,01', 'percentRange'],
     ['description', '  ', 'required'],
     ['description', 'x'.repeat(201), 'tooLong|{"count":200}'],
@@ -54,6 +56,13 @@ describe('line item', () => {
   test('a percent discount above 100 is refused', () => {
     const line = buildLine({ discountType: 'percent', discountValue: '101' });
     expect(getIssues(frenchSchema, line)).toEqual({ discountValue: 'percentRange' });
+  });
+
+  test.each([
+    ['amount', '10 %', 'notAnAmount'],
+    ['percent', '10 €', 'notAPercentage'],
+  ])('a discount of the type %s refuses "%s"', (discountType, discountValue, message) => {
+    expect(getIssues(frenchSchema, buildLine({ discountType, discountValue }))).toEqual({ discountValue: message });
   });
 
   test('an empty discount is no discount', () => {
@@ -69,6 +78,11 @@ describe('line item', () => {
     const { description } = frenchSchema.parse(buildLine({ description: 'Remove\0 tap\r\nFit tap' }));
     expect(description).toBe('Remove tap\nFit tap');
   });
+});
+
+test('a deposit of "30 %" is not read as 30 euros', () => {
+  const schema = createDepositSchema(',', '2938.10', 'EUR');
+  expect(getIssues(schema, { depositAmount: '30 %' })).toEqual({ depositAmount: 'notAnAmount' });
 });
 
 describe('job', () => {

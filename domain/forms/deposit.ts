@@ -4,13 +4,11 @@ import { z } from 'zod';
 import { getMinorUnitDigits } from '../currency';
 import type { DecimalSeparator } from '../decimalInput';
 import type { CurrencyCode, DecimalString } from '../primitives';
-import { countDecimals, createDecimalField, createDecimalsMessage, rejectValue, type TextField } from './fields';
+import { countDecimals, createDecimalsMessage, createOptionalAmountField, rejectValue, type TextField } from './fields';
 
 /** An empty or zero deposit is null. */
 export function createDepositField(separator: DecimalSeparator): TextField<DecimalString | null> {
-  return createDecimalField(separator, { maxDecimals: 4, emptyValue: '0' }).transform((amount) =>
-    amount === '0' ? null : amount,
-  );
+  return createOptionalAmountField(separator).transform((amount) => (amount === '0' ? null : amount));
 }
 
 /** Returns the issue message for a deposit that does not fit the job, or null. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { isCalendarDate } from '../calendarDate';
 import { isCurrencyCode } from '../currency';
-import { type DecimalSeparator, formatDecimalInput, parseDecimalInput } from '../decimalInput';
+import { type DecimalSeparator, formatDecimalInput, type NumberUnit, parseDecimalInput } from '../decimalInput';
 import { MAX_DIGIT_COUNT } from '../money';
 import type { DecimalString } from '../primitives';
 import { RuleError } from '../ruleError';
@@ -97,19 +97,26 @@ export function createDecimalsMessage(maxDecimals: number): string {
 
 interface DecimalRules {
   maxDecimals: number;
+  /** Text that names the other unit is refused, so that a deposit of `30%` is not read as 30 euros. */
+  unit?: NumberUnit;
   /** The value of an empty field. Without it, the field is required. */
   emptyValue?: DecimalString;
+}
+
+function findDecimalIssue(value: DecimalString, unit: NumberUnit | undefined, rules: DecimalRules): string | null {
+  if (rules.unit === 'amount' && unit === 'percent') return 'notAnAmount';
+  if (rules.unit === 'percent' && unit === 'amount') return 'notAPercentage';
+  if (countDecimals(value) > rules.maxDecimals) return createDecimalsMessage(rules.maxDecimals);
+  const digitCount = value.replace('.', '').length;
+  return digitCount > MAX_DIGIT_COUNT ? createIssueMessage('tooManyDigits', { count: MAX_DIGIT_COUNT }) : null;
 }
 
 export function createDecimalField(separator: DecimalSeparator, rules: DecimalRules): TextField<DecimalString> {
   return z.string().transform((text, context) => {
     const result = parseDecimalInput(text, separator);
     if (result.ok) {
-      const { value } = result;
-      if (countDecimals(value) > rules.maxDecimals)
-        return rejectValue(context, createDecimalsMessage(rules.maxDecimals));
-      if (value.replace('.', '').length <= MAX_DIGIT_COUNT) return value;
-      return rejectValue(context, createIssueMessage('tooManyDigits', { count: MAX_DIGIT_COUNT }));
+      const message = findDecimalIssue(result.value, result.unit, rules);
+      return message ? rejectValue(context, message) : result.value;
     }
     switch (result.reason) {
       case 'empty':
@@ -126,8 +133,14 @@ export function createDecimalField(separator: DecimalSeparator, rules: DecimalRu
   });
 }
 
-export function createTaxRateField(separator: DecimalSeparator): TextField<DecimalString> {
-  return createDecimalField(separator, { maxDecimals: 4, emptyValue: '0' }).transform((taxRate, context) =>
-    new Big(taxRate).gt(100) ? rejectValue(context, 'percentRange') : taxRate,
+/** An empty field is 0. */
+export function createPercentField(separator: DecimalSeparator): TextField<DecimalString> {
+  return createDecimalField(separator, { maxDecimals: 4, unit: 'percent', emptyValue: '0' }).transform(
+    (percent, context) => (new Big(percent).gt(100) ? rejectValue(context, 'percentRange') : percent),
   );
+}
+
+/** An empty field is 0. */
+export function createOptionalAmountField(separator: DecimalSeparator): TextField<DecimalString> {
+  return createDecimalField(separator, { maxDecimals: 4, unit: 'amount', emptyValue: '0' });
 }

@@ -1,17 +1,16 @@
-import Big from 'big.js';
 import { z } from 'zod';
 
 import { type DecimalSeparator, formatDecimalInput } from '../decimalInput';
 import type { DocumentLine } from '../document';
 import type { DecimalString } from '../primitives';
-import { DISCOUNT_TYPES, type PricedLine } from '../totals';
+import type { PricedLine } from '../totals';
 import {
   createDecimalField,
+  createOptionalAmountField,
+  createPercentField,
   createRequiredTextField,
-  createTaxRateField,
   createTextField,
   LIMITS,
-  rejectValue,
 } from './fields';
 
 export type LineItemInput = DocumentLine;
@@ -21,21 +20,24 @@ export type LineItemFormValues = DocumentLine;
 
 /** Checks only the numbers, so that the sheet can show a live net before the description is typed. */
 export function createPricedLineSchema(separator: DecimalSeparator): z.ZodType<PricedLine, PricedLine> {
+  const priceSchema = z.object({
+    quantity: createDecimalField(separator, { maxDecimals: 3 }).refine((value) => value !== '0', 'notPositive'),
+    unitPrice: createDecimalField(separator, { maxDecimals: 4, unit: 'amount' }),
+    taxRate: createPercentField(separator),
+  });
   return z
-    .object({
-      quantity: createDecimalField(separator, { maxDecimals: 3 }).refine((value) => value !== '0', 'notPositive'),
-      unitPrice: createDecimalField(separator, { maxDecimals: 4 }),
-      discountType: z.enum(DISCOUNT_TYPES, 'required'),
-      discountValue: createDecimalField(separator, { maxDecimals: 4, emptyValue: '0' }),
-      taxRate: createTaxRateField(separator),
-    })
-    .transform((line, context): PricedLine => {
-      if (line.discountType === 'none' || line.discountValue === '0') {
-        return { ...line, discountType: 'none', discountValue: '0' };
-      }
-      const isOutOfRange = line.discountType === 'percent' && new Big(line.discountValue).gt(100);
-      return isOutOfRange ? rejectValue(context, 'percentRange', ['discountValue']) : line;
-    });
+    .discriminatedUnion('discountType', [
+      priceSchema.extend({ discountType: z.literal('percent'), discountValue: createPercentField(separator) }),
+      priceSchema.extend({
+        discountType: z.enum(['amount', 'none']),
+        discountValue: createOptionalAmountField(separator),
+      }),
+    ])
+    .transform((line): PricedLine =>
+      line.discountType === 'none' || line.discountValue === '0'
+        ? { ...line, discountType: 'none', discountValue: '0' }
+        : line,
+    );
 }
 
 /** With the separator `.`, the schema also accepts its own output unchanged. */

@@ -95,6 +95,8 @@ export const de: Catalog = {
     },
     totalTooLarge: 'Der Gesamtbetrag ist zu hoch. Prüfen Sie Mengen und Preise.',
     depositTooLarge: 'Die Anzahlung darf den Gesamtbetrag nicht übersteigen.',
+    notAnAmount: 'Geben Sie einen Betrag ein, keinen Prozentsatz.',
+    notAPercentage: 'Geben Sie einen Prozentsatz ein, keinen Betrag.',
   },
   auth: {
     offline: 'Für die erste Anmeldung brauchen Sie Internet.',

@@ -83,6 +83,8 @@ export const en = {
     },
     totalTooLarge: 'The total is too large. Check the quantities and prices.',
     depositTooLarge: 'Enter a deposit no larger than the total.',
+    notAnAmount: 'Enter an amount, not a percentage.',
+    notAPercentage: 'Enter a percentage, not an amount.',
   } satisfies Record<IssueKey, unknown>,
   auth: {
     offline: 'Connect to sign in the first time.',

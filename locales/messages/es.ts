@@ -82,6 +82,8 @@ export const es: Catalog = {
     },
     totalTooLarge: 'El total es demasiado alto. Revisa las cantidades y los precios.',
     depositTooLarge: 'El anticipo no puede superar el total.',
+    notAnAmount: 'Escribe un importe, no un porcentaje.',
+    notAPercentage: 'Escribe un porcentaje, no un importe.',
   },
   auth: {
     offline: 'Conéctate para iniciar sesión por primera vez.',

@@ -85,6 +85,8 @@ export const fr: Catalog = {
     },
     totalTooLarge: 'Le total est trop élevé. Vérifiez les quantités et les prix.',
     depositTooLarge: 'L’acompte ne peut pas dépasser le total.',
+    notAnAmount: 'Saisissez un montant, pas un pourcentage.',
+    notAPercentage: 'Saisissez un pourcentage, pas un montant.',
   },
   auth: {
     offline: 'La première connexion nécessite Internet.',

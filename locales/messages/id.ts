@@ -81,6 +81,8 @@ export const id: Catalog = {
     },
     totalTooLarge: 'Total terlalu besar. Periksa kuantitas dan harga.',
     depositTooLarge: 'Uang muka tidak boleh melebihi total.',
+    notAnAmount: 'Masukkan nominal, bukan persentase.',
+    notAPercentage: 'Masukkan persentase, bukan nominal.',
   },
   auth: {
     offline: 'Perlu internet untuk masuk pertama kali.',

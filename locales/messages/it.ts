@@ -83,6 +83,8 @@ export const it: Catalog = {
     },
     totalTooLarge: 'Il totale è troppo alto. Controlla quantità e prezzi.',
     depositTooLarge: 'L’acconto non può superare il totale.',
+    notAnAmount: 'Inserisci un importo, non una percentuale.',
+    notAPercentage: 'Inserisci una percentuale, non un importo.',
   },
   auth: {
     offline: 'Per il primo accesso serve una connessione.',

@@ -75,6 +75,8 @@ export const ja: Catalog = {
     tooManyLineItems: { other: '明細は1案件につき%{count}件までです。明細を減らすか、案件を分けてください。' },
     totalTooLarge: '合計が大きすぎます。数量と単価を確認してください。',
     depositTooLarge: '前受金は合計以下の金額にしてください。',
+    notAnAmount: '割合ではなく金額を入力してください。',
+    notAPercentage: '金額ではなく割合を入力してください。',
   },
   auth: {
     offline: '初回のログインにはインターネット接続が必要です。',

@@ -78,6 +78,8 @@ export const ko: Catalog = {
     tooManyLineItems: { other: '품목은 작업당 최대 %{count}개입니다. 품목을 삭제하거나 작업을 둘로 나누세요.' },
     totalTooLarge: '합계가 너무 큽니다. 수량과 단가를 확인하세요.',
     depositTooLarge: '선수금은 합계 이하로 입력하세요.',
+    notAnAmount: '비율이 아닌 금액을 입력하세요.',
+    notAPercentage: '금액이 아닌 비율을 입력하세요.',
   },
   auth: {
     offline: '처음 로그인할 때는 인터넷 연결이 필요합니다.',

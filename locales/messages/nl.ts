@@ -82,6 +82,8 @@ export const nl: Catalog = {
     },
     totalTooLarge: 'Het totaal is te hoog. Controleer de aantallen en prijzen.',
     depositTooLarge: 'De aanbetaling mag niet hoger zijn dan het totaal.',
+    notAnAmount: 'Vul een bedrag in, geen percentage.',
+    notAPercentage: 'Vul een percentage in, geen bedrag.',
   },
   auth: {
     offline: 'Voor de eerste keer inloggen heb je internet nodig.',

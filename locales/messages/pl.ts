@@ -102,6 +102,8 @@ export const pl: Catalog = {
     },
     totalTooLarge: 'Suma jest za duża. Sprawdź ilości i ceny.',
     depositTooLarge: 'Zaliczka nie może być wyższa niż suma.',
+    notAnAmount: 'Wpisz kwotę, a nie procent.',
+    notAPercentage: 'Wpisz procent, a nie kwotę.',
   },
   auth: {
     offline: 'Pierwsze logowanie wymaga internetu.',

@@ -82,6 +82,8 @@ export const ptBR: Catalog = {
     },
     totalTooLarge: 'O total é alto demais. Confira as quantidades e os preços.',
     depositTooLarge: 'O sinal não pode ser maior que o total.',
+    notAnAmount: 'Digite um valor, não uma porcentagem.',
+    notAPercentage: 'Digite uma porcentagem, não um valor.',
   },
   auth: {
     offline: 'Conecte-se à internet para entrar pela primeira vez.',

@@ -86,6 +86,8 @@ export const tr: Catalog = {
     },
     totalTooLarge: 'Toplam çok yüksek. Miktarları ve fiyatları kontrol edin.',
     depositTooLarge: 'Ön ödeme toplamdan fazla olamaz.',
+    notAnAmount: 'Yüzde değil, tutar girin.',
+    notAPercentage: 'Tutar değil, yüzde girin.',
   },
   auth: {
     offline: 'İlk giriş için internete bağlanın.',

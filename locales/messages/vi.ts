@@ -80,6 +80,8 @@ export const vi: Catalog = {
     tooManyLineItems: { other: 'Mỗi công việc có tối đa %{count} hạng mục. Hãy xóa bớt hoặc tách làm hai công việc.' },
     totalTooLarge: 'Tổng tiền quá lớn. Hãy kiểm tra số lượng và đơn giá.',
     depositTooLarge: 'Tiền cọc không được lớn hơn tổng tiền.',
+    notAnAmount: 'Hãy nhập số tiền, không phải phần trăm.',
+    notAPercentage: 'Hãy nhập phần trăm, không phải số tiền.',
   },
   auth: {
     offline: 'Cần có mạng để đăng nhập lần đầu.',

@@ -72,6 +72,8 @@ export const zhHans: Catalog = {
     tooManyLineItems: { other: '每个项目最多 %{count} 条明细。请移除一条，或拆分为两个项目。' },
     totalTooLarge: '总计金额过大。请检查数量和单价。',
     depositTooLarge: '定金不能超过总计金额。',
+    notAnAmount: '请输入金额，而不是百分比。',
+    notAPercentage: '请输入百分比，而不是金额。',
   },
   auth: {
     offline: '首次登录需要联网。',

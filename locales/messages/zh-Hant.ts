@@ -72,6 +72,8 @@ export const zhHant: Catalog = {
     tooManyLineItems: { other: '每個案件最多 %{count} 個品項。請移除一項，或拆成兩個案件。' },
     totalTooLarge: '總計金額過大。請檢查數量和單價。',
     depositTooLarge: '訂金不可超過總計金額。',
+    notAnAmount: '請輸入金額，而非百分比。',
+    notAPercentage: '請輸入百分比，而非金額。',
   },
   auth: {
     offline: '首次登入需要連上網路。',
