@@ -87,6 +87,9 @@ export async function captureLargeText(page: Page, name: string, scrollTarget?: 
   await setFontScale(page, LARGE_FONT_SCALE);
   for (const phone of [SMALL_PHONE, PHONE]) {
     await emulatePhone(page, phone);
+    await waitUntilSettled(page);
+    // Text sizes that depend on the window are read again from the resized screen.
+    await setFontScale(page, LARGE_FONT_SCALE);
     await saveScreenshot(page, `${name}-large-${phone.viewport.width}`, scrollTarget);
   }
   await setFontScale(page, 1);
