@@ -17,8 +17,13 @@ import (
 
 // EncodePNG returns a patterned image of the given size.
 func EncodePNG(width, height int) []byte {
+	return EncodeImageAsPNG(drawPattern(width, height))
+}
+
+// EncodeImageAsPNG returns the bytes of a PNG file.
+func EncodeImageAsPNG(picture image.Image) []byte {
 	var buffer bytes.Buffer
-	panicOnError(png.Encode(&buffer, drawPattern(width, height)))
+	panicOnError(png.Encode(&buffer, picture))
 	return buffer.Bytes()
 }
 
@@ -33,6 +38,8 @@ func EncodeJPEG(width, height int) []byte {
 func EncodeMultipart(partName string, content []byte) (contentType string, body []byte) {
 	var buffer bytes.Buffer
 	form := multipart.NewWriter(&buffer)
+	// The default boundary is random, and a benchmark's inputs must depend only on its seed.
+	panicOnError(form.SetBoundary("siteslip-sample-boundary"))
 	part, err := form.CreateFormFile(partName, "image.png")
 	panicOnError(err)
 	_, err = part.Write(content)
@@ -51,9 +58,7 @@ func NewVerificationRequest(purchaseID string, expiresAt time.Time) api.Verifica
 func drawPattern(width, height int) image.Image {
 	pattern := image.NewGray(image.Rect(0, 0, width, height))
 	for index := range pattern.Pix {
-		// The product has no short period, so the image compresses about as well as a real logo.
-		x, y := index%width, index/width
-		pattern.Pix[index] = uint8((x * x * y / 4096) & 0xf0)
+		pattern.Pix[index] = uint8(index & 0xff)
 	}
 	return pattern
 }
