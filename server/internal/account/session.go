@@ -19,15 +19,6 @@ var tokenParser = jwt.NewParser(
 	jwt.WithExpirationRequired(),
 )
 
-// Authenticate returns the session that the token names, or ErrUnauthorized or ErrDeleted.
-func (s *Service) Authenticate(ctx context.Context, token string) (Session, error) {
-	session, err := s.parseToken(token)
-	if err != nil {
-		return Session{}, ErrUnauthorized
-	}
-	return session, s.CheckSession(ctx, session)
-}
-
 // CheckSession returns ErrUnauthorized or ErrDeleted once the session has ended.
 func (s *Service) CheckSession(ctx context.Context, session Session) error {
 	return s.Repository.CheckSession(ctx, session)
@@ -54,19 +45,21 @@ func (s *Service) signToken(session Session) (string, error) {
 	return token, nil
 }
 
-func (s *Service) parseToken(token string) (Session, error) {
+// ParseToken returns the session that a genuine, unexpired token names, or ErrUnauthorized.
+// The session may have ended since, which only the database knows.
+func (s *Service) ParseToken(token string) (Session, error) {
 	var claims jwt.RegisteredClaims
 	getKey := func(*jwt.Token) (any, error) { return s.Config.TokenSecret, nil }
 	if _, err := tokenParser.ParseWithClaims(token, &claims, getKey); err != nil {
-		return Session{}, err
+		return Session{}, ErrUnauthorized
 	}
 	sessionID, err := uuid.Parse(claims.ID)
 	if err != nil {
-		return Session{}, err
+		return Session{}, ErrUnauthorized
 	}
 	accountID, err := uuid.Parse(claims.Subject)
 	if err != nil {
-		return Session{}, err
+		return Session{}, ErrUnauthorized
 	}
 	return Session{ID: sessionID, AccountID: accountID, ExpiresAt: claims.ExpiresAt.Time}, nil
 }

@@ -45,8 +45,9 @@ type Asset struct {
 
 // Repository stores assets and the record of orphaned objects.
 type Repository interface {
-	// FindAsset returns ErrNotFound if the account has no asset of the kind.
-	FindAsset(ctx context.Context, accountID uuid.UUID, kind string) (Asset, error)
+	// FindAsset returns account.ErrUnauthorized or account.ErrDeleted once the session has ended,
+	// and ErrNotFound if its account has no asset of the kind.
+	FindAsset(ctx context.Context, session account.Session, kind string) (Asset, error)
 	// ReplaceAsset makes the asset current and orphans its predecessor, or returns account.ErrDeleted.
 	ReplaceAsset(ctx context.Context, asset Asset, gracePeriod time.Duration) error
 	// DeleteAsset orphans the asset's object and reports whether there was one.
@@ -109,9 +110,10 @@ func (s *Service) Put(ctx context.Context, accountID uuid.UUID, kind string, con
 	return asset, nil
 }
 
-// Find returns the account's asset of the kind without contacting the object store.
-func (s *Service) Find(ctx context.Context, accountID uuid.UUID, kind string) (Asset, error) {
-	return s.Repository.FindAsset(ctx, accountID, kind)
+// Find checks the session and returns its account's asset of the kind, without contacting the
+// object store.
+func (s *Service) Find(ctx context.Context, session account.Session, kind string) (Asset, error) {
+	return s.Repository.FindAsset(ctx, session, kind)
 }
 
 // ReadContent returns the asset's image bytes.

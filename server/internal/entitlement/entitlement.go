@@ -10,6 +10,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"siteslip/server/internal/account"
 	"siteslip/server/internal/event"
 	"siteslip/server/internal/ratelimit"
 )
@@ -40,7 +41,8 @@ type Repository interface {
 	// RecordPurchase binds the purchase to the account and keeps its latest report. It returns
 	// ErrOwnedByAnotherAccount if another existing account holds or bought the purchase.
 	RecordPurchase(ctx context.Context, accountID uuid.UUID, verification Verification) error
-	ListPurchases(ctx context.Context, accountID uuid.UUID) ([]Purchase, error)
+	// ListPurchases returns account.ErrUnauthorized or account.ErrDeleted once the session has ended.
+	ListPurchases(ctx context.Context, session account.Session) ([]Purchase, error)
 	ListUnacknowledgedPurchases(ctx context.Context) ([]Purchase, error)
 	MarkAcknowledged(ctx context.Context, purchase Purchase) error
 }
@@ -55,9 +57,9 @@ type Service struct {
 	Logger    *slog.Logger
 }
 
-// GetCurrent returns the account's entitlement from its stored purchases.
-func (s *Service) GetCurrent(ctx context.Context, accountID uuid.UUID) (Entitlement, error) {
-	purchases, err := s.Repository.ListPurchases(ctx, accountID)
+// GetCurrent checks the session and returns its account's entitlement from the stored purchases.
+func (s *Service) GetCurrent(ctx context.Context, session account.Session) (Entitlement, error) {
+	purchases, err := s.Repository.ListPurchases(ctx, session)
 	if err != nil {
 		return Entitlement{}, err
 	}
@@ -65,19 +67,20 @@ func (s *Service) GetCurrent(ctx context.Context, accountID uuid.UUID) (Entitlem
 }
 
 // Verify records the receipt's purchase and returns the resulting entitlement.
-func (s *Service) Verify(ctx context.Context, accountID uuid.UUID, store Store, receipt string) (Entitlement, error) {
+func (s *Service) Verify(ctx context.Context, session account.Session, store Store, receipt string) (Entitlement, error) {
+	accountID := session.AccountID
 	verification, err := s.verifyReceipt(ctx, accountID, store, receipt)
 	if err != nil {
 		return Entitlement{}, err
 	}
-	previous, err := s.GetCurrent(ctx, accountID)
+	previous, err := s.GetCurrent(ctx, session)
 	if err != nil {
 		return Entitlement{}, err
 	}
 	if err := s.Repository.RecordPurchase(ctx, accountID, verification); err != nil {
 		return Entitlement{}, err
 	}
-	current, err := s.GetCurrent(ctx, accountID)
+	current, err := s.GetCurrent(ctx, session)
 	if err != nil {
 		return Entitlement{}, err
 	}

@@ -35,7 +35,7 @@ func (h *Handlers) PutAsset(c *gin.Context, kind api.AssetKind) {
 
 // GetAsset implements api.ServerInterface.
 func (h *Handlers) GetAsset(c *gin.Context, kind api.AssetKind, params api.GetAssetParams) {
-	stored, err := h.Assets.Find(c.Request.Context(), getSession(c).AccountID, string(kind))
+	stored, err := h.Assets.Find(c.Request.Context(), getSession(c), string(kind))
 	if err != nil {
 		abortWithError(c, err)
 		return

@@ -15,7 +15,7 @@ func (h *Handlers) VerifyEntitlement(c *gin.Context) {
 	if !bindJSON(c, &request) {
 		return
 	}
-	current, err := h.Entitlements.Verify(c.Request.Context(), getSession(c).AccountID, entitlement.Store(request.Store), request.Receipt)
+	current, err := h.Entitlements.Verify(c.Request.Context(), getSession(c), entitlement.Store(request.Store), request.Receipt)
 	if err != nil {
 		abortWithError(c, err)
 		return
@@ -25,7 +25,7 @@ func (h *Handlers) VerifyEntitlement(c *gin.Context) {
 
 // GetCurrentEntitlement implements api.ServerInterface.
 func (h *Handlers) GetCurrentEntitlement(c *gin.Context) {
-	current, err := h.Entitlements.GetCurrent(c.Request.Context(), getSession(c).AccountID)
+	current, err := h.Entitlements.GetCurrent(c.Request.Context(), getSession(c))
 	if err != nil {
 		abortWithError(c, err)
 		return

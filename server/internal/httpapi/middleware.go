@@ -3,16 +3,13 @@ package httpapi
 import (
 	"context"
 	"fmt"
-	"io"
 	"log/slog"
 	"net/http"
 	"runtime/debug"
-	"strings"
 	"time"
 
 	"github.com/gin-gonic/gin"
 
-	"siteslip/server/internal/account"
 	"siteslip/server/internal/asset"
 )
 
@@ -21,19 +18,7 @@ const (
 	maxBodySize    = 64 << 10
 	// maxUploadBodySize leaves room for the multipart framing around the file.
 	maxUploadBodySize = asset.MaxFileSize + maxBodySize
-
-	sessionKey = "session"
 )
-
-// isPublic lists the only operations that need no token.
-func isPublic(c *gin.Context) bool {
-	switch c.Request.Method + " " + c.FullPath() {
-	case "POST /auth/code", "POST /auth/session", "GET /healthz", "GET /readyz":
-		return true
-	default:
-		return false
-	}
-}
 
 func isUpload(c *gin.Context) bool {
 	return c.Request.Method == http.MethodPut && c.FullPath() == "/assets/:kind"
@@ -84,27 +69,4 @@ func limitBody(c *gin.Context) {
 		return
 	}
 	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, limit)
-}
-
-func (h *Handlers) authenticate(c *gin.Context) {
-	if isPublic(c) {
-		return
-	}
-	scheme, token, _ := strings.Cut(c.GetHeader("Authorization"), " ")
-	if !strings.EqualFold(scheme, "Bearer") {
-		abortWithError(c, account.ErrUnauthorized)
-		return
-	}
-	session, err := h.Accounts.Authenticate(c.Request.Context(), token)
-	if err != nil {
-		// A phone that is still sending an upload would see a connection reset instead of the reply.
-		_, _ = io.Copy(io.Discard, c.Request.Body)
-		abortWithError(c, err)
-		return
-	}
-	c.Set(sessionKey, session)
-}
-
-func getSession(c *gin.Context) account.Session {
-	return c.MustGet(sessionKey).(account.Session)
 }

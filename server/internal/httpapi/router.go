@@ -56,7 +56,7 @@ func NewRouter(handlers *Handlers, trustedProxies []string) (http.Handler, error
 	engine.Use(handlers.logRequest, gin.CustomRecoveryWithWriter(io.Discard, recoverPanic), setResponseHeaders)
 	engine.NoRoute(func(c *gin.Context) { abortWithError(c, errRouteNotFound) })
 
-	operations := engine.Group("", limitDuration, limitBody, handlers.authenticate, validateRequest)
+	operations := engine.Group("", limitDuration, limitBody, handlers.authenticateRequest, validateRequest)
 	api.RegisterHandlersWithOptions(operations, handlers, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { abortWithInvalidRequest(c, err.Error()) },
 	})

@@ -18,7 +18,7 @@ func newRequestValidator() (gin.HandlerFunc, error) {
 	if err != nil {
 		return nil, fmt.Errorf("load OpenAPI spec: %w", err)
 	}
-	// The authenticate middleware has already enforced this requirement.
+	// authenticateRequest has already enforced this requirement.
 	spec.Security = nil
 
 	newValidator := func(options openapi3filter.Options) gin.HandlerFunc {

@@ -64,27 +64,6 @@ func (r *Repository) RedeemCode(ctx context.Context, code account.SignInCode, ex
 	return session, session.AccountID != newAccountID, err
 }
 
-// CheckSession implements account.Repository.
-func (r *Repository) CheckSession(ctx context.Context, session account.Session) error {
-	accountID, isOpen, err := r.sessions.findAccountID(ctx, session.ID)
-	if err != nil || isOpen && accountID == session.AccountID {
-		return err
-	}
-	var isDeleted bool
-	if err := r.db.WithContext(ctx).Raw("SELECT EXISTS (SELECT FROM deleted_accounts WHERE id = ?)", session.AccountID).Row().Scan(&isDeleted); err != nil {
-		return err
-	}
-	if isDeleted {
-		return account.ErrDeleted
-	}
-	return account.ErrUnauthorized
-}
-
-// DeleteSession implements account.Repository.
-func (r *Repository) DeleteSession(ctx context.Context, sessionID uuid.UUID) error {
-	return r.db.WithContext(ctx).Delete(&account.Session{}, "id = ?", sessionID).Error
-}
-
 // DeleteAccount implements account.Repository.
 func (r *Repository) DeleteAccount(ctx context.Context, accountID uuid.UUID, retention time.Duration) error {
 	// RedeemCode locks the code before the account, so deleting it under the account lock could deadlock.

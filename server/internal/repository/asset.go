@@ -2,26 +2,38 @@ package repository
 
 import (
 	"context"
-	"errors"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"siteslip/server/internal/account"
 	"siteslip/server/internal/asset"
 )
 
 const orphanTable = "orphaned_objects"
 
+// findAssetQuery returns no row for an ended session, and a row of nulls for a missing asset.
+const findAssetQuery = `
+	SELECT object_key, content_type, etag
+	FROM sessions LEFT JOIN assets ON assets.account_id = sessions.account_id AND kind = ?
+	WHERE ` + openSessionCondition
+
 // FindAsset implements asset.Repository.
-func (r *Repository) FindAsset(ctx context.Context, accountID uuid.UUID, kind string) (asset.Asset, error) {
-	var found asset.Asset
-	err := r.db.WithContext(ctx).Take(&found, "account_id = ? AND kind = ?", toUUIDParameter(accountID), kind).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return found, asset.ErrNotFound
+func (r *Repository) FindAsset(ctx context.Context, session account.Session, kind string) (asset.Asset, error) {
+	found := asset.Asset{AccountID: session.AccountID, Kind: kind}
+	result := r.db.WithContext(ctx).Raw(findAssetQuery, kind, toUUIDParameter(session.ID), toUUIDParameter(session.AccountID)).Find(&found)
+	switch {
+	case result.Error != nil:
+		return asset.Asset{}, result.Error
+	case result.RowsAffected == 0:
+		return asset.Asset{}, r.getEndedSessionError(ctx, session)
+	case found.ObjectKey == "":
+		return asset.Asset{}, asset.ErrNotFound
+	default:
+		return found, nil
 	}
-	return found, err
 }
 
 // ReplaceAsset implements asset.Repository.

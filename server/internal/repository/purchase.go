@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"siteslip/server/internal/account"
 	"siteslip/server/internal/entitlement"
 )
 
@@ -42,11 +43,27 @@ func (r *Repository) RecordPurchase(ctx context.Context, accountID uuid.UUID, ve
 	})
 }
 
+// listPurchasesQuery returns no row for an ended session, and a row of nulls for an account
+// without purchases.
+const listPurchasesQuery = `
+	SELECT product_id, purchases.expires_at, is_revoked, is_replaced
+	FROM sessions LEFT JOIN purchases USING (account_id)
+	WHERE ` + openSessionCondition
+
 // ListPurchases implements entitlement.Repository.
-func (r *Repository) ListPurchases(ctx context.Context, accountID uuid.UUID) ([]entitlement.Purchase, error) {
+func (r *Repository) ListPurchases(ctx context.Context, session account.Session) ([]entitlement.Purchase, error) {
 	var purchases []entitlement.Purchase
-	err := r.db.WithContext(ctx).Find(&purchases, "account_id = ?", toUUIDParameter(accountID)).Error
-	return purchases, err
+	err := r.db.WithContext(ctx).Raw(listPurchasesQuery, toUUIDParameter(session.ID), toUUIDParameter(session.AccountID)).Find(&purchases).Error
+	switch {
+	case err != nil:
+		return nil, err
+	case len(purchases) == 0:
+		return nil, r.getEndedSessionError(ctx, session)
+	case purchases[0].ProductID == "":
+		return nil, nil
+	default:
+		return purchases, nil
+	}
 }
 
 // ListUnacknowledgedPurchases implements entitlement.Repository.

@@ -25,9 +25,8 @@ const maxConnectionLifetime = 30 * time.Minute
 
 // Repository is the connection pool and the queries over it.
 type Repository struct {
-	db       *gorm.DB
-	pool     *sql.DB
-	sessions *sessionBatcher
+	db   *gorm.DB
+	pool *sql.DB
 }
 
 // Open connects to databaseURL and applies the pending migrations.
@@ -51,7 +50,7 @@ func Open(ctx context.Context, databaseURL string, maxConnectionCount int) (*Rep
 	if err := migrations.Apply(ctx, pool); err != nil {
 		return nil, errors.Join(err, pool.Close())
 	}
-	return &Repository{db: db, pool: pool, sessions: &sessionBatcher{db: db}}, nil
+	return &Repository{db: db, pool: pool}, nil
 }
 
 // Close releases the connections.
