@@ -26,6 +26,7 @@ const (
 	codesPerHour        = 5
 	codesPerDay         = 20
 	codeDeliveryTimeout = 30 * time.Second
+	refundTimeout       = 5 * time.Second
 )
 
 // SignInResult is what a phone needs after signing in.
@@ -49,8 +50,12 @@ func (s *Service) RequestCode(ctx context.Context, emailInput, language string, 
 		return err
 	}
 
+	// A client that disconnects must neither interrupt the delivery nor lose the refund.
+	ctx = context.WithoutCancel(ctx)
 	err = s.deliverCode(ctx, email, language)
 	if errors.Is(err, ErrMailUnavailable) {
+		ctx, cancel := context.WithTimeout(ctx, refundTimeout)
+		defer cancel()
 		// Retries during a mail outage must not lock the address out afterwards.
 		return errors.Join(err, s.Limiter.Refund(ctx, hourlyRule, dailyRule))
 	}
@@ -59,8 +64,7 @@ func (s *Service) RequestCode(ctx context.Context, emailInput, language string, 
 
 // deliverCode stores the code only once it is mailed, so a failure keeps the previous code.
 func (s *Service) deliverCode(ctx context.Context, email, language string) error {
-	// A client that disconnects must not be able to turn a delivered mail into a refund.
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), codeDeliveryTimeout)
+	ctx, cancel := context.WithTimeout(ctx, codeDeliveryTimeout)
 	defer cancel()
 
 	code, err := generateCode()

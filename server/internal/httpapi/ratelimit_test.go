@@ -1,8 +1,11 @@
 package httpapi_test
 
 import (
+	"context"
 	"net/http"
+	"net/http/httptest"
 	"strconv"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -86,6 +89,28 @@ func TestFailedMailDoesNotUseTheAddressLimit(t *testing.T) {
 	f.mailer.isFailing.Store(false)
 
 	f.anonymous.RequestCode(ownerEmail).RequireStatus(http.StatusNoContent)
+}
+
+// disconnectingMailer fails after the client has left, as when SMTP is slower than the app's timeout.
+type disconnectingMailer struct {
+	cancelRequest context.CancelFunc
+}
+
+func (m disconnectingMailer) SendSignInCode(context.Context, string, string, string) error {
+	m.cancelRequest()
+	return context.DeadlineExceeded
+}
+
+func TestFailedMailDoesNotUseTheAddressLimitAfterTheClientDisconnects(t *testing.T) {
+	ctx, cancelRequest := context.WithCancel(t.Context())
+	defer cancelRequest()
+	f := newFixture(t, func(_ *app.Config, adapters *app.Adapters) { adapters.Mailer = disconnectingMailer{cancelRequest} })
+	request := httptest.NewRequestWithContext(ctx, http.MethodPost, "/auth/code", strings.NewReader(`{"email":"owner@example.com"}`))
+	request.Header.Set("Content-Type", "application/json")
+
+	f.app.Handler.ServeHTTP(httptest.NewRecorder(), request)
+
+	assert.Equal(t, "1", f.database.QueryText("SELECT sum(request_count)::text FROM rate_limits"), "only the IP limit counts the request")
 }
 
 func TestIPLimitIgnoresForwardedForFromAnUntrustedPeer(t *testing.T) {
