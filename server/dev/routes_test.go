@@ -29,7 +29,7 @@ func startDevServer(t *testing.T, database *testenv.Database, objectDirectory st
 	server, err := standin.NewServer(repo, objectDirectory, io.Discard, slog.New(slog.DiscardHandler))
 	require.NoError(t, err)
 	server.App.Handler = addDevRoutes(server.App.Handler, server.Outbox)
-	listener := testenv.Listen(t)
+	listener := testenv.ListenOnLoopback(t)
 	testenv.RunInBackground(t, func(ctx context.Context) error { return server.Run(ctx, listener) })
 	return apitest.NewClient(t, "http://"+listener.Addr().String())
 }
@@ -41,8 +41,8 @@ func startEmptyDevServer(t *testing.T) apitest.Client {
 
 func createToken(client apitest.Client) string {
 	client.RequestCode(ownerEmail)
-	code := apitest.Decode[standin.Mail](client.Get("/dev/outbox/latest")).Code
-	return apitest.Decode[api.Session](client.SubmitCode(ownerEmail, code).RequireStatus(http.StatusCreated)).Token
+	code := apitest.DecodeJSON[standin.Mail](client.Get("/dev/outbox/latest")).Code
+	return apitest.DecodeJSON[api.Session](client.SubmitCode(ownerEmail, code).RequireStatus(http.StatusCreated)).Token
 }
 
 func TestOutboxFindsTheLatestMailOfOneAddressOrOfAll(t *testing.T) {
@@ -52,8 +52,8 @@ func TestOutboxFindsTheLatestMailOfOneAddressOrOfAll(t *testing.T) {
 	client.RequestCode(ownerEmail)
 	client.RequestCode("other@example.com")
 
-	assert.Equal(t, ownerEmail, apitest.Decode[standin.Mail](client.Get("/dev/outbox/latest?email=Owner%40example.com")).Email)
-	assert.Equal(t, "other@example.com", apitest.Decode[standin.Mail](client.Get("/dev/outbox/latest")).Email)
+	assert.Equal(t, ownerEmail, apitest.DecodeJSON[standin.Mail](client.Get("/dev/outbox/latest?email=Owner%40example.com")).Email)
+	assert.Equal(t, "other@example.com", apitest.DecodeJSON[standin.Mail](client.Get("/dev/outbox/latest")).Email)
 }
 
 func TestCORSAllowsOnlyLoopbackOrigins(t *testing.T) {

@@ -52,7 +52,7 @@ func newDeployment(t *testing.T, redisURL string) *deployment {
 // startReplica returns a client of a new replica, and the function that shuts the replica down.
 func (d *deployment) startReplica() (apitest.Client, context.CancelFunc) {
 	d.t.Helper()
-	listener, log := testenv.Listen(d.t), &testenv.Log{}
+	listener, log := testenv.ListenOnLoopback(d.t), &testenv.Log{}
 	ctx, shutDown := context.WithCancel(d.t.Context())
 	testenv.RunInBackground(d.t, func(context.Context) error { return runReplica(ctx, d.settings, listener, log.NewLogger()) })
 	testenv.WaitUntil(d.t, "the replica is subscribed", func() bool { return strings.Contains(log.String(), "subscribed to events") })
@@ -62,8 +62,8 @@ func (d *deployment) startReplica() (apitest.Client, context.CancelFunc) {
 func (d *deployment) createToken(replica apitest.Client) string {
 	d.t.Helper()
 	replica.RequestCode(ownerEmail).RequireStatus(http.StatusNoContent)
-	code := regexp.MustCompile(`\d{6}`).FindString(testenv.Receive(d.t, d.smtp.Inbox).Body)
-	return apitest.Decode[api.Session](replica.SubmitCode(ownerEmail, code).RequireStatus(http.StatusCreated)).Token
+	code := regexp.MustCompile(`\d{6}`).FindString(testenv.ReceiveValue(d.t, d.smtp.Inbox).Body)
+	return apitest.DecodeJSON[api.Session](replica.SubmitCode(ownerEmail, code).RequireStatus(http.StatusCreated)).Token
 }
 
 func (d *deployment) startReplicaAndSignIn() (apitest.Client, context.CancelFunc) {
@@ -79,7 +79,7 @@ func TestEventAndRateLimitHoldAcrossTwoReplicas(t *testing.T) {
 	token := d.createToken(first)
 
 	socket := second.WithToken(token).OpenEvents()
-	stored := apitest.Decode[api.StoredAsset](first.WithToken(token).PutAsset("seal", sample.EncodePNG(8, 8)))
+	stored := apitest.DecodeJSON[api.StoredAsset](first.WithToken(token).PutAsset("seal", sample.EncodePNG(8, 8)))
 	assert.Equal(t, api.Event{Type: api.EventTypeAssetChanged, Kind: new(api.AssetKindSeal), Etag: &stored.Etag}, socket.ReadEvent())
 
 	for _, replica := range []apitest.Client{second, first, second, first} {

@@ -124,34 +124,3 @@ func (c Client) readResponse(request *http.Request, response *http.Response) Res
 	}
 	return Response{Status: response.StatusCode, Header: response.Header, Body: body, t: c.t}
 }
-
-// Response is a complete reply.
-type Response struct {
-	Status int
-	Header http.Header
-	Body   []byte
-
-	t *testing.T
-}
-
-// RequireStatus stops the test unless the reply has the status.
-func (r Response) RequireStatus(status int) Response {
-	r.t.Helper()
-	require.Equal(r.t, status, r.Status, "body: %.300s", r.Body)
-	return r
-}
-
-// RequireError stops the test unless the reply is the error.
-func (r Response) RequireError(status int, code api.ErrorCode) api.Error {
-	r.t.Helper()
-	failure := Decode[api.Error](r.RequireStatus(status))
-	require.Equal(r.t, code, failure.Code, "message: %s", failure.Message)
-	return failure
-}
-
-// Decode returns the reply's JSON body.
-func Decode[T any](response Response) (value T) {
-	response.t.Helper()
-	require.NoError(response.t, json.Unmarshal(response.Body, &value), "body: %.300s", response.Body)
-	return value
-}

@@ -60,9 +60,9 @@ func WithUniqueName(databaseURL *url.URL) *url.URL {
 
 // CreateIfMissing creates the database. Its errors are single lines for the console.
 func CreateIfMissing(ctx context.Context, databaseURL *url.URL) error {
-	err := execute(ctx, databaseURL, "SELECT 1")
+	err := executeStatement(ctx, databaseURL, "SELECT 1")
 	if getSQLState(err) == sqlStateMissingDatabase {
-		err = execute(ctx, WithName(databaseURL, MaintenanceName), "CREATE DATABASE "+quoteName(databaseURL))
+		err = executeStatement(ctx, WithName(databaseURL, MaintenanceName), "CREATE DATABASE "+quoteName(databaseURL))
 	}
 	// These two states mean that another process created it first.
 	if state := getSQLState(err); err == nil || state == sqlStateDuplicateDatabase || state == sqlStateUniqueViolation {
@@ -76,10 +76,10 @@ func CreateIfMissing(ctx context.Context, databaseURL *url.URL) error {
 
 // Drop removes the database and ends its connections.
 func Drop(ctx context.Context, databaseURL *url.URL) error {
-	return execute(ctx, WithName(databaseURL, MaintenanceName), "DROP DATABASE "+quoteName(databaseURL)+" WITH (FORCE)")
+	return executeStatement(ctx, WithName(databaseURL, MaintenanceName), "DROP DATABASE "+quoteName(databaseURL)+" WITH (FORCE)")
 }
 
-func execute(ctx context.Context, databaseURL *url.URL, statement string) error {
+func executeStatement(ctx context.Context, databaseURL *url.URL, statement string) error {
 	connectCtx, cancel := context.WithTimeout(ctx, connectTimeout)
 	defer cancel()
 	conn, err := pgx.Connect(connectCtx, databaseURL.String())

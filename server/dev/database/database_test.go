@@ -39,7 +39,7 @@ func TestServersStartingTogetherCreateAndMigrateAMissingDatabase(t *testing.T) {
 }
 
 func TestUnreachableServerGivesOneLineWithoutThePassword(t *testing.T) {
-	listener := testenv.Listen(t)
+	listener := testenv.ListenOnLoopback(t)
 	address := listener.Addr().String()
 	require.NoError(t, listener.Close())
 

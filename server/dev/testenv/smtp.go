@@ -43,7 +43,7 @@ type SMTPServer struct {
 // NewSMTPServer starts a server that uses tlsMode.
 func NewSMTPServer(t *testing.T, tlsMode mailer.TLSMode) *SMTPServer {
 	t.Helper()
-	listener := Listen(t)
+	listener := ListenOnLoopback(t)
 	address, isTCP := listener.Addr().(*net.TCPAddr)
 	require.True(t, isTCP)
 	result := &SMTPServer{

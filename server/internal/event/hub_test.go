@@ -11,7 +11,7 @@ import (
 	"siteslip/server/internal/event"
 )
 
-func subscribe(t *testing.T, hub *event.Hub, accountID uuid.UUID) *event.Subscription {
+func subscribeToAccount(t *testing.T, hub *event.Hub, accountID uuid.UUID) *event.Subscription {
 	t.Helper()
 	subscription, err := hub.Subscribe(accountID, uuid.New())
 	require.NoError(t, err)
@@ -20,22 +20,22 @@ func subscribe(t *testing.T, hub *event.Hub, accountID uuid.UUID) *event.Subscri
 
 func TestFullBufferClosesTheSubscription(t *testing.T) {
 	hub, accountID := event.NewHub(), uuid.New()
-	subscription := subscribe(t, hub, accountID)
+	subscription := subscribeToAccount(t, hub, accountID)
 
 	for range event.BufferSize + 5 {
 		hub.Publish(t.Context(), event.Event{Type: event.AssetChanged, AccountID: accountID})
 	}
 
 	for range event.BufferSize {
-		assert.Equal(t, event.AssetChanged, testenv.Receive(t, subscription.Events()).Type)
+		assert.Equal(t, event.AssetChanged, testenv.ReceiveValue(t, subscription.Events()).Type)
 	}
-	assert.Zero(t, testenv.Receive(t, subscription.Events()))
+	assert.Zero(t, testenv.ReceiveValue(t, subscription.Events()))
 }
 
 func TestUnsubscribeFreesCapacityAndIsIdempotent(t *testing.T) {
 	hub, accountID := event.NewHub(), uuid.New()
 	for range event.MaxSubscriptionsPerAccount {
-		subscription := subscribe(t, hub, accountID)
+		subscription := subscribeToAccount(t, hub, accountID)
 		hub.Unsubscribe(subscription)
 		hub.Unsubscribe(subscription)
 	}

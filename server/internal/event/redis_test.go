@@ -18,9 +18,9 @@ import (
 func startBus(t *testing.T, redisURL string) *event.RedisBus {
 	t.Helper()
 	bus := &event.RedisBus{Redis: testenv.NewRedisClient(t, redisURL), Hub: event.NewHub(), Logger: slog.New(slog.DiscardHandler)}
-	probe := subscribe(t, bus.Hub, uuid.New())
+	probe := subscribeToAccount(t, bus.Hub, uuid.New())
 	testenv.RunInBackground(t, func(ctx context.Context) error { bus.Run(ctx); return nil })
-	testenv.Receive(t, probe.Events())
+	testenv.ReceiveValue(t, probe.Events())
 	return bus
 }
 
@@ -33,27 +33,27 @@ func TestEventCrossesToAnotherBusUnchanged(t *testing.T) {
 
 	sender.Publish(t.Context(), expected)
 
-	assert.Equal(t, expected, testenv.Receive(t, subscription.Events()))
+	assert.Equal(t, expected, testenv.ReceiveValue(t, subscription.Events()))
 }
 
 func TestEventStaysOnItsReplicaDuringARedisOutage(t *testing.T) {
 	server := miniredis.RunT(t)
 	bus := startBus(t, "redis://"+server.Addr())
 	expected := event.Event{Type: event.AccountDeleted, AccountID: uuid.New()}
-	subscription := subscribe(t, bus.Hub, expected.AccountID)
+	subscription := subscribeToAccount(t, bus.Hub, expected.AccountID)
 	server.SetError("ERR unavailable")
 
 	bus.Publish(t.Context(), expected)
 
-	assert.Equal(t, expected, testenv.Receive(t, subscription.Events()))
+	assert.Equal(t, expected, testenv.ReceiveValue(t, subscription.Events()))
 }
 
 func TestReconnectionClosesSubscriptionsThatMayHaveMissedEvents(t *testing.T) {
 	server := miniredis.RunT(t)
-	subscription := subscribe(t, startBus(t, "redis://"+server.Addr()).Hub, uuid.New())
+	subscription := subscribeToAccount(t, startBus(t, "redis://"+server.Addr()).Hub, uuid.New())
 
 	server.Close()
 	require.NoError(t, server.Restart())
 
-	assert.Zero(t, testenv.Receive(t, subscription.Events()))
+	assert.Zero(t, testenv.ReceiveValue(t, subscription.Events()))
 }

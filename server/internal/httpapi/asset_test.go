@@ -20,7 +20,7 @@ import (
 )
 
 func uploadLogo(client apitest.Client, content []byte) (etag string) {
-	return apitest.Decode[api.StoredAsset](client.PutAsset("logo", content).RequireStatus(http.StatusOK)).Etag
+	return apitest.DecodeJSON[api.StoredAsset](client.PutAsset("logo", content).RequireStatus(http.StatusOK)).Etag
 }
 
 func downloadLogo(client apitest.Client) []byte {
@@ -124,7 +124,7 @@ func TestInvalidImageIsRefusedAndKeepsThePreviousOne(t *testing.T) {
 		"too wide":  sample.EncodePNG(asset.MaxDimension+1, 1),
 		"too tall":  sample.EncodeJPEG(1, asset.MaxDimension+1),
 	} {
-		assert.Equal(t, api.ErrorCodeInvalidImage, apitest.Decode[api.Error](owner.PutAsset("logo", content)).Code, name)
+		assert.Equal(t, api.ErrorCodeInvalidImage, apitest.DecodeJSON[api.Error](owner.PutAsset("logo", content)).Code, name)
 	}
 
 	assert.Equal(t, firstImage, downloadLogo(owner))
@@ -202,7 +202,7 @@ func TestSweepKeepsAReplacedObjectDuringItsGracePeriod(t *testing.T) {
 	uploadLogo(owner, firstImage)
 	uploadLogo(owner, secondImage)
 
-	f.sweep()
+	f.runSweep()
 
 	assert.Equal(t, 2, f.s3.CountObjects())
 }
@@ -214,7 +214,7 @@ func TestSweepErasesTheObjectOfADeletedAsset(t *testing.T) {
 	owner.Delete("/assets/logo")
 
 	f.endGracePeriods()
-	f.sweep()
+	f.runSweep()
 
 	assert.Zero(t, f.s3.CountObjects())
 }
@@ -225,7 +225,7 @@ func TestConcurrentUploadsLeaveOneObjectAfterTheSweep(t *testing.T) {
 
 	countByCode := sendConcurrently(10, func(index int) apitest.Response { return owner.PutAsset("logo", sample.EncodePNG(index+1, 1)) })
 	f.endGracePeriods()
-	f.sweep()
+	f.runSweep()
 
 	assert.Equal(t, map[api.ErrorCode]int{"": 10}, countByCode)
 	assert.Equal(t, 1, f.s3.CountObjects())

@@ -47,7 +47,7 @@ func TestDeletionLeavesOtherAccountsIntact(t *testing.T) {
 
 	owner.Delete("/account").RequireStatus(http.StatusNoContent)
 	require.NoError(t, f.runScheduledPurges())
-	f.sweep()
+	f.runSweep()
 
 	assert.Equal(t, firstImage, downloadLogo(other))
 }
@@ -73,7 +73,7 @@ func TestSweepFinishesADeletionMadeDuringAStorageOutage(t *testing.T) {
 	require.Error(t, f.app.Sweep(t.Context()))
 
 	f.s3.IsFailing.Store(false)
-	f.sweep()
+	f.runSweep()
 
 	assert.Zero(t, f.s3.CountObjects())
 	assert.Zero(t, f.database.CountRows("orphaned_objects"))
@@ -85,7 +85,7 @@ func TestSweepFinishesADeletionWhosePurgeTaskWasLost(t *testing.T) {
 	uploadLogo(owner, firstImage)
 	owner.Delete("/account").RequireStatus(http.StatusNoContent)
 
-	f.sweep()
+	f.runSweep()
 
 	assert.Zero(t, f.s3.CountObjects())
 }
@@ -115,7 +115,7 @@ func TestSweepErasesAnUploadInFlightWhosePurgeTaskWasLost(t *testing.T) {
 	f.deleteAccountDuringUpload(f.signIn(ownerEmail))
 
 	f.endGracePeriods()
-	f.sweep()
+	f.runSweep()
 
 	assert.Zero(t, f.s3.CountObjects())
 	assert.Zero(t, f.database.CountRows("orphaned_objects"))

@@ -25,7 +25,7 @@ func verifyPurchase(client apitest.Client, purchaseID string, expiresAt time.Tim
 }
 
 func getEntitlement(client apitest.Client) api.Entitlement {
-	return apitest.Decode[api.Entitlement](client.Get("/entitlements/current").RequireStatus(http.StatusOK))
+	return apitest.DecodeJSON[api.Entitlement](client.Get("/entitlements/current").RequireStatus(http.StatusOK))
 }
 
 func TestNewAccountHasNoEntitlement(t *testing.T) {
@@ -40,7 +40,7 @@ func TestVerifiedPurchaseIsReturnedAndStored(t *testing.T) {
 
 	response := verifyPurchase(owner, "purchase", futureDate)
 
-	assert.Equal(t, expected, apitest.Decode[api.Entitlement](response))
+	assert.Equal(t, expected, apitest.DecodeJSON[api.Entitlement](response))
 	assert.Equal(t, expected, getEntitlement(owner))
 }
 
@@ -58,8 +58,8 @@ func TestLatestReceiptExpiresOrRenewsAPurchase(t *testing.T) {
 	owner := newFixture(t).signIn(ownerEmail)
 	verifyPurchase(owner, "purchase", futureDate)
 
-	assert.False(t, apitest.Decode[api.Entitlement](verifyPurchase(owner, "purchase", pastDate)).Active)
-	assert.True(t, apitest.Decode[api.Entitlement](verifyPurchase(owner, "purchase", futureDate)).Active)
+	assert.False(t, apitest.DecodeJSON[api.Entitlement](verifyPurchase(owner, "purchase", pastDate)).Active)
+	assert.True(t, apitest.DecodeJSON[api.Entitlement](verifyPurchase(owner, "purchase", futureDate)).Active)
 }
 
 func TestExpiredPurchaseDoesNotHideAnActiveOne(t *testing.T) {
@@ -68,7 +68,7 @@ func TestExpiredPurchaseDoesNotHideAnActiveOne(t *testing.T) {
 
 	response := verifyPurchase(owner, "previous", pastDate)
 
-	assert.Equal(t, &futureDate, apitest.Decode[api.Entitlement](response).ExpiresAt)
+	assert.Equal(t, &futureDate, apitest.DecodeJSON[api.Entitlement](response).ExpiresAt)
 }
 
 func TestPurchaseBelongsToOneAccount(t *testing.T) {

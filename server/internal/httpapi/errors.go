@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"math"
 	"net/http"
+	"runtime/debug"
 	"strconv"
 
 	"github.com/gin-gonic/gin"
@@ -99,4 +100,8 @@ func abortWithBodyError(c *gin.Context, err error) {
 		return
 	}
 	abortWithInvalidRequest(c, "the body is incomplete or malformed")
+}
+
+func recoverPanic(c *gin.Context, recovered any) {
+	abortWithError(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
 }

@@ -87,7 +87,7 @@ func (h *Handlers) writeEvents(ctx context.Context, conn *websocket.Conn, sessio
 	}
 }
 
-// detectSessionEnd treats a database failure as no news, since the next tick checks again.
+// detectSessionEnd ignores a database failure, since the next tick checks again.
 func (h *Handlers) detectSessionEnd(ctx context.Context, session account.Session) (event.Type, bool) {
 	ctx, cancel := context.WithTimeout(ctx, sessionCheckTimeout)
 	defer cancel()

@@ -15,11 +15,11 @@ import (
 	"siteslip/server/internal/event"
 )
 
-func pingEvery(interval time.Duration) option {
+func setPingInterval(interval time.Duration) option {
 	return func(config *app.Config, _ *app.Adapters) { config.PingInterval = interval }
 }
 
-func loseEvents(_ *app.Config, adapters *app.Adapters) {
+func dropEvents(_ *app.Config, adapters *app.Adapters) {
 	adapters.Events = event.NewHub()
 }
 
@@ -81,7 +81,7 @@ func TestAccountDeletionClosesTheOtherPhonesSocket(t *testing.T) {
 }
 
 func TestSessionCheckClosesASocketWhoseEventWasLost(t *testing.T) {
-	f := newFixture(t, loseEvents, pingEvery(time.Second))
+	f := newFixture(t, dropEvents, setPingInterval(time.Second))
 	owner, other := f.signIn(ownerEmail), f.signIn(otherEmail)
 	ownerSocket, otherSocket := owner.OpenEvents(), other.OpenEvents()
 
@@ -93,7 +93,7 @@ func TestSessionCheckClosesASocketWhoseEventWasLost(t *testing.T) {
 }
 
 func TestSocketThatAnswersPingsStaysOpen(t *testing.T) {
-	socket := newFixture(t, pingEvery(time.Second)).signIn(ownerEmail).OpenEvents()
+	socket := newFixture(t, setPingInterval(time.Second)).signIn(ownerEmail).OpenEvents()
 	// Without pongs, the server closes the socket after three intervals.
 	errFourthPing := errors.New("fourth ping received")
 	sendPong, pingCount := socket.Conn.PingHandler(), 0
@@ -110,7 +110,7 @@ func TestSocketThatAnswersPingsStaysOpen(t *testing.T) {
 }
 
 func TestSocketThatIgnoresPingsIsClosed(t *testing.T) {
-	socket := newFixture(t, pingEvery(20*time.Millisecond)).signIn(ownerEmail).OpenEvents()
+	socket := newFixture(t, setPingInterval(20*time.Millisecond)).signIn(ownerEmail).OpenEvents()
 
 	socket.Conn.SetPingHandler(func(string) error { return nil })
 

@@ -87,7 +87,7 @@ func newFixture(t *testing.T, options ...option) *fixture {
 	f.app, err = app.New(config, adapters)
 	require.NoError(t, err)
 
-	listener := testenv.Listen(t)
+	listener := testenv.ListenOnLoopback(t)
 	testenv.RunInBackground(t, func(ctx context.Context) error { return f.app.Serve(ctx, listener) })
 	f.address = listener.Addr().String()
 	f.anonymous = apitest.NewClient(t, "http://"+f.address)
@@ -104,7 +104,7 @@ func (f *fixture) requestCode(email string) string {
 
 func (f *fixture) createSession(email string) api.Session {
 	f.t.Helper()
-	return apitest.Decode[api.Session](f.anonymous.SubmitCode(email, f.requestCode(email)).RequireStatus(http.StatusCreated))
+	return apitest.DecodeJSON[api.Session](f.anonymous.SubmitCode(email, f.requestCode(email)).RequireStatus(http.StatusCreated))
 }
 
 func (f *fixture) signIn(email string) apitest.Client {
@@ -120,7 +120,7 @@ func (f *fixture) runScheduledPurges() (err error) {
 	return err
 }
 
-func (f *fixture) sweep() {
+func (f *fixture) runSweep() {
 	f.t.Helper()
 	require.NoError(f.t, f.app.Sweep(f.t.Context()))
 }
@@ -143,7 +143,7 @@ func sendConcurrently(requestCount int, send func(index int) apitest.Response) m
 	for _, response := range responses {
 		var code api.ErrorCode
 		if response.Status >= http.StatusBadRequest {
-			code = apitest.Decode[api.Error](response).Code
+			code = apitest.DecodeJSON[api.Error](response).Code
 		}
 		countByCode[code]++
 	}

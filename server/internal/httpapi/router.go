@@ -4,7 +4,6 @@
 package httpapi
 
 import (
-	"context"
 	"fmt"
 	"io"
 	"log/slog"
@@ -19,11 +18,6 @@ import (
 	"siteslip/server/internal/entitlement"
 	"siteslip/server/internal/event"
 )
-
-// Pinger checks that the database answers.
-type Pinger interface {
-	Ping(ctx context.Context) error
-}
 
 // Handlers implements the operations of the contract.
 type Handlers struct {
@@ -63,16 +57,7 @@ func NewRouter(handlers *Handlers, trustedProxies []string) (http.Handler, error
 	return engine, nil
 }
 
-// GetLiveness implements api.ServerInterface.
-func (h *Handlers) GetLiveness(c *gin.Context) {
-	c.Status(http.StatusNoContent)
-}
-
-// GetReadiness implements api.ServerInterface.
-func (h *Handlers) GetReadiness(c *gin.Context) {
-	if err := h.Database.Ping(c.Request.Context()); err != nil {
-		abortWithError(c, fmt.Errorf("%w: %w", errDatabaseUnavailable, err))
-		return
-	}
-	c.Status(http.StatusNoContent)
+func setResponseHeaders(c *gin.Context) {
+	c.Header("Cache-Control", "no-store")
+	c.Header("X-Content-Type-Options", "nosniff")
 }

@@ -159,11 +159,11 @@ func TestSweepDropsOnlyExpiredRows(t *testing.T) {
 	tables := []string{"sessions", "sign_in_codes", "rate_limits", "deleted_accounts"}
 
 	for _, table := range tables {
-		f.sweep()
+		f.runSweep()
 		assert.Positive(t, f.database.CountRows(table), table)
 
 		f.database.Exec("UPDATE " + table + " SET expires_at = now()")
-		f.sweep()
+		f.runSweep()
 		assert.Zero(t, f.database.CountRows(table), table)
 	}
 }

@@ -56,7 +56,7 @@ func newVerification(purchaseID string) entitlement.Verification {
 	}}
 }
 
-func (f *fixture) verify(client apitest.Client, verification entitlement.Verification) apitest.Response {
+func (f *fixture) submitVerification(client apitest.Client, verification entitlement.Verification) apitest.Response {
 	f.t.Helper()
 	receipt, err := json.Marshal(verification)
 	require.NoError(f.t, err)
@@ -66,10 +66,10 @@ func (f *fixture) verify(client apitest.Client, verification entitlement.Verific
 func TestStoreOutageKeepsTheEntitlement(t *testing.T) {
 	f, store := newStoreFixture(t)
 	owner := f.signIn(ownerEmail)
-	f.verify(owner, newVerification("purchase"))
+	f.submitVerification(owner, newVerification("purchase"))
 	store.isVerificationFailing.Store(true)
 
-	f.verify(owner, newVerification("purchase")).RequireError(http.StatusServiceUnavailable, api.ErrorCodeStoreUnavailable)
+	f.submitVerification(owner, newVerification("purchase")).RequireError(http.StatusServiceUnavailable, api.ErrorCodeStoreUnavailable)
 
 	assert.True(t, getEntitlement(owner).Active)
 }
@@ -82,7 +82,7 @@ func TestReplayedReceiptDoesNotUndoARefund(t *testing.T) {
 	refund.Purchase.ObservedAt = pastDate.Add(time.Hour)
 
 	for _, verification := range []entitlement.Verification{original, refund, original} {
-		f.verify(owner, verification).RequireStatus(http.StatusOK)
+		f.submitVerification(owner, verification).RequireStatus(http.StatusOK)
 	}
 
 	assert.False(t, getEntitlement(owner).Active)
@@ -95,9 +95,9 @@ func TestFreshlySignedEarlierPeriodDoesNotUndoARenewal(t *testing.T) {
 	earlierPeriod.Purchase.PeriodStartedAt = pastDate.AddDate(-1, 0, 0)
 	earlierPeriod.Purchase.ExpiresAt = pastDate
 	earlierPeriod.Purchase.ObservedAt = pastDate.Add(time.Hour)
-	f.verify(owner, newVerification("purchase"))
+	f.submitVerification(owner, newVerification("purchase"))
 
-	f.verify(owner, earlierPeriod).RequireStatus(http.StatusOK)
+	f.submitVerification(owner, earlierPeriod).RequireStatus(http.StatusOK)
 
 	assert.True(t, getEntitlement(owner).Active)
 }
@@ -109,8 +109,8 @@ func TestRevokedPurchaseDoesNotHideAnActiveOne(t *testing.T) {
 	revoked.Purchase.IsRevoked = true
 	revoked.Purchase.ExpiresAt = laterDate
 
-	f.verify(owner, newVerification("active"))
-	f.verify(owner, revoked).RequireStatus(http.StatusOK)
+	f.submitVerification(owner, newVerification("active"))
+	f.submitVerification(owner, revoked).RequireStatus(http.StatusOK)
 
 	assert.True(t, getEntitlement(owner).Active)
 }
@@ -121,10 +121,10 @@ func TestPurchaseIsReservedForItsBuyerUntilThatAccountIsDeleted(t *testing.T) {
 	verification := newVerification("purchase")
 	verification.BuyerAccountID = buyer.AccountID
 
-	f.verify(other, verification).RequireError(http.StatusConflict, api.ErrorCodePurchaseOwnedByAnotherAccount)
-	f.verify(f.anonymous.WithToken(buyer.Token), verification).RequireStatus(http.StatusOK)
+	f.submitVerification(other, verification).RequireError(http.StatusConflict, api.ErrorCodePurchaseOwnedByAnotherAccount)
+	f.submitVerification(f.anonymous.WithToken(buyer.Token), verification).RequireStatus(http.StatusOK)
 	f.anonymous.WithToken(buyer.Token).Delete("/account")
-	f.verify(other, verification).RequireStatus(http.StatusOK)
+	f.submitVerification(other, verification).RequireStatus(http.StatusOK)
 }
 
 func TestReplacedPurchaseGrantsNothingEvenWhenVerifiedAgain(t *testing.T) {
@@ -132,11 +132,11 @@ func TestReplacedPurchaseGrantsNothingEvenWhenVerifiedAgain(t *testing.T) {
 	owner, other := f.signIn(ownerEmail), f.signIn(otherEmail)
 	replaced, replacement := newVerification("replaced"), newVerification("replacement")
 	replacement.ReplacedPurchaseID = "replaced"
-	f.verify(owner, replaced)
+	f.submitVerification(owner, replaced)
 
-	f.verify(other, replacement).RequireStatus(http.StatusOK)
+	f.submitVerification(other, replacement).RequireStatus(http.StatusOK)
 	replaced.Purchase.ObservedAt = pastDate.Add(time.Hour)
-	f.verify(owner, replaced).RequireStatus(http.StatusOK)
+	f.submitVerification(owner, replaced).RequireStatus(http.StatusOK)
 
 	assert.False(t, getEntitlement(owner).Active)
 	assert.True(t, getEntitlement(other).Active)
@@ -146,9 +146,9 @@ func TestReplacedPurchaseCannotBeClaimedAfterwards(t *testing.T) {
 	f, _ := newStoreFixture(t)
 	replacement := newVerification("replacement")
 	replacement.ReplacedPurchaseID = "replaced"
-	f.verify(f.signIn(ownerEmail), replacement)
+	f.submitVerification(f.signIn(ownerEmail), replacement)
 
-	response := f.verify(f.signIn(otherEmail), newVerification("replaced"))
+	response := f.submitVerification(f.signIn(otherEmail), newVerification("replaced"))
 
 	response.RequireError(http.StatusConflict, api.ErrorCodePurchaseOwnedByAnotherAccount)
 }
@@ -162,10 +162,10 @@ func newUnacknowledgedVerification() entitlement.Verification {
 func TestPurchaseIsAcknowledgedOnce(t *testing.T) {
 	f, store := newStoreFixture(t)
 
-	f.verify(f.signIn(ownerEmail), newUnacknowledgedVerification())
+	f.submitVerification(f.signIn(ownerEmail), newUnacknowledgedVerification())
 	assert.EqualValues(t, 1, store.acknowledgementCount.Load())
 
-	f.sweep()
+	f.runSweep()
 	assert.EqualValues(t, 1, store.acknowledgementCount.Load())
 }
 
@@ -174,7 +174,7 @@ func TestRefusedPurchaseIsNotAcknowledged(t *testing.T) {
 	verification := newUnacknowledgedVerification()
 	verification.BuyerAccountID = f.createSession(ownerEmail).AccountID
 
-	f.verify(f.signIn(otherEmail), verification).RequireStatus(http.StatusConflict)
+	f.submitVerification(f.signIn(otherEmail), verification).RequireStatus(http.StatusConflict)
 
 	assert.Zero(t, store.acknowledgementCount.Load())
 }
@@ -182,10 +182,10 @@ func TestRefusedPurchaseIsNotAcknowledged(t *testing.T) {
 func TestSweepRetriesAFailedAcknowledgement(t *testing.T) {
 	f, store := newStoreFixture(t)
 	store.isAcknowledgementFailing.Store(true)
-	f.verify(f.signIn(ownerEmail), newUnacknowledgedVerification()).RequireStatus(http.StatusOK)
+	f.submitVerification(f.signIn(ownerEmail), newUnacknowledgedVerification()).RequireStatus(http.StatusOK)
 
 	store.isAcknowledgementFailing.Store(false)
-	f.sweep()
+	f.runSweep()
 
 	assert.EqualValues(t, 1, store.acknowledgementCount.Load())
 	assert.NotContains(t, f.database.DumpRows(), "purchase-token")

@@ -32,7 +32,7 @@ func TestCodeIsDeliveredInEachTLSMode(t *testing.T) {
 				Subject:   "Your Siteslip sign-in code",
 				Body: "Enter this code in Siteslip to sign in:\n\n042719\n\n" +
 					"The code expires in 10 minutes. If you didn't ask for it, you can ignore this email.\n",
-			}, testenv.Receive(t, server.Inbox))
+			}, testenv.ReceiveValue(t, server.Inbox))
 		})
 	}
 }
@@ -43,7 +43,7 @@ func TestEachLanguageHasItsOwnMail(t *testing.T) {
 
 	for _, language := range []string{"en", "ja", "fr", "es", "de", "it", "pt-BR", "nl", "pl", "tr", "ko", "zh-Hans", "zh-Hant", "id", "vi", "th"} {
 		require.NoError(t, sendCode(t, server.Config, recipient, language))
-		received := testenv.Receive(t, server.Inbox)
+		received := testenv.ReceiveValue(t, server.Inbox)
 		subjects[received.Subject] = true
 		assert.Regexp(t, `^.+\n\n042719\n\n[^%]*10[^%]*$`, received.Body, language)
 	}
@@ -57,7 +57,7 @@ func TestUnknownLanguageGetsEnglish(t *testing.T) {
 
 	require.NoError(t, sendCode(t, server.Config, recipient, "sv\r\nBcc: other@example.com"))
 
-	assert.Equal(t, "Your Siteslip sign-in code", testenv.Receive(t, server.Inbox).Subject)
+	assert.Equal(t, "Your Siteslip sign-in code", testenv.ReceiveValue(t, server.Inbox).Subject)
 }
 
 func TestRejectionIsReportedWithoutTheRecipient(t *testing.T) {

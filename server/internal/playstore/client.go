@@ -130,8 +130,8 @@ func wrapTransportError(err error) error {
 	return fmt.Errorf("%w: %w", entitlement.ErrStoreUnavailable, err)
 }
 
-// classifyResponse blames the token only when Google does. Wrong credentials, a wrong package
-// name and an exhausted quota are outages, after which the app sends the token again.
+// classifyResponse returns ErrInvalidReceipt only when Google rejects the token. Wrong
+// credentials, a wrong package name and an exhausted quota are outages, after which the app retries.
 func classifyResponse(status int, body []byte) error {
 	if status == http.StatusOK || status == http.StatusNoContent {
 		return nil

@@ -48,7 +48,7 @@ func TestTokenIsEscapedInThePath(t *testing.T) {
 	_, err := mock.newClient(t).Verify(t.Context(), "a/../b?c")
 
 	require.NoError(t, err)
-	assert.Equal(t, "GET "+purchasesPath+"/subscriptionsv2/tokens/a%2F..%2Fb%3Fc", testenv.Receive(t, mock.requests))
+	assert.Equal(t, "GET "+purchasesPath+"/subscriptionsv2/tokens/a%2F..%2Fb%3Fc", testenv.ReceiveValue(t, mock.requests))
 }
 
 func TestTokenThatIsAPathSegmentIsNeverSent(t *testing.T) {
@@ -179,7 +179,7 @@ func TestAcknowledgePostsToTheProductsToken(t *testing.T) {
 
 	require.NoError(t, mock.newClient(t).Acknowledge(t.Context(), entitlement.YearlyProductID, purchaseToken))
 
-	assert.Equal(t, "POST "+purchasesPath+"/subscriptions/siteslip.pro.yearly/tokens/purchase-token:acknowledge", testenv.Receive(t, mock.requests))
+	assert.Equal(t, "POST "+purchasesPath+"/subscriptions/siteslip.pro.yearly/tokens/purchase-token:acknowledge", testenv.ReceiveValue(t, mock.requests))
 }
 
 func TestUnusableServiceAccountKeyIsRefused(t *testing.T) {

@@ -54,14 +54,14 @@ func TestPurgeScheduledBeforeTheWorkerStartsIsProcessed(t *testing.T) {
 
 	jobs := startWorker(t, queue, nil)
 
-	assert.Equal(t, accountID, testenv.Receive(t, jobs.purges))
+	assert.Equal(t, accountID, testenv.ReceiveValue(t, jobs.purges))
 }
 
 func TestFailedPurgeIsRetried(t *testing.T) {
 	queue, accountID := newQueue(t, "@yearly"), uuid.New()
 	queue.SchedulePurge(t.Context(), accountID)
 	jobs := startWorker(t, queue, errors.New("storage is unavailable"))
-	testenv.Receive(t, jobs.purges)
+	testenv.ReceiveValue(t, jobs.purges)
 
 	inspector := asynq.NewInspectorFromRedisClient(queue.Redis)
 	testenv.WaitUntil(t, "the retry is released ahead of its backoff", func() bool {
@@ -69,12 +69,12 @@ func TestFailedPurgeIsRetried(t *testing.T) {
 		return err == nil && releasedCount == 1
 	})
 
-	assert.Equal(t, accountID, testenv.Receive(t, jobs.purges))
+	assert.Equal(t, accountID, testenv.ReceiveValue(t, jobs.purges))
 }
 
 func TestSweepRepeatsOnItsSchedule(t *testing.T) {
 	jobs := startWorker(t, newQueue(t, "@every 1s"), nil)
 
-	assert.True(t, testenv.Receive(t, jobs.sweeps))
-	assert.True(t, testenv.Receive(t, jobs.sweeps))
+	assert.True(t, testenv.ReceiveValue(t, jobs.sweeps))
+	assert.True(t, testenv.ReceiveValue(t, jobs.sweeps))
 }
