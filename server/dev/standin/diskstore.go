@@ -3,6 +3,7 @@ package standin
 import (
 	"context"
 	"errors"
+	"io"
 	"io/fs"
 	"net/url"
 	"os"
@@ -19,9 +20,15 @@ func (s DiskStore) PutObject(_ context.Context, key, _ string, content []byte) e
 	return os.WriteFile(s.getPath(key), content, 0o600)
 }
 
-// GetObject implements asset.ObjectStore.
-func (s DiskStore) GetObject(_ context.Context, key string) ([]byte, error) {
-	return os.ReadFile(s.getPath(key))
+// ReadObject implements asset.ObjectStore.
+func (s DiskStore) ReadObject(_ context.Context, key string, destination io.Writer) error {
+	file, err := os.Open(s.getPath(key))
+	if err != nil {
+		return err
+	}
+	defer file.Close()
+	_, err = io.Copy(destination, file)
+	return err
 }
 
 // DeleteObject implements asset.ObjectStore.

@@ -10,6 +10,7 @@ import (
 	"crypto/sha256"
 	"errors"
 	"fmt"
+	"io"
 	"time"
 
 	"github.com/google/uuid"
@@ -64,7 +65,8 @@ type Repository interface {
 // ObjectStore holds the image bytes.
 type ObjectStore interface {
 	PutObject(ctx context.Context, key, contentType string, content []byte) error
-	GetObject(ctx context.Context, key string) ([]byte, error)
+	// ReadObject writes the content to destination, which may hold a part of it after a failure.
+	ReadObject(ctx context.Context, key string, destination io.Writer) error
 	// DeleteObject succeeds when the object does not exist.
 	DeleteObject(ctx context.Context, key string) error
 }
@@ -116,13 +118,12 @@ func (s *Service) Find(ctx context.Context, session account.Session, kind string
 	return s.Repository.FindAsset(ctx, session, kind)
 }
 
-// ReadContent returns the asset's image bytes.
-func (s *Service) ReadContent(ctx context.Context, asset Asset) ([]byte, error) {
-	content, err := s.Objects.GetObject(ctx, asset.ObjectKey)
-	if err != nil {
-		return nil, fmt.Errorf("%w: %w", ErrStorageUnavailable, err)
+// ReadContent writes the asset's image bytes to destination.
+func (s *Service) ReadContent(ctx context.Context, asset Asset, destination io.Writer) error {
+	if err := s.Objects.ReadObject(ctx, asset.ObjectKey, destination); err != nil {
+		return fmt.Errorf("%w: %w", ErrStorageUnavailable, err)
 	}
-	return content, nil
+	return nil
 }
 
 // Delete removes the account's asset of the kind, if there is one.

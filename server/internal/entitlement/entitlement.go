@@ -41,7 +41,9 @@ type Repository interface {
 	// RecordPurchase binds the purchase to the account and keeps its latest report. It returns
 	// ErrOwnedByAnotherAccount if another existing account holds or bought the purchase.
 	RecordPurchase(ctx context.Context, accountID uuid.UUID, verification Verification) error
-	// ListPurchases returns account.ErrUnauthorized or account.ErrDeleted once the session has ended.
+	// ListPurchases returns the purchases of the session's account, with only ProductID and the
+	// fields that IsActive reads. It returns account.ErrUnauthorized or account.ErrDeleted once the
+	// session has ended.
 	ListPurchases(ctx context.Context, session account.Session) ([]Purchase, error)
 	ListUnacknowledgedPurchases(ctx context.Context) ([]Purchase, error)
 	MarkAcknowledged(ctx context.Context, purchase Purchase) error

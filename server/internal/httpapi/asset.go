@@ -1,10 +1,12 @@
 package httpapi
 
 import (
+	"bytes"
 	"errors"
 	"io"
 	"net/http"
 	"strings"
+	"sync"
 
 	"github.com/gin-gonic/gin"
 
@@ -12,6 +14,9 @@ import (
 )
 
 var errMissingFilePart = errors.New(`the body must be multipart/form-data with a part named "file"`)
+
+// downloadBuffers spares the garbage collector an image-sized allocation for each download.
+var downloadBuffers = sync.Pool{New: func() any { return new(bytes.Buffer) }}
 
 // PutAsset implements api.ServerInterface.
 func (h *Handlers) PutAsset(c *gin.Context, kind api.AssetKind) {
@@ -46,13 +51,16 @@ func (h *Handlers) GetAsset(c *gin.Context, kind api.AssetKind, params api.GetAs
 		c.Status(http.StatusNotModified)
 		return
 	}
-	content, err := h.Assets.ReadContent(c.Request.Context(), stored)
-	if err != nil {
+	// The image is read in full first, so that a storage failure can still be answered with 503.
+	content := downloadBuffers.Get().(*bytes.Buffer)
+	defer downloadBuffers.Put(content)
+	content.Reset()
+	if err := h.Assets.ReadContent(c.Request.Context(), stored, content); err != nil {
 		abortWithError(c, err)
 		return
 	}
 	c.Header("ETag", stored.ETag)
-	c.Data(http.StatusOK, stored.ContentType, content)
+	c.Data(http.StatusOK, stored.ContentType, content.Bytes())
 }
 
 // DeleteAsset implements api.ServerInterface.

@@ -103,6 +103,20 @@ func TestAccountCannotReachAnothersAsset(t *testing.T) {
 	assert.Equal(t, firstImage, downloadLogo(owner))
 }
 
+func TestConcurrentDownloadsEachReturnTheirOwnImage(t *testing.T) {
+	f := newFixture(t)
+	clients, images := []apitest.Client{f.signIn(ownerEmail), f.signIn(otherEmail)}, [][]byte{firstImage, secondImage}
+	for index, client := range clients {
+		uploadLogo(client, images[index])
+	}
+
+	sendConcurrently(40, func(index int) apitest.Response {
+		response := clients[index%2].Get("/assets/logo")
+		assert.Equal(t, images[index%2], response.Body)
+		return response
+	})
+}
+
 func TestUnknownKindIsRefused(t *testing.T) {
 	owner := newFixture(t).signIn(ownerEmail)
 

@@ -65,16 +65,17 @@ func (s *S3) PutObject(ctx context.Context, key, contentType string, content []b
 	return err
 }
 
-// GetObject implements asset.ObjectStore.
-func (s *S3) GetObject(ctx context.Context, key string) ([]byte, error) {
+// ReadObject implements asset.ObjectStore.
+func (s *S3) ReadObject(ctx context.Context, key string, destination io.Writer) error {
 	ctx, cancel := context.WithTimeout(ctx, operationTimeout)
 	defer cancel()
 	output, err := s.client.GetObject(ctx, &s3.GetObjectInput{Bucket: &s.bucket, Key: &key})
 	if err != nil {
-		return nil, err
+		return err
 	}
 	defer output.Body.Close()
-	return io.ReadAll(output.Body)
+	_, err = io.Copy(destination, output.Body)
+	return err
 }
 
 // DeleteObject implements asset.ObjectStore.

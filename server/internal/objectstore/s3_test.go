@@ -1,6 +1,8 @@
 package objectstore_test
 
 import (
+	"bytes"
+	"io"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -17,10 +19,11 @@ func TestObjectIsReadBackUnchanged(t *testing.T) {
 	expected := []byte{0x89, 'P', 'N', 'G', '\r', '\n', 0}
 	require.NoError(t, store.PutObject(t.Context(), objectKey, "image/png", expected))
 
-	content, err := store.GetObject(t.Context(), objectKey)
+	var content bytes.Buffer
+	err := store.ReadObject(t.Context(), objectKey, &content)
 
 	require.NoError(t, err)
-	assert.Equal(t, expected, content)
+	assert.Equal(t, expected, content.Bytes())
 }
 
 func TestDeleteObjectIsIdempotent(t *testing.T) {
@@ -30,8 +33,7 @@ func TestDeleteObjectIsIdempotent(t *testing.T) {
 	require.NoError(t, store.DeleteObject(t.Context(), objectKey))
 	require.NoError(t, store.DeleteObject(t.Context(), objectKey))
 
-	_, err := store.GetObject(t.Context(), objectKey)
-	assert.ErrorContains(t, err, "NoSuchKey")
+	assert.ErrorContains(t, store.ReadObject(t.Context(), objectKey, io.Discard), "NoSuchKey")
 }
 
 func TestDeleteObjectReportsAMissingBucket(t *testing.T) {

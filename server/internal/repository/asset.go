@@ -2,6 +2,8 @@ package repository
 
 import (
 	"context"
+	"database/sql"
+	"errors"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,21 +14,22 @@ import (
 	"siteslip/server/internal/asset"
 )
 
-// findAssetQuery returns no row for an ended session, and a row of nulls for a missing asset.
+// findAssetQuery returns no row for an ended session, and empty strings for a missing asset.
 const findAssetQuery = `
-	SELECT object_key, content_type, etag
+	SELECT coalesce(object_key, ''), coalesce(content_type, ''), coalesce(etag, '')
 	FROM sessions LEFT JOIN assets ON assets.account_id = sessions.account_id AND kind = ?
 	WHERE ` + openSessionCondition
 
 // FindAsset implements asset.Repository.
 func (r *Repository) FindAsset(ctx context.Context, session account.Session, kind string) (asset.Asset, error) {
 	found := asset.Asset{AccountID: session.AccountID, Kind: kind}
-	result := r.db.WithContext(ctx).Raw(findAssetQuery, kind, toUUIDParameter(session.ID), toUUIDParameter(session.AccountID)).Find(&found)
+	err := r.db.WithContext(ctx).Raw(findAssetQuery, kind, toUUIDParameter(session.ID), toUUIDParameter(session.AccountID)).
+		Row().Scan(&found.ObjectKey, &found.ContentType, &found.ETag)
 	switch {
-	case result.Error != nil:
-		return asset.Asset{}, result.Error
-	case result.RowsAffected == 0:
+	case errors.Is(err, sql.ErrNoRows):
 		return asset.Asset{}, r.getEndedSessionError(ctx, session)
+	case err != nil:
+		return asset.Asset{}, err
 	case found.ObjectKey == "":
 		return asset.Asset{}, asset.ErrNotFound
 	default:
