@@ -5,7 +5,7 @@ import type { components } from './schema.generated';
 export type ApiSchemas = components['schemas'];
 
 /** Where and as whom a request is sent. */
-export interface ApiConnection {
+interface ApiConnection {
   apiUrl: string;
   token?: string | null;
 }

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import type { Adapters } from '@/adapters';
-import { finishErasures, scheduleErasure } from '@/services/accountDeletion';
+import { finishErasures, scheduleErasure } from '@/services/accountErasure';
 import { signIn, signOut, type SignInResult } from '@/services/authentication';
 import { loadSession, type Session } from '@/services/session';
 

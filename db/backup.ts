@@ -6,6 +6,7 @@ import { getBranding } from './branding';
 import { listAllClients } from './clients';
 import type { Database } from './database';
 import { countRegisterEntries, listRegisterEntries } from './invoiceRegister';
+import { countJobs } from './jobList';
 import { listJobsById } from './jobRecords';
 import { getNumbering } from './numbering';
 import { requireProfile } from './profile';
@@ -20,9 +21,8 @@ export interface RecordCounts {
 const { jobId: _jobIdColumn, pdfPath: _pdfPathColumn, ...documentColumns } = getTableColumns(documents);
 
 export function countRecords(database: Database): RecordCounts {
-  const countRows = (table: typeof jobs | typeof clients): number =>
-    database.select({ rowCount: count() }).from(table).get()?.rowCount ?? 0;
-  return { jobCount: countRows(jobs), invoiceCount: countRegisterEntries(database), clientCount: countRows(clients) };
+  const clientCount = database.select({ rowCount: count() }).from(clients).get()?.rowCount ?? 0;
+  return { jobCount: countJobs(database), invoiceCount: countRegisterEntries(database), clientCount };
 }
 
 export function readBackupRecords(database: Database): BackupRecords {

@@ -7,7 +7,7 @@ import type { Timestamp } from '@/domain/primitives';
 import type { Database } from './database';
 import { backupState, invoiceRegister, SINGLETON_ID } from './schema';
 
-export interface BackupStatus {
+interface BackupStatus {
   lastBackupAt: Timestamp | null;
   isReminderDue: boolean;
 }

@@ -5,7 +5,7 @@ import { type Allowance, type Entitlement, getAllowance } from '@/domain/entitle
 import type { Database } from './database';
 import { entitlement, pendingReceipts, SINGLETON_ID } from './schema';
 
-export type PendingReceipt = typeof pendingReceipts.$inferSelect;
+type PendingReceipt = typeof pendingReceipts.$inferSelect;
 
 export function getEntitlement(database: Database): Entitlement | null {
   const { productId, active, expiresAt, lastCheckedAt } = entitlement;

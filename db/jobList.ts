@@ -1,12 +1,12 @@
 import { and, count, desc, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 
 import { toCalendarDate } from '@/domain/calendarDate';
+import { hasOpenEstimate } from '@/domain/estimateRevisions';
 import type { BadgeFields, Job } from '@/domain/job';
 import { ACTIVE_STATUSES, JOB_STATUSES, type JobStatus } from '@/domain/jobStatus';
 import { fromMinorUnits } from '@/domain/money';
 import type { DateRange } from '@/domain/period';
 import type { CurrencyCode, DecimalString } from '@/domain/primitives';
-import { hasOpenEstimate } from '@/domain/snapshots';
 
 import type { Database } from './database';
 import { jobCounts, jobs } from './schema';
@@ -46,7 +46,7 @@ export type JobSummary = BadgeFields &
     hasUnsentChanges: boolean;
   };
 
-export interface JobListPage {
+interface JobListPage {
   /** Every group with a matching job, in list order. The same on each page. */
   groups: JobGroup[];
   /** In group order, and latest first within a group. */

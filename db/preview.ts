@@ -1,25 +1,19 @@
 import { type ImagePaths, selectImagePaths } from '@/domain/branding';
 import { toCalendarDate } from '@/domain/calendarDate';
 import type { DocumentKind, DocumentSnapshot, PrintableDocument } from '@/domain/document';
-import { assertFormatAllowed, resolveFormat } from '@/domain/entitlement';
+import { resolveFormat } from '@/domain/entitlement';
+import { hasUnsentChanges, resolveCurrentEstimate } from '@/domain/estimateRevisions';
 import type { FormatId } from '@/domain/formats';
 import type { Job } from '@/domain/job';
 import { isActionAllowed, type JobStatus } from '@/domain/jobStatus';
-import { type Language, LANGUAGES, resolveDocumentLanguage } from '@/domain/languages';
+import { type Language, resolveDocumentLanguage } from '@/domain/languages';
 import { isRuleError, RuleError } from '@/domain/ruleError';
-import { hasUnsentChanges, resolveCurrentEstimate } from '@/domain/snapshots';
 
 import { getBranding } from './branding';
-import { type Database, runTransaction } from './database';
-import {
-  listDocuments,
-  listLatestEstimates,
-  requireCurrentInvoice,
-  type StoredDocument,
-  updateDocument,
-} from './documentRecords';
+import type { Database } from './database';
+import { listDocuments, listLatestEstimates, requireCurrentInvoice, type StoredDocument } from './documentRecords';
 import { getStoredAllowance } from './entitlement';
-import { requireJob, updateJob } from './jobRecords';
+import { requireJob } from './jobRecords';
 import { requireProfile } from './profile';
 
 /** Names a job's current estimate or invoice or, with `documentId`, a stored revision or a void invoice. */
@@ -137,44 +131,4 @@ export function findDocumentPreview(
     if (isRuleError(error, 'jobNotFound') || isRuleError(error, 'documentNotFound')) return null;
     throw error;
   }
-}
-
-function requireStylableDocument(
-  database: Database,
-  target: DocumentTarget,
-  now: Date,
-): ResolvedDocument & { job: Job } {
-  const job = requireJob(database, target.jobId, 'changeStyle');
-  const document = resolveDocument(database, job, target, now);
-  if (document.stored?.voidedAt) throw new RuleError('actionNotAllowed', { status: 'void', action: 'changeStyle' });
-  return { ...document, job };
-}
-
-/** Sets the job's format. An issued invoice changes only when it is the `target`. */
-export function setDocumentFormat(database: Database, target: DocumentTarget, formatId: FormatId, now: Date): void {
-  runTransaction(database, (transaction) => {
-    const { job, snapshot, stored } = requireStylableDocument(transaction, target, now);
-    assertFormatAllowed(formatId, getStoredAllowance(transaction, now), snapshot.issuer.taxNumber);
-    if (stored?.kind === 'invoice') updateDocument(transaction, stored.id, { formatId });
-    updateJob(transaction, job, { formatId }, now);
-  });
-}
-
-/** Sets the job's language override; null follows the profile and the app. An issued invoice changes only as the `target`. */
-export function setDocumentLanguage(
-  database: Database,
-  target: DocumentTarget,
-  language: Language | null,
-  appLanguage: Language,
-  now: Date,
-): void {
-  if (language !== null && !LANGUAGES.includes(language)) throw new RuleError('invalidInput', { language });
-  runTransaction(database, (transaction) => {
-    const { job, stored } = requireStylableDocument(transaction, target, now);
-    if (stored?.kind === 'invoice') {
-      const invoiceLanguage = resolveDocumentLanguage(language, requireProfile(transaction).language, appLanguage);
-      updateDocument(transaction, stored.id, { language: invoiceLanguage });
-    }
-    updateJob(transaction, job, { language }, now);
-  });
 }

@@ -1,5 +1,3 @@
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-
 import type { Backup, BackupJob } from '@/domain/backup/schema';
 import { splitIntoBatches } from '@/domain/batches';
 import type { Branding } from '@/domain/branding';
@@ -9,6 +7,7 @@ import { mergeNumbering, type Numbering } from '@/domain/numbering';
 import { countRecords, type RecordCounts } from './backup';
 import { getBackupStatus, recordBackup } from './backupState';
 import { updateBranding } from './branding';
+import { insertRows, type PreparedInsert, prepareInserts } from './bulkInserts';
 import { toClientRow } from './clients';
 import { type Database, runTransaction } from './database';
 import { listRegisterEntries } from './invoiceRegister';
@@ -18,11 +17,6 @@ import { addKeptJobs, findInvoicedJobs, listInvoiceIdentities } from './keptJobs
 import { getNumbering, saveNumbering } from './numbering';
 import { getProfile, writeProfile } from './profile';
 import { clients, documents, estimateRegister, invoiceRegister, jobs, lineItems } from './schema';
-
-/** An insert whose SQL is built and not yet run. Building is the slow part, so it can precede the transaction. */
-export interface PreparedInsert {
-  run(): unknown;
-}
 
 /** A file that the user holds outside the app, or the app's own copy of the data that an earlier restore replaced. */
 export type RestoreSource = 'file' | 'replacedCopy';
@@ -34,7 +28,7 @@ export interface RestoreSummary {
   /** This phone's jobs that stay, because the backup lacks their latest invoice. */
   keptJobCount: number;
   /** This phone's invoices that are not void, and stay in the register without a job. */
-  joblessInvoiceCount: number;
+  orphanedInvoiceCount: number;
   sharedNumberCount: number;
   updatedInvoiceCount: number;
   /** The next numbers to propose. */
@@ -51,22 +45,6 @@ export interface RestorePlan {
   /** The next numbers that the user confirmed. */
   numbering: Numbering;
   source: RestoreSource;
-}
-
-function prepareInserts<Table extends SQLiteTable>(
-  database: Database,
-  table: Table,
-  rows: Table['$inferInsert'][],
-): PreparedInsert[] {
-  return splitIntoBatches(rows).map((batch) => database.insert(table).values(batch).prepare());
-}
-
-export function insertRows<Table extends SQLiteTable>(
-  database: Database,
-  table: Table,
-  rows: Table['$inferInsert'][],
-): void {
-  for (const insert of prepareInserts(database, table, rows)) insert.run();
 }
 
 export function prepareJobInserts(database: Database, backupJobs: BackupJob[]): PreparedInsert[] {
@@ -109,7 +87,7 @@ export function summarizeRestore(database: Database, backup: Backup, source: Res
   const merge = mergeRegisters(listRegisterEntries(database), backup.invoiceRegister);
   const keptJobs = findKeptJobs(database, backup, source, merge);
   const keptIdentities = new Set(keptJobs.flatMap(listInvoiceIdentities));
-  const joblessEntries = listUnrestoredEntries(merge).filter(
+  const orphanedEntries = listUnrestoredEntries(merge).filter(
     (entry) => entry.status !== 'void' && !keptIdentities.has(getInvoiceIdentity(entry)),
   );
   return {
@@ -120,7 +98,7 @@ export function summarizeRestore(database: Database, backup: Backup, source: Res
     },
     replacedCounts: getProfile(database) && countRecords(database),
     keptJobCount: keptJobs.length,
-    joblessInvoiceCount: joblessEntries.length,
+    orphanedInvoiceCount: orphanedEntries.length,
     sharedNumberCount: merge.sharedNumberCount,
     updatedInvoiceCount: merge.updatedEntries.length,
     numbering: mergeNumbering(getNumbering(database), backup.numbering),

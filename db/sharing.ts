@@ -3,10 +3,10 @@ import uuid from 'react-native-uuid';
 
 import { toCalendarDate, toTimestamp } from '@/domain/calendarDate';
 import type { DocumentKind } from '@/domain/document';
+import { hasSameContent } from '@/domain/estimateRevisions';
 import type { Job } from '@/domain/job';
 import type { Language } from '@/domain/languages';
 import { RuleError } from '@/domain/ruleError';
-import { hasSameContent } from '@/domain/snapshots';
 
 import { type Database, runTransaction } from './database';
 import { type StoredDocument, updateDocument } from './documentRecords';

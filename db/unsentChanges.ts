@@ -1,5 +1,5 @@
+import { hasUnsentChanges } from '@/domain/estimateRevisions';
 import type { CalendarDate } from '@/domain/primitives';
-import { hasUnsentChanges } from '@/domain/snapshots';
 
 import type { Database } from './database';
 import { listLatestEstimates } from './documentRecords';

@@ -69,7 +69,7 @@ export const COUNTRY_CODES: readonly CountryCode[] = [...CURRENCIES.keys()].sort
 /** The currencies that some country uses, without ISO 4217's funds and metals. */
 export const CURRENCY_CODES: readonly CurrencyCode[] = [...new Set(CURRENCIES.values())].sort();
 
-export interface CountryDefaults {
+interface CountryDefaults {
   currency: CurrencyCode;
   /** Null leaves the tax's name to the document's language. */
   taxLabel: string | null;

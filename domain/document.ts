@@ -21,7 +21,7 @@ export interface DocumentIssuer {
   legalFooter: string | null;
 }
 
-export interface DocumentClient {
+interface DocumentClient {
   /** Empty when the job names no client. */
   name: string;
   company: string | null;

@@ -1,6 +1,7 @@
 import { useLocalization } from '@/context/LocalizationContext';
+import { setDocumentFormat, setDocumentLanguage } from '@/db/documentStyle';
 import { updateInvoiceDates } from '@/db/invoices';
-import { setDocumentFormat, setDocumentLanguage, type DocumentTarget } from '@/db/preview';
+import type { DocumentTarget } from '@/db/preview';
 import type { FormatId } from '@/domain/formats';
 import type { InvoiceDates } from '@/domain/forms/invoice';
 import type { Language } from '@/domain/languages';

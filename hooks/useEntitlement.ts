@@ -6,7 +6,7 @@ import { getSubscriptionStatus, isRenewalDue, type SubscriptionStatus } from '@/
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-export interface EntitlementSummary {
+interface EntitlementSummary {
   status: SubscriptionStatus;
   period: BillingPeriod | null;
   /** The local date on which the current term ends, or the last one ended. */

@@ -12,7 +12,7 @@ import type { ActionResult } from './useAccountAction';
 import { useExclusiveAction } from './useExclusiveAction';
 import { useToast } from './useToast';
 
-export interface JobActions {
+interface JobActions {
   start(): Promise<ActionResult<void>>;
   /** Reads the invoice that `complete` would issue. Calls `onItemRequired` when the job has no line item. */
   prepareInvoice(onItemRequired: () => void): Promise<ActionResult<InvoiceSnapshot>>;

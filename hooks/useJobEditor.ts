@@ -9,7 +9,7 @@ import { isRuleError } from '@/domain/ruleError';
 
 import { openPaywall } from './navigation';
 import { useAccountAction } from './useAccountAction';
-import { useDraftAutosave } from './useEditorDrafts';
+import { useDraftAutosave } from './useDraftAutosave';
 import type { EditorSource } from './useEditorSource';
 import { useJobForm, type JobFormState } from './useJobForm';
 import { useLeaveGuard, type LeaveGuard } from './useLeaveGuard';
@@ -19,7 +19,7 @@ import { useToast } from './useToast';
 
 type Destination = 'detail' | 'estimate';
 
-export interface JobEditorState {
+interface JobEditorState {
   formState: JobFormState;
   lineList: LineItemList;
   lineEditor: LineItemEditor;

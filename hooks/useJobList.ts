@@ -5,7 +5,7 @@ import { countActiveJobs, countJobs, listJobs, type JobGroup, type JobListQuery,
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { usePagedQuery } from './usePagedQuery';
 
-export interface PagedJobs {
+interface PagedJobs {
   groups: JobGroup[];
   /** The jobs of every page loaded so far. */
   jobs: JobSummary[];

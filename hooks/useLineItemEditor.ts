@@ -21,7 +21,7 @@ import { useProfile } from './useProfile';
 export type LineItemForm = UseFormReturn<LineItemFormValues, unknown, LineItemInput>;
 
 /** The line in the sheet. Its `index` is null while it is being added. */
-export interface OpenLine {
+interface OpenLine {
   index: number | null;
 }
 

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useAdapters } from '@/context/AdaptersContext';
 import { openAccount, type Account } from '@/services/account';
 
-export type OpenedAccount =
+type OpenedAccount =
   { status: 'opening' } | { status: 'open'; account: Account } | { status: 'failed'; error: unknown; retry(): void };
 
 /** Opens and migrates the database of `accountId`, and closes it on unmount. */

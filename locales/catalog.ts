@@ -1,7 +1,7 @@
 import type { en } from './messages/en';
 
 /** A message with CLDR plural forms, selected by its `count` value. */
-export interface PluralMessage {
+interface PluralMessage {
   one?: string;
   few?: string;
   many?: string;

@@ -8,7 +8,7 @@ import { CATALOGS } from './messages';
 import { fillPlaceholders } from './placeholders';
 
 /** Values for a message's `%{name}` placeholders. `count` also selects the plural form. */
-export type MessageValues = Record<string, string | number>;
+type MessageValues = Record<string, string | number>;
 
 export type Translate = (key: MessageKey, values?: MessageValues) => string;
 

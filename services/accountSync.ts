@@ -6,7 +6,7 @@ import { subscribeToConnectionChanges } from './connectionChanges';
 import { listenToServerEvents } from './serverEvents';
 
 export interface AccountSync {
-  /** The socket is open only in the foreground. Returning to it catches up. */
+  /** The socket is open only in the foreground. Returning to it synchronizes again. */
   setIsForeground(isForeground: boolean): void;
   stop(): void;
 }
@@ -17,38 +17,38 @@ export function startAccountSync(account: Account, refreshEntitlement: () => voi
   let stopListening: (() => void) | undefined;
   let isForeground = true;
 
-  function catchUp(): void {
-    assetSync.synchronize();
+  function synchronizeAll(): void {
+    assetSync.synchronizeAssets();
     refreshEntitlement();
   }
 
   function handleServerEvent({ type, kind }: ApiSchemas['Event']): void {
-    if (type === 'asset_changed') assetSync.synchronize(kind && [kind]);
+    if (type === 'asset_changed') assetSync.synchronizeAssets(kind && [kind]);
     if (type === 'entitlement_changed') refreshEntitlement();
     if (type === 'account_deleted') account.events.emit({ type: 'accountDeleted' });
   }
 
-  function reconnect(): void {
+  function restartConnection(): void {
     stopListening?.();
     if (!isForeground) return;
     // Some networks block WebSockets, so the images do not wait for one.
-    assetSync.synchronize();
-    stopListening = listenToServerEvents(account, { onOpen: catchUp, onEvent: handleServerEvent });
+    assetSync.synchronizeAssets();
+    stopListening = listenToServerEvents(account, { onOpen: synchronizeAll, onEvent: handleServerEvent });
   }
 
   const unsubscribeFromNetwork = subscribeToConnectionChanges(account.adapters.network, (isConnected) => {
-    if (isConnected) reconnect();
+    if (isConnected) restartConnection();
   });
   const unsubscribeFromAccount = account.events.subscribe(({ type }) => {
-    if (type === 'signedInAgain') reconnect();
+    if (type === 'signedInAgain') restartConnection();
   });
-  reconnect();
+  restartConnection();
 
   return {
     setIsForeground(isNowForeground) {
       if (isNowForeground === isForeground) return;
       isForeground = isNowForeground;
-      reconnect();
+      restartConnection();
     },
     stop() {
       unsubscribeFromNetwork();

@@ -11,7 +11,7 @@ export interface QueuedChange {
   operation: 'upload' | 'remove';
 }
 
-export interface AssetQueue {
+interface AssetQueue {
   /** The newest unsent change of each kind. */
   changes: Partial<Record<AssetKind, QueuedChange>>;
   /** The ETag of each image as last uploaded or downloaded. */

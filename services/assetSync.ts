@@ -5,9 +5,9 @@ import type { Account } from './account';
 import { transferAsset } from './assetTransfer';
 import { createBackoffTimer } from './backoffTimer';
 
-export interface AssetSync {
+interface AssetSync {
   /** Brings `kinds` in step with the server now, and retries with backoff until they are. Defaults to all kinds. */
-  synchronize(kinds?: readonly AssetKind[]): void;
+  synchronizeAssets(kinds?: readonly AssetKind[]): void;
   stop(): void;
 }
 
@@ -46,17 +46,17 @@ export function startAssetSync(account: Account): AssetSync {
     if (failedKinds.size > 0 && !signal.aborted) retryTimer.schedule();
   }
 
-  function synchronize(kinds: readonly AssetKind[] = ASSET_KINDS): void {
+  function synchronizeAssets(kinds: readonly AssetKind[] = ASSET_KINDS): void {
     retryTimer.reset();
     void runTransfers(kinds);
   }
 
   const unsubscribe = account.events.subscribe((event) => {
-    if (event.type === 'assetQueued') synchronize(event.kinds);
+    if (event.type === 'assetQueued') synchronizeAssets(event.kinds);
   });
 
   return {
-    synchronize,
+    synchronizeAssets,
     stop() {
       abortController.abort();
       retryTimer.reset();

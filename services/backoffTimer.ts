@@ -1,7 +1,7 @@
 const FIRST_DELAY_MS = 2000;
 const MAX_DELAY_MS = 5 * 60_000;
 
-export interface BackoffTimer {
+interface BackoffTimer {
   /** Runs the callback after a delay that doubles on each call. It replaces a run that is still waiting. */
   schedule(): void;
   /** Cancels a waiting run, and returns to the first delay. */

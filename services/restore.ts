@@ -1,7 +1,8 @@
 import type { PickedFile } from '@/adapters/pickers';
 import { getBranding } from '@/db/branding';
+import type { PreparedInsert } from '@/db/bulkInserts';
 import { getProfile } from '@/db/profile';
-import { commitRestore, includeKeptJobs, type PreparedInsert, prepareJobInserts, type RestorePlan } from '@/db/restore';
+import { commitRestore, includeKeptJobs, prepareJobInserts, type RestorePlan } from '@/db/restore';
 import { ASSET_KINDS } from '@/domain/assets';
 import { assertBackupSize, BackupError } from '@/domain/backup/backupError';
 import { parseBackup } from '@/domain/backup/file';
@@ -13,7 +14,7 @@ import { queueAssets, writeAssetFile } from './assets';
 import { deleteAllPdfs } from './jobFiles';
 import { deleteOldestCopies, type ReplacedCopy, writeReplacedCopy } from './replacedCopies';
 
-export type RestoreRequest = Pick<RestorePlan, 'backup' | 'numbering' | 'source'>;
+type RestoreRequest = Pick<RestorePlan, 'backup' | 'numbering' | 'source'>;
 
 async function loadBackup(reading: Promise<string>, onProgress?: ProgressListener): Promise<Backup> {
   const text = await reading.catch((cause: unknown) => Promise.reject(new BackupError('unreadable', '', { cause })));

@@ -13,7 +13,7 @@ interface ServerEventHandlers {
 /** Keeps a socket open until the returned function is called or the server refuses the token. */
 export function listenToServerEvents(account: Account, { onOpen, onEvent }: ServerEventHandlers): () => void {
   const { apiUrl, network } = account.adapters;
-  const reconnectTimer = createBackoffTimer(() => void connect({ shouldCheckToken: true }));
+  const reconnectTimer = createBackoffTimer(() => void connectSocket({ shouldCheckToken: true }));
   let socket: WebSocket | undefined;
   let isStopped = false;
 
@@ -21,7 +21,7 @@ export function listenToServerEvents(account: Account, { onOpen, onEvent }: Serv
     if (!isStopped) reconnectTimer.schedule();
   }
 
-  async function connect({ shouldCheckToken }: { shouldCheckToken: boolean }): Promise<void> {
+  async function connectSocket({ shouldCheckToken }: { shouldCheckToken: boolean }): Promise<void> {
     try {
       // A failed handshake hides its status, so a plain request finds out whether the token is still valid.
       if (shouldCheckToken) await sendAccountRequest(account, { url: '/entitlements/current' });
@@ -41,7 +41,7 @@ export function listenToServerEvents(account: Account, { onOpen, onEvent }: Serv
     }
   }
 
-  void connect({ shouldCheckToken: false });
+  void connectSocket({ shouldCheckToken: false });
   return () => {
     isStopped = true;
     reconnectTimer.reset();

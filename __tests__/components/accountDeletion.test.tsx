@@ -4,7 +4,7 @@ import { getProfile } from '@/db/profile';
 import { createErrorReply, TEST_SESSION } from '@/dev/memory/fakeApi';
 import { ASSET_KINDS } from '@/domain/assets';
 import { getAccountDirectory } from '@/services/account';
-import { scheduleErasure } from '@/services/accountDeletion';
+import { scheduleErasure } from '@/services/accountErasure';
 import { loadSession } from '@/services/session';
 
 import { pressButton } from '../support/interactions';

@@ -1,9 +1,10 @@
 import { setAssetPath } from '@/db/branding';
+import { setDocumentFormat, setDocumentLanguage } from '@/db/documentStyle';
 import { completeJob } from '@/db/invoices';
 import { getJobDetail } from '@/db/jobDetail';
 import { getJob } from '@/db/jobRecords';
 import { saveJob, startJob } from '@/db/jobs';
-import { getDocumentPreview, setDocumentFormat, setDocumentLanguage } from '@/db/preview';
+import { getDocumentPreview } from '@/db/preview';
 import { updateProfile } from '@/db/profile';
 import { answerShareQuestion, getPendingShareQuestion, prepareShare, recordShare } from '@/db/sharing';
 

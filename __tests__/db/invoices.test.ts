@@ -1,11 +1,12 @@
 import { deleteClient, saveClient } from '@/db/clients';
 import { getDashboard } from '@/db/dashboard';
+import { setDocumentLanguage } from '@/db/documentStyle';
 import { listRegisterEntries } from '@/db/invoiceRegister';
 import { completeJob, markJobPaid, reopenJob, updateInvoiceDates } from '@/db/invoices';
 import { listJobs } from '@/db/jobList';
 import { getJob } from '@/db/jobRecords';
 import { getNumbering } from '@/db/numbering';
-import { getDocumentPreview, setDocumentLanguage } from '@/db/preview';
+import { getDocumentPreview } from '@/db/preview';
 import { updateProfile } from '@/db/profile';
 import { answerShareQuestion, prepareShare, recordShare } from '@/db/sharing';
 import { getPeriod } from '@/domain/period';

@@ -1,9 +1,9 @@
+import { setDocumentFormat } from '@/db/documentStyle';
 import { completeJob, markJobPaid, reopenJob, updateInvoiceDates } from '@/db/invoices';
 import { getJobDetail } from '@/db/jobDetail';
 import { countActiveJobs, listJobs } from '@/db/jobList';
 import { getJob } from '@/db/jobRecords';
 import { cancelJob, deleteJob, duplicateJob, saveJob, setJobDeposit, startJob } from '@/db/jobs';
-import { setDocumentFormat } from '@/db/preview';
 import { updateProfile } from '@/db/profile';
 import { documents, lineItems } from '@/db/schema';
 import { prepareShare, recordShare } from '@/db/sharing';

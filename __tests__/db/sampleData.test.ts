@@ -1,7 +1,7 @@
 import { listClients } from '@/db/clients';
 import { getEntitlement } from '@/db/entitlement';
-import { listJobs } from '@/db/jobList';
 import { getJobDetail } from '@/db/jobDetail';
+import { listJobs } from '@/db/jobList';
 import { canCreateJob } from '@/db/jobs';
 import { loadSampleData } from '@/dev/sampleData';
 import { generateBulkData } from '@/dev/sampleData/bulkData';

@@ -89,7 +89,7 @@ test('4xx: reports the refusal once, drops the change and keeps the local image'
   await saveLogo('first');
   phone.adapters.api.setReply(UPLOAD, createErrorReply(422, 'invalid_image'));
   await saveLogo('second');
-  sync.synchronize();
+  sync.synchronizeAssets();
   await advanceTime(HOUR_MS);
   expect(phone.events).toEqual([{ type: 'assetRefused', kind: 'logo' }]);
   expect(await phone.listQueuedKinds()).toEqual([]);
@@ -134,7 +134,7 @@ test('restart: sends what was queued before it', async () => {
   setConnected(true);
   phone = await openPhone(phone.adapters);
   sync = startAssetSync(phone.account);
-  sync.synchronize();
+  sync.synchronizeAssets();
   await advanceTime();
   expect(await phone.readServerImage('logo')).toBe('first');
 });

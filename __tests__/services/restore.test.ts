@@ -8,7 +8,7 @@ import { deleteJob } from '@/db/jobs';
 import { getNumbering, saveNumbering } from '@/db/numbering';
 import { createTestAdapters } from '@/dev/testAdapters';
 import { DEFAULT_NUMBERING } from '@/domain/numbering';
-import { finishErasures, scheduleErasure } from '@/services/accountDeletion';
+import { finishErasures, scheduleErasure } from '@/services/accountErasure';
 import { lockAssetQueue } from '@/services/assetQueue';
 import { saveAsset } from '@/services/assets';
 import { listReplacedCopies, MAX_REPLACED_COPY_COUNT } from '@/services/replacedCopies';
@@ -127,7 +127,7 @@ describe('an older backup', () => {
     await fillPhone(account, 'Second');
     expect(await restoreText(account, text)).toMatchObject({
       keptJobCount: 1,
-      joblessInvoiceCount: 0,
+      orphanedInvoiceCount: 0,
       sharedNumberCount: 0,
     });
     expect(listInvoices(account)).toEqual(['INV-0001 First issued', 'INV-0002 Second issued']);
@@ -164,33 +164,23 @@ describe('an older backup', () => {
     expect(listInvoices(account)).toEqual(['INV-0001 First void', 'INV-0002 First issued']);
   });
 
-  test('keeps both versions of a job that was paid on one phone and invoiced again on the other', async () => {
-    const otherPhone = await openPhone({ hasProfile: false });
-    await restoreText(otherPhone, text);
-    markJobPaid(otherPhone.database, jobId, '2027-03-19', LATER);
-    reopenJob(account.database, jobId, LATER);
-    completeJob(account.database, jobId, 'en', LATER);
-    await restoreText(account, await backUpPhone(otherPhone));
-    expect(listJobStates(account)).toEqual([
-      'First completed INV-0002',
-      'First estimate_sent null',
-      'First paid INV-0001',
-    ]);
-  });
-
-  test('keeps a paid job whose invoice the other phone replaced', async () => {
-    const otherPhone = await openPhone({ hasProfile: false });
-    await restoreText(otherPhone, text);
-    reopenJob(otherPhone.database, jobId, LATER);
-    completeJob(otherPhone.database, jobId, 'en', LATER);
-    markJobPaid(account.database, jobId, '2027-03-19', LATER);
-    await restoreText(account, await backUpPhone(otherPhone));
-    expect(listJobStates(account)).toEqual([
-      'First completed INV-0002',
-      'First estimate_sent null',
-      'First paid INV-0001',
-    ]);
-  });
+  test.each(['this phone', 'the other phone'])(
+    'keeps both versions of a job that was paid on %s only, and invoiced again on the second',
+    async (paidPhoneName) => {
+      const otherPhone = await openPhone({ hasProfile: false });
+      await restoreText(otherPhone, text);
+      const [paidPhone, reopenedPhone] = paidPhoneName === 'this phone' ? [account, otherPhone] : [otherPhone, account];
+      markJobPaid(paidPhone.database, jobId, '2027-03-19', LATER);
+      reopenJob(reopenedPhone.database, jobId, LATER);
+      completeJob(reopenedPhone.database, jobId, 'en', LATER);
+      await restoreText(account, await backUpPhone(otherPhone));
+      expect(listJobStates(account)).toEqual([
+        'First completed INV-0002',
+        'First estimate_sent null',
+        'First paid INV-0001',
+      ]);
+    },
+  );
 
   test('replaces a later job that has no invoice', async () => {
     const draftId = addJob(account.database, {}, LATER);
@@ -271,7 +261,7 @@ describe('a backup that uses the same number for another invoice', () => {
     const { invoice_register: _register, ...expectedTables } = readTables(account.database);
     const expectedBranding = await readBranding(account);
     await restoreText(account, text);
-    expect(await restoreLatestCopy(account)).toMatchObject({ keptJobCount: 0, joblessInvoiceCount: 1 });
+    expect(await restoreLatestCopy(account)).toMatchObject({ keptJobCount: 0, orphanedInvoiceCount: 1 });
     expect(readTables(account.database)).toMatchObject(expectedTables);
     expect(await readBranding(account)).toEqual(expectedBranding);
   });

@@ -22,7 +22,7 @@ export function RestoreReviewSheet({ candidate, onContinue, onCancel }: RestoreR
   const { backup, backupDate, summary } = candidate;
   const notices = [
     { key: 'keptJobs', tone: 'info', count: summary.keptJobCount },
-    { key: 'localOnly', tone: 'warning', count: summary.joblessInvoiceCount },
+    { key: 'localOnly', tone: 'warning', count: summary.orphanedInvoiceCount },
     { key: 'sharedNumbers', tone: 'warning', count: summary.sharedNumberCount },
     { key: 'updated', tone: 'info', count: summary.updatedInvoiceCount },
   ] as const;

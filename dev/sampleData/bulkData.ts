@@ -1,11 +1,11 @@
 import { addDays } from 'date-fns/addDays';
 
+import { insertRows } from '@/db/bulkInserts';
 import { type Client, toClientRow } from '@/db/clients';
 import { type Database, runTransaction } from '@/db/database';
 import { toRegisterEntry } from '@/db/invoiceRegister';
 import { toJobRow, toLineItemRows } from '@/db/jobRecords';
 import { saveNumbering } from '@/db/numbering';
-import { insertRows } from '@/db/restore';
 import { clients, documents, invoiceRegister, jobs, lineItems } from '@/db/schema';
 import { splitIntoBatches } from '@/domain/batches';
 import { toTimestamp } from '@/domain/calendarDate';

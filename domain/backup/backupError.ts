@@ -1,8 +1,7 @@
 export const MAX_BACKUP_MEBIBYTES = 100;
 
 /** Each code is a key of the `backup.refusals` messages. */
-export type BackupErrorCode =
-  'tooLarge' | 'unreadable' | 'empty' | 'foreign' | 'truncated' | 'newerVersion' | 'damaged';
+type BackupErrorCode = 'tooLarge' | 'unreadable' | 'empty' | 'foreign' | 'truncated' | 'newerVersion' | 'damaged';
 
 /** A file that cannot be restored. `location` is the path of the value at fault, such as `jobs.12.currency`. */
 export class BackupError extends Error {

@@ -12,7 +12,7 @@ export const invoiceDatesSchema = z.object({
   paymentTermsDays: createIntegerField(0, LIMITS.paymentTermsDays),
 });
 
-export type InvoiceDatesFormValues = z.input<typeof invoiceDatesSchema>;
+type InvoiceDatesFormValues = z.input<typeof invoiceDatesSchema>;
 export type InvoiceDates = z.output<typeof invoiceDatesSchema>;
 
 export function getInvoiceDates({ issueDate, supplyDate, dueDate }: InvoiceSnapshot): InvoiceDates {
@@ -23,7 +23,7 @@ export function toInvoiceDatesFormValues(dates: InvoiceDates): InvoiceDatesFormV
   return { ...dates, paymentTermsDays: String(dates.paymentTermsDays) };
 }
 
-export interface PaidDateFormValues {
+interface PaidDateFormValues {
   paidDate: CalendarDate;
 }
 

@@ -22,6 +22,17 @@ async function signOut({ page, t }) {
   await expect(page.getByRole('button', { name: t('auth.welcome.signIn') })).toBeVisible();
 }
 
+/** Returns the address of the account, which has sample jobs and a seal that was saved offline. */
+async function signOutWithQueuedSeal(app) {
+  const email = createUniqueEmail();
+  await app.open({ ...SIGNATURE_SCREEN, data: 'sampleData', email, simulation: { isConnected: false } });
+  await saveSeal(app);
+  await app.navigateTo('/');
+  await signOut(app);
+  await app.simulate({ isConnected: true });
+  return email;
+}
+
 async function expectSameImage(app, secondApp, kind) {
   const source = await getSavedImage(app, kind).getAttribute('src');
   await expect(getSavedImage(secondApp, kind)).toHaveAttribute('src', source!);
@@ -98,13 +109,7 @@ test('signing out revokes the session', async ({ app }) => {
 });
 
 test("a second account on the phone gets none of the first one's jobs or uploads", async ({ app, page }) => {
-  const email = createUniqueEmail();
-  await app.open({ ...SIGNATURE_SCREEN, data: 'sampleData', email, simulation: { isConnected: false } });
-  await saveSeal(app);
-  await app.navigateTo('/');
-  await signOut(app);
-
-  await app.simulate({ isConnected: true });
+  await signOutWithQueuedSeal(app);
   const sealRequest = page.waitForResponse('**/assets/seal');
   await signIn(app, createUniqueEmail());
   expect((await sealRequest).status()).toBe(404);
@@ -113,13 +118,7 @@ test("a second account on the phone gets none of the first one's jobs or uploads
 });
 
 test('signing back in finds the jobs and sends the waiting upload', async ({ app, page }) => {
-  const email = createUniqueEmail();
-  await app.open({ ...SIGNATURE_SCREEN, data: 'sampleData', email, simulation: { isConnected: false } });
-  await saveSeal(app);
-  await app.navigateTo('/');
-  await signOut(app);
-
-  await app.simulate({ isConnected: true });
+  const email = await signOutWithQueuedSeal(app);
   await signIn(app, email);
   await expect(page.getByRole('button', { name: /Kitchen rewire.*In progress/ })).toBeVisible();
   await waitForUpload(app, 'seal');
