@@ -42,6 +42,26 @@ test('an imported contact is saved once on a double tap', async () => {
   expect((await app.query(listClients)).clients).toEqual([expect.objectContaining(SAMPLE_CONTACT)]);
 });
 
+test('reaching the end of the list loads the clients after the first 50', async () => {
+  await renderApp({
+    tier: 'pro',
+    path: '/clients',
+    seed(database, now) {
+      for (let number = 10; number <= 60; number++)
+        saveClient(database, null, buildClient({ name: `Client ${number}` }), now);
+    },
+  });
+  const lastRow = await screen.findByText('Client 59');
+  expect(screen.queryByText('Client 60')).toBeNull();
+  fireEvent(lastRow, 'endReached');
+  expect(await screen.findByText('Client 60')).toBeOnTheScreen();
+});
+
+test('an email address can wrap before its @ and its dots', async () => {
+  await openClientDetail();
+  expect(await screen.findByText('orders\u200b@example\u200b.com')).toBeOnTheScreen();
+});
+
 test('the detail calls and emails the client', async () => {
   const app = await openClientDetail();
   await pressButton(/Call/);

@@ -18,6 +18,7 @@ import { useIsConnected } from '@/hooks/useIsConnected';
 import { requestAccountDeletion } from '@/services/accountDeletion';
 
 import { BackupOffer } from './BackupOffer';
+import { formatEmail } from './formatEmail';
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useLocalization();
@@ -62,7 +63,11 @@ export function DeleteAccountScreen(): ReactNode {
         </Section>
         <Section title={t('sync.delete.erasedHeading')}>
           <RowGroup>
-            <Row icon="person-outline" title={t('sync.delete.account')} subtitle={session?.email} />
+            <Row
+              icon="person-outline"
+              title={t('sync.delete.account')}
+              subtitle={session && formatEmail(session.email)}
+            />
             <Row icon="briefcase-outline" title={t('sync.delete.records')} subtitle={t('sync.delete.recordsDetail')} />
             <Row icon="image-outline" title={t('sync.delete.images')} subtitle={t('sync.delete.imagesDetail')} />
           </RowGroup>

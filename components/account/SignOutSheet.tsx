@@ -5,6 +5,8 @@ import { useLocalization } from '@/context/LocalizationContext';
 import { useSession } from '@/context/SessionContext';
 import { useToast } from '@/hooks/useToast';
 
+import { formatEmail } from './formatEmail';
+
 export function SignOutSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useLocalization();
   const { session, endSession } = useSession();
@@ -13,7 +15,7 @@ export function SignOutSheet({ onClose }: { onClose(): void }): ReactNode {
   return (
     <ConfirmSheet
       title={t('auth.signOut.title')}
-      body={t('auth.signOut.body', { email: session.email })}
+      body={t('auth.signOut.body', { email: formatEmail(session.email) })}
       confirmLabel={t('auth.signOut.confirm')}
       isDestructive
       onConfirm={() => void endSession().catch(() => showFailure(t('auth.signOut.failed')))}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { formatEmail } from '@/components/account/formatEmail';
 import { Avatar } from '@/components/ui/Avatar';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -58,7 +59,7 @@ export function ClientOverview({ client }: { client: ClientSummary }): ReactNode
           {email && (
             <Row
               icon="mail-outline"
-              title={email}
+              title={formatEmail(email)}
               subtitle={t('clients.sendEmail')}
               hasChevron
               onPress={() => openUrl(createEmailUrl(email))}

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { formatEmail } from '@/components/account/formatEmail';
 import { SignOutSheet } from '@/components/account/SignOutSheet';
 import { Row } from '@/components/ui/Row';
 import { useLocalization } from '@/context/LocalizationContext';
@@ -14,7 +15,7 @@ export function SignOutRow(): ReactNode {
       <Row
         icon="log-out-outline"
         title={t('settings.signOut')}
-        subtitle={session?.email}
+        subtitle={session && formatEmail(session.email)}
         hasChevron
         onPress={() => setIsOpen(true)}
       />

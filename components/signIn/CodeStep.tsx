@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { formatEmail } from '@/components/account/formatEmail';
 import { Button } from '@/components/ui/Button';
 import { useLocalization } from '@/context/LocalizationContext';
 import { SIGN_IN_CODE_LENGTH } from '@/domain/forms/signIn';
@@ -39,7 +40,7 @@ export function CodeStep({ email, requests, onBack }: CodeStepProps): ReactNode 
   return (
     <StepLayout
       title={t('auth.code.title')}
-      body={t('auth.code.body', { email })}
+      body={t('auth.code.body', { email: formatEmail(email) })}
       failure={failure}
       footer={
         code.length === SIGN_IN_CODE_LENGTH ? (

@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
+import { formatEmail } from '@/components/account/formatEmail';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -51,7 +52,11 @@ export function SignInAgainScreen(): ReactNode {
       onBack={goBack}
     >
       <RowGroup>
-        <Row leading={<Tile icon="mail" />} title={session.email} subtitle={t('auth.again.codeDestination')} />
+        <Row
+          leading={<Tile icon="mail" />}
+          title={formatEmail(session.email)}
+          subtitle={t('auth.again.codeDestination')}
+        />
       </RowGroup>
     </StepLayout>
   );
