@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 
 const BARS = [
   { paidHeight: 34, outstandingHeight: 0 },
@@ -11,9 +12,11 @@ const BARS = [
   { paidHeight: 66, outstandingHeight: 18 },
   { paidHeight: 62, outstandingHeight: 42 },
 ];
+const SHORT_SCREEN_BAR_SCALE = 0.5;
 
 /** The revenue card drawn in shapes. */
 export function DashboardIllustration(): ReactNode {
+  const barScale = useIsShortScreen() ? SHORT_SCREEN_BAR_SCALE : 1;
   return (
     <Card className="gap-2 p-4">
       <View className="h-2 w-20 rounded-full bg-border" />
@@ -21,8 +24,8 @@ export function DashboardIllustration(): ReactNode {
       <View className="mt-2 flex-row items-end gap-2.5">
         {BARS.map(({ paidHeight, outstandingHeight }) => (
           <View key={paidHeight} className="flex-1 overflow-hidden rounded-md">
-            <View className="bg-accent" style={{ height: outstandingHeight }} />
-            <View className="bg-primary" style={{ height: paidHeight }} />
+            <View className="bg-accent" style={{ height: outstandingHeight * barScale }} />
+            <View className="bg-primary" style={{ height: paidHeight * barScale }} />
           </View>
         ))}
       </View>

@@ -5,6 +5,8 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 
+import { FigureText } from './FigureText';
+
 interface FigureCardProps {
   label: string;
   value: string;
@@ -22,9 +24,7 @@ export function FigureCard({ label, value, link }: FigureCardProps): ReactNode {
         </Text>
         {link && <Icon name="chevron-forward" size={16} color="textMuted" />}
       </View>
-      <Text size="title" weight="bold" isNumeric>
-        {value}
-      </Text>
+      <FigureText text={value} maxSize="title" />
     </>
   );
   return (

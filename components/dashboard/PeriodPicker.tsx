@@ -3,9 +3,11 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Text } from '@/components/ui/Text';
+import { LIMITED_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useLocalization } from '@/context/LocalizationContext';
-import { getQuarterNumber, PERIOD_UNITS, type Period, type PeriodUnit } from '@/domain/period';
+import { PERIOD_UNITS, type Period, type PeriodUnit } from '@/domain/period';
+
+import { usePeriodTitle } from './usePeriodTitle';
 
 export interface PeriodSelection {
   unit: PeriodUnit;
@@ -20,13 +22,8 @@ interface PeriodPickerProps {
 }
 
 export function PeriodPicker({ selection: { unit, offset }, period, onChange }: PeriodPickerProps): ReactNode {
-  const { t, formatter } = useLocalization();
-  const year = period.startDate.slice(0, 4);
-  const titles: Record<PeriodUnit, string> = {
-    month: formatter.formatMonthYear(period.startDate),
-    quarter: t('dashboard.quarterTitle', { quarter: getQuarterNumber(period.startDate), year }),
-    year: t('dashboard.yearTitle', { year }),
-  };
+  const { t } = useLocalization();
+  const periodTitle = usePeriodTitle(period);
   return (
     <View className="-mb-3">
       <SegmentedControl
@@ -43,8 +40,14 @@ export function PeriodPicker({ selection: { unit, offset }, period, onChange }: 
           label={t(`dashboard.previous.${unit}`)}
           onPress={() => onChange({ unit, offset: offset - 1 })}
         />
-        <Text role="heading" aria-live="polite" weight="semibold" className="flex-1 text-center">
-          {titles[unit]}
+        <Text
+          role="heading"
+          aria-live="polite"
+          weight="semibold"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          className="flex-1 text-center"
+        >
+          {periodTitle}
         </Text>
         <IconButton
           icon="chevron-forward"

@@ -7,23 +7,20 @@ import { useLocalization } from '@/context/LocalizationContext';
 import type { Dashboard } from '@/db/dashboard';
 import type { CalendarDate } from '@/domain/primitives';
 
+import { FigureText } from './FigureText';
 import { RevenueChart } from './RevenueChart';
-
-/** A longer amount does not fit one line of a 320 pt screen at the display size. */
-const MAX_DISPLAY_LENGTH = 14;
 
 const SERIES = [
   { figure: 'paid', className: 'bg-primary' },
   { figure: 'outstanding', className: 'bg-accent' },
 ] as const;
 
-/** The period's invoiced revenue over the chart. Tapping a bar puts that month's values in the legend. */
+/** The period's invoiced revenue over the chart. Selecting a month puts its values in the legend. */
 export function RevenueCard({ dashboard }: { dashboard: Dashboard }): ReactNode {
   const { t, formatter } = useLocalization();
   const { currency, months } = dashboard;
   const [selectedDate, setSelectedDate] = useState<CalendarDate | null>(null);
   const selectedMonth = months.find(({ startDate }) => startDate === selectedDate);
-  const revenueText = formatter.formatMoney(dashboard.revenueInvoiced, currency);
 
   return (
     <Card className="gap-2 p-4">
@@ -31,9 +28,7 @@ export function RevenueCard({ dashboard }: { dashboard: Dashboard }): ReactNode 
         <Text size="detail" color="textMuted">
           {t('dashboard.revenueInvoiced')}
         </Text>
-        <Text size={revenueText.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'} weight="bold" isNumeric>
-          {revenueText}
-        </Text>
+        <FigureText text={formatter.formatMoney(dashboard.revenueInvoiced, currency)} maxSize="display" />
       </View>
       <RevenueChart months={months} currency={currency} selectedDate={selectedDate} onSelect={setSelectedDate} />
       <View className={selectedMonth ? 'gap-1 rounded-field bg-background p-3' : 'flex-row flex-wrap gap-x-4'}>

@@ -1,20 +1,18 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { BarChart, type stackDataItem } from 'react-native-gifted-charts';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Text } from '@/components/ui/Text';
-import { useColors } from '@/components/ui/theme';
 import { useLocalization } from '@/context/LocalizationContext';
 import type { DashboardMonth } from '@/db/dashboard';
 import type { CalendarDate, CurrencyCode } from '@/domain/primitives';
 
-const PLOT_HEIGHT = 132;
-/** The library draws this much space above the highest bar. */
-const PLOT_TOP_GAP = 10;
-const BAR_WIDTH_RATIO = 0.72;
-const EMPTY_BAR_HEIGHT = 3;
-const DIMMED_ALPHA_HEX = '73';
+import { RevenueBars } from './RevenueBars';
+
 const MAX_SHORT_LABEL_COUNT = 6;
+// The chart follows only sideways drags, so that the screen still scrolls over it.
+const DRAG_THRESHOLD = 10;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface RevenueChartProps {
   months: DashboardMonth[];
@@ -24,87 +22,83 @@ interface RevenueChartProps {
   onSelect(startDate: CalendarDate | null): void;
 }
 
-/** Paid and outstanding revenue by month. Each column is a button that reads out its values. */
+/**
+ * Paid and outstanding revenue by month. Twelve bars are too narrow to be buttons, so the chart is one slider:
+ * a tap or a sideways drag selects the month under the finger, and screen readers step through the months.
+ */
 export function RevenueChart({ months, currency, selectedDate, onSelect }: RevenueChartProps): ReactNode {
   const { t, formatter } = useLocalization();
-  const colors = useColors();
   const [width, setWidth] = useState(0);
-  const columnWidth = width / months.length;
-  const spacing = columnWidth * (1 - BAR_WIDTH_RATIO);
-  const maxInvoiced = Math.max(...months.map(({ invoiced }) => Number(invoiced)));
   const labelWidth = months.length > MAX_SHORT_LABEL_COUNT ? 'narrow' : 'short';
+  const lastIndex = months.length - 1;
+  const currentIndex = selectedDate ? months.findIndex(({ startDate }) => startDate === selectedDate) : lastIndex;
+  const currentMonth = months[currentIndex];
 
   const isHighlighted = (month: DashboardMonth): boolean =>
     selectedDate ? month.startDate === selectedDate : month.isInPeriod;
+  const getDateAtIndex = (index: number): CalendarDate | null =>
+    months[Math.min(Math.max(index, 0), lastIndex)]?.startDate ?? null;
+  const getDateAtX = (x: number): CalendarDate | null => getDateAtIndex(Math.floor((x / width) * months.length));
 
-  // Values are in points, so that no currency's magnitude affects the library's scale.
-  function createBar(month: DashboardMonth): stackDataItem {
-    const alpha = isHighlighted(month) ? '' : DIMMED_ALPHA_HEX;
-    const stacks = [
-      { amount: Number(month.paid), color: colors.primary + alpha },
-      { amount: Number(month.outstanding), color: colors.accent + alpha },
-    ]
-      .filter(({ amount }) => amount > 0)
-      .map(({ amount, color }) => ({ value: Math.max((amount / maxInvoiced) * PLOT_HEIGHT, 2), color }));
-    return { stacks: stacks.length > 0 ? stacks : [{ value: EMPTY_BAR_HEIGHT, color: colors.border }] };
+  function describeMonth(month: DashboardMonth): string {
+    return t('dashboard.monthDescription', {
+      month: formatter.formatMonthYear(month.startDate),
+      invoiced: formatter.formatMoney(month.invoiced, currency),
+      paid: formatter.formatMoney(month.paid, currency),
+      outstanding: formatter.formatMoney(month.outstanding, currency),
+    });
   }
 
+  const tap = Gesture.Tap()
+    .withTestId('revenue-chart-tap')
+    .runOnJS(true)
+    .maxDistance(DRAG_THRESHOLD)
+    .onStart(({ x }) => onSelect(getDateAtX(x) === selectedDate ? null : getDateAtX(x)));
+  const pan = Gesture.Pan()
+    .withTestId('revenue-chart-pan')
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onUpdate(({ x }) => onSelect(getDateAtX(x)));
+
   return (
-    <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <GestureDetector gesture={Gesture.Race(pan, tap)} touchAction="pan-y">
       <View
-        aria-hidden
-        className="pointer-events-none absolute inset-0 overflow-hidden"
-        style={{ paddingLeft: spacing / 2 }}
+        accessible
+        // On iOS, `role="slider"` does not give the trait that enables the increment and decrement actions.
+        accessibilityRole="adjustable"
+        aria-label={t('dashboard.chart')}
+        aria-valuemin={0}
+        aria-valuemax={lastIndex}
+        aria-valuenow={currentIndex}
+        aria-valuetext={currentMonth && describeMonth(currentMonth)}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+          onSelect(getDateAtIndex(currentIndex + (actionName === 'increment' ? 1 : -1)))
+        }
+        collapsable={false}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       >
-        {width > 0 && (
-          <BarChart
-            stackData={months.map(createBar)}
-            width={width}
-            height={PLOT_HEIGHT}
-            maxValue={PLOT_HEIGHT}
-            barWidth={columnWidth - spacing}
-            spacing={spacing}
-            initialSpacing={0}
-            endSpacing={0}
-            stackBorderRadius={6}
-            yAxisLabelWidth={0}
-            yAxisThickness={0}
-            xAxisThickness={0}
-            hideYAxisText
-            hideRules
-            disableScroll
-            disablePress
-          />
-        )}
+        <View aria-hidden className="pointer-events-none gap-1.5">
+          <RevenueBars months={months} width={width} isHighlighted={isHighlighted} />
+          <View className="flex-row">
+            {months.map((month) => (
+              <Text
+                key={month.startDate}
+                size="caption"
+                weight={month.startDate === selectedDate ? 'bold' : 'regular'}
+                color={isHighlighted(month) ? 'text' : 'textMuted'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.3}
+                className="flex-1 text-center"
+              >
+                {formatter.formatMonth(month.startDate, labelWidth)}
+              </Text>
+            ))}
+          </View>
+        </View>
       </View>
-      <View className="flex-row">
-        {months.map((month) => (
-          <Pressable
-            key={month.startDate}
-            role="button"
-            aria-label={t('dashboard.monthDescription', {
-              month: formatter.formatMonthYear(month.startDate),
-              invoiced: formatter.formatMoney(month.invoiced, currency),
-              paid: formatter.formatMoney(month.paid, currency),
-              outstanding: formatter.formatMoney(month.outstanding, currency),
-            })}
-            onPress={() => onSelect(month.startDate === selectedDate ? null : month.startDate)}
-            className="flex-1 items-center rounded-lg active:bg-text/10"
-            style={{ paddingTop: PLOT_TOP_GAP + PLOT_HEIGHT + 6 }}
-          >
-            <Text
-              size="caption"
-              weight={month.startDate === selectedDate ? 'bold' : 'regular'}
-              color={isHighlighted(month) ? 'text' : 'textMuted'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
-            >
-              {formatter.formatMonth(month.startDate, labelWidth)}
-            </Text>
-          </Pressable>
-        ))}
-      </View>
-    </View>
+    </GestureDetector>
   );
 }

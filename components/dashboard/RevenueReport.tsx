@@ -17,6 +17,7 @@ import { useToday } from '@/hooks/useToday';
 
 import { FigureCard } from './FigureCard';
 import { MonthList } from './MonthList';
+import { OutstandingSheet } from './OutstandingSheet';
 import { PeriodPicker, type PeriodSelection } from './PeriodPicker';
 import { RevenueCard } from './RevenueCard';
 
@@ -24,6 +25,7 @@ export function RevenueReport(): ReactNode {
   const { t, formatter } = useLocalization();
   const today = useToday();
   const [selection, setSelection] = useState<PeriodSelection>({ unit: 'month', offset: 0 });
+  const [isOutstandingOpen, setIsOutstandingOpen] = useState(false);
   const period = shiftPeriod(getPeriod(selection.unit, today), selection.offset);
   const dashboard = useDashboard(period);
   const { currency, otherCurrencyJobCount } = dashboard;
@@ -51,7 +53,7 @@ export function RevenueReport(): ReactNode {
                 value={formatter.formatMoney(dashboard.outstanding, currency)}
                 link={{
                   hint: t('dashboard.outstandingHint'),
-                  onPress: () => router.navigate({ pathname: '/', params: { status: 'completed' } }),
+                  onPress: () => setIsOutstandingOpen(true),
                 }}
               />
             </View>
@@ -74,6 +76,9 @@ export function RevenueReport(): ReactNode {
           </EmptyState>
         )}
       </ScrollView>
+      {isOutstandingOpen && (
+        <OutstandingSheet period={period} dashboard={dashboard} onClose={() => setIsOutstandingOpen(false)} />
+      )}
     </Screen>
   );
 }

@@ -17,6 +17,11 @@ async function invoiceHugeJob(app: AppDriver) {
   await expect(page.getByRole('button', { name: t('preview.share.invoice') })).toBeVisible();
 }
 
+async function openOutstandingSheet({ page, t }: AppDriver) {
+  await page.getByRole('button', { name: t('dashboard.outstanding') }).tap();
+  await expect(page.getByRole('dialog', { name: t('dashboard.outstanding') })).toBeVisible();
+}
+
 describeInLanguages(() => {
   test('dashboard', async ({ app, page, t }) => {
     await app.open({ data: 'sampleData', tier: 'pro', path: '/dashboard' });
@@ -26,6 +31,15 @@ describeInLanguages(() => {
     await page.getByRole('radio', { name: t('dashboard.units.year') }).tap();
     await page.getByRole('button', { name: t('dashboard.previous.year') }).tap();
     await app.captureScreen('dashboard-year');
+    await app.captureLargeText('dashboard-year');
+  });
+
+  test('outstanding invoices', async ({ app, page, t }) => {
+    await app.open({ data: 'sampleData', tier: 'pro', path: '/dashboard' });
+    await page.getByRole('radio', { name: t('dashboard.units.quarter') }).tap();
+    await openOutstandingSheet(app);
+    await app.captureScreen('dashboard-outstanding');
+    await app.captureLargeText('dashboard-outstanding');
   });
 
   test('dashboard teaser', async ({ app, page, t }) => {
@@ -39,11 +53,23 @@ test.describe('states', { tag: '@en' }, () => {
   test('a selected bar, and the values as text', async ({ app, page, t }) => {
     await app.open({ data: 'sampleData', tier: 'pro', path: '/dashboard' });
     await page.getByRole('radio', { name: t('dashboard.units.quarter') }).tap();
-    await page.getByRole('button', { name: /^February 2027/ }).tap();
+    const chart = page.getByRole('slider', { name: t('dashboard.chart') });
+    const { width, height } = (await chart.boundingBox())!;
+    // February is the fifth of six columns.
+    await chart.tap({ position: { x: (width * 4.5) / 6, y: height / 2 } });
+    await expect(page.getByText('February 2027')).toBeVisible();
     await app.captureScreen('dashboard-selected-bar');
+    await app.captureLargeText('dashboard-selected-bar', chart);
     await page.getByRole('button', { name: t('dashboard.monthByMonth') }).tap();
-    await page.getByText('October 2026').scrollIntoViewIfNeeded();
-    await app.captureScreen('dashboard-month-list');
+    await app.captureScreen('dashboard-month-list', page.getByRole('button', { name: t('dashboard.monthByMonth') }));
+  });
+
+  test('nothing outstanding', async ({ app, page, t }) => {
+    await app.open({ data: 'sampleData', tier: 'pro', path: '/dashboard' });
+    await page.getByRole('button', { name: t('dashboard.next.month') }).tap();
+    await openOutstandingSheet(app);
+    await expect(page.getByText(t('dashboard.unpaid.none'))).toBeVisible();
+    await app.captureScreen('dashboard-outstanding-none');
   });
 
   test('a huge amount', async ({ app, page, t }) => {
