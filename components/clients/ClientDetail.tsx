@@ -49,7 +49,7 @@ export function ClientDetail({ client, onDelete }: { client: ClientSummary; onDe
         keyExtractor={(job) => job.id}
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === jobs.length - 1}>
-            <JobRow job={item} />
+            <JobRow job={item} isClientHidden />
           </CardSegment>
         )}
         ListHeaderComponent={

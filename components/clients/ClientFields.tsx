@@ -15,11 +15,17 @@ export function ClientFields({ form }: { form: UseFormReturn<ClientFormValues, u
     <>
       <FormField
         {...getFieldProps('name')}
+        isWrapping
         autoCapitalize="words"
         autoCorrect={false}
         onNext={() => form.setFocus('company')}
       />
-      <FormField {...getFieldProps('company')} autoCapitalize="words" onNext={() => form.setFocus('email')} />
+      <FormField
+        {...getFieldProps('company')}
+        isWrapping
+        autoCapitalize="words"
+        onNext={() => form.setFocus('email')}
+      />
       <FormField
         {...getFieldProps('email')}
         keyboardType="email-address"

@@ -34,7 +34,7 @@ export function ClientList(): ReactNode {
           </CardSegment>
         )}
         ListEmptyComponent={
-          <EmptyState icon="search" title={t('clients.noResults.title')} body={t('clients.noResults.body')}>
+          <EmptyState isInList icon="search" title={t('clients.noResults.title')} body={t('clients.noResults.body')}>
             <Button variant="secondary" label={t('clients.noResults.action')} onPress={() => setSearchText('')} />
           </EmptyState>
         }

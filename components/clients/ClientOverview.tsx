@@ -9,22 +9,28 @@ import { Text } from '@/components/ui/Text';
 import { useLocalization } from '@/context/LocalizationContext';
 import type { ClientSummary } from '@/db/clients';
 import { createEmailUrl, createPhoneUrl } from '@/domain/contactLinks';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
+
+/** A longer name gets a smaller size and the avatar's width, so that its long words do not break. */
+const MAX_TITLE_LENGTH = 28;
 
 /** Who the client is, what they owe, and how to reach them. */
 export function ClientOverview({ client }: { client: ClientSummary }): ReactNode {
   const { t, formatter } = useLocalization();
   const openUrl = useOpenUrl();
+  const isLargeText = useIsLargeText();
   const { name, company, phone, email, address, taxNumber, notes, amountsDue } = client;
+  const isLongName = name.length > MAX_TITLE_LENGTH;
   const phoneUrl = phone && createPhoneUrl(phone);
 
   return (
     <>
       <RowGroup>
         <View className="flex-row items-center gap-3 p-4">
-          <Avatar name={name} />
+          {!isLargeText && !isLongName && <Avatar name={name} />}
           <View className="flex-1">
-            <Text role="heading" size="title" weight="bold">
+            <Text role="heading" size={isLongName ? 'body' : 'title'} weight="bold">
               {name}
             </Text>
             {company && company !== name ? (
@@ -34,7 +40,10 @@ export function ClientOverview({ client }: { client: ClientSummary }): ReactNode
             ) : null}
           </View>
         </View>
-        <View accessible className="min-h-[52px] flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-3">
+        <View
+          accessible
+          className="min-h-[52px] flex-row flex-wrap content-center items-center justify-between gap-x-3 px-4 py-3"
+        >
           <Text color="textMuted">{t(amountsDue.length > 0 ? 'clients.amountDue' : 'clients.nothingDue')}</Text>
           <View className="shrink items-end">
             {amountsDue.map(({ amount, currency }) => (

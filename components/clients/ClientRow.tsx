@@ -8,10 +8,12 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useLocalization } from '@/context/LocalizationContext';
 import type { ClientSummary } from '@/db/clients';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { joinDetails } from '@/locales/formatting';
 
 export function ClientRow({ client }: { client: ClientSummary }): ReactNode {
   const { t, formatter } = useLocalization();
+  const isLargeText = useIsLargeText();
   const { id, name, company, jobCount, amountsDue } = client;
   return (
     <Pressable
@@ -19,9 +21,9 @@ export function ClientRow({ client }: { client: ClientSummary }): ReactNode {
       onPress={() => router.navigate({ pathname: '/clients/[clientId]', params: { clientId: id } })}
       className="min-h-[66px] flex-row items-center gap-3 py-3 pl-4 pr-3 active:bg-surface-muted"
     >
-      <Avatar name={name} />
+      {!isLargeText && <Avatar name={name} />}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <View className="shrink grow basis-32">
+        <View className="max-w-full grow basis-32">
           <Text weight="semibold" numberOfLines={2}>
             {name}
           </Text>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 
 const ROWS = [
   { nameWidth: '85%', hasBadge: true },
@@ -12,9 +13,10 @@ const ROWS = [
 
 /** A client list drawn in shapes. */
 export function ClientsIllustration(): ReactNode {
+  const rows = useIsShortScreen() ? ROWS.slice(1) : ROWS;
   return (
     <RowGroup>
-      {ROWS.map(({ nameWidth, hasBadge }) => (
+      {rows.map(({ nameWidth, hasBadge }) => (
         <View key={nameWidth} className="flex-row items-center gap-3 px-4 py-3">
           <View className="h-9 w-9 items-center justify-center rounded-full bg-surface-muted">
             <Icon name="person" size={17} />

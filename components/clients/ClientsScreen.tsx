@@ -8,13 +8,28 @@ import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui/FloatingButton';
 import { TabHeader } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useLocalization } from '@/context/LocalizationContext';
 import { useAllowance } from '@/hooks/useAllowance';
 import { useHasClients } from '@/hooks/useClients';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { ClientList } from './ClientList';
 import { ClientsIllustration } from './ClientsIllustration';
+
+/** With large text it is only an icon, because its label would take a row from the list. */
+function ImportButton(): ReactNode {
+  const { t } = useLocalization();
+  const ImportControl = useIsLargeText() ? IconButton : Chip;
+  return (
+    <ImportControl
+      icon="person-add-outline"
+      label={t('clients.fromContacts')}
+      onPress={() => router.navigate({ pathname: '/clients/new', params: { source: 'contacts' } })}
+    />
+  );
+}
 
 export function ClientsScreen(): ReactNode {
   const { t } = useLocalization();
@@ -30,16 +45,7 @@ export function ClientsScreen(): ReactNode {
   }
   return (
     <Screen>
-      <TabHeader
-        title={t('common.tabs.clients')}
-        accessory={
-          <Chip
-            icon="person-add-outline"
-            label={t('clients.fromContacts')}
-            onPress={() => router.navigate({ pathname: '/clients/new', params: { source: 'contacts' } })}
-          />
-        }
-      />
+      <TabHeader title={t('common.tabs.clients')} accessory={<ImportButton />} />
       <VerificationBanner className="px-4 pb-3" />
       {hasClients ? (
         <ClientList />

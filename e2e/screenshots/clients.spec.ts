@@ -11,6 +11,7 @@ describeInLanguages(() => {
     await page.getByRole('button', { name: SAMPLE_CLIENT }).tap();
     await app.captureScreen('client-detail');
     await app.captureLargeText('client-detail');
+    await app.captureLargeText('client-detail-email', page.getByRole('button', { name: t('clients.sendEmail') }));
     await page.getByRole('button', { name: t('common.edit'), exact: true }).tap();
     await app.captureScreen('client-edit');
   });
@@ -36,11 +37,21 @@ test.describe('states', { tag: '@en' }, () => {
 
     const name = 'Wohnungseigentümergemeinschaft Am Alten Stadtpark 12 bis 18';
     await page.getByLabel(t('clients.fields.name'), { exact: true }).fill(name);
+    await page.getByRole('button', { name: t('common.close') }).tap();
+    await app.captureScreen('client-discard');
+    await page.getByRole('button', { name: t('common.keepEditing') }).tap();
+    await app.captureLargeText('client-new', page.getByRole('button', { name: t('clients.import.action') }));
     await page.getByRole('button', { name: t('clients.save') }).tap();
     await expect(page.getByRole('button', { name })).toBeVisible();
     await expect(page.getByText(t('clients.saved'))).toBeHidden();
     await page.getByRole('button', { name }).tap();
     await app.captureScreen('client-detail-no-jobs');
+  });
+
+  test('after Pro has ended', async ({ app, page, t }) => {
+    await app.open({ tier: 'expired', path: '/clients' });
+    await expect(page.getByText(t('clients.teaser.expiredBody'))).toBeVisible();
+    await app.captureScreen('clients-expired');
   });
 
   test('no results, and deleting a client', async ({ app, page, t }) => {
