@@ -18,6 +18,7 @@ import { useIsConnected } from '@/hooks/useIsConnected';
 import { requestAccountDeletion } from '@/services/accountDeletion';
 
 import { BackupOffer } from './BackupOffer';
+import { FooterNotices } from './FooterNotices';
 import { formatEmail } from './formatEmail';
 
 export function DeleteAccountScreen(): ReactNode {
@@ -43,10 +44,14 @@ export function DeleteAccountScreen(): ReactNode {
       <ScrollBody
         footer={
           <>
-            {stage === 'unconfirmed' && (
-              <Banner tone="danger" icon="alert-circle" text={t('sync.delete.unconfirmed')} />
+            {(stage === 'unconfirmed' || !isConnected) && (
+              <FooterNotices>
+                {stage === 'unconfirmed' && (
+                  <Banner tone="danger" icon="alert-circle" text={t('sync.delete.unconfirmed')} />
+                )}
+                {!isConnected && <Banner tone="warning" icon="cloud-offline" text={t('sync.delete.offline')} />}
+              </FooterNotices>
             )}
-            {!isConnected && <Banner tone="warning" icon="cloud-offline" text={t('sync.delete.offline')} />}
             <Button
               label={t('sync.delete.title')}
               variant="danger"

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { useLocalization } from '@/context/LocalizationContext';
 import type { PaywallReason } from '@/hooks/navigation';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 const BENEFITS = [
   { reason: 'jobLimit', icon: 'infinite' },
@@ -19,11 +20,12 @@ const BENEFITS = [
 /** What Pro includes. The benefit that answers `reason` is emphasized. */
 export function BenefitList({ reason }: { reason?: PaywallReason }): ReactNode {
   const { t } = useLocalization();
+  const isLargeText = useIsLargeText();
   return (
     <RowGroup>
       {BENEFITS.map((benefit) => (
-        <View key={benefit.reason} className="flex-row items-center gap-3 px-4 py-1.5">
-          <Tile icon={benefit.icon} />
+        <View key={benefit.reason} className="flex-row items-center gap-3 px-4 py-2">
+          {!isLargeText && <Tile icon={benefit.icon} />}
           <Text weight={benefit.reason === reason ? 'semibold' : 'regular'} className="flex-1">
             {t(`pro.benefits.${benefit.reason}`)}
           </Text>

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { FooterNotices } from '@/components/account/FooterNotices';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -11,6 +12,7 @@ import type { BillingPeriod } from '@/domain/products';
 import type { PaywallReason } from '@/hooks/navigation';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { useEntitlementCheck } from '@/hooks/useEntitlementCheck';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useProducts } from '@/hooks/useProducts';
 import { usePurchase } from '@/hooks/usePurchase';
@@ -29,9 +31,10 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactNode {
   const { runningAction, outcome, buyProduct, restorePurchases } = usePurchase();
   const { hasUnconfirmedPurchase, isRenewalDue } = useEntitlement();
   const { isFetching: isChecking, refetch } = useEntitlementCheck();
-  const { height } = useWindowDimensions();
   // On a short screen the benefits would push the plans out of sight, so the plans come first.
   const isShortScreen = useIsShortScreen();
+  // With large text Restore scrolls with the plans, because a second pinned button would leave them no room.
+  const isLargeText = useIsLargeText();
   const [selectedPeriod, setSelectedPeriod] = useState<BillingPeriod>('yearly');
   const products = productList?.problem === null ? productList.products : null;
   const product = products?.find(({ period }) => period === selectedPeriod) ?? products?.[0];
@@ -53,25 +56,26 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactNode {
     );
   }
 
+  const restoreButton = (
+    <Button
+      variant="plain"
+      label={t('pro.restore')}
+      isBusy={runningAction === 'restore'}
+      isDisabled={runningAction === 'purchase'}
+      onPress={restorePurchases}
+    />
+  );
+
   const footer = (
     <>
       {runningAction === null && (outcome || hasUnconfirmedPurchase || isRenewalDue) && (
-        // With large text the notices scroll, so that the buttons stay on screen.
-        <ScrollView style={{ maxHeight: height / 3 }} contentContainerClassName="gap-2">
+        <FooterNotices>
           <VerificationBanner />
           <OutcomeBanner outcome={outcome} />
-        </ScrollView>
+        </FooterNotices>
       )}
       {renderMainButton()}
-      <View className="-mb-2 -mt-1">
-        <Button
-          variant="plain"
-          label={t('pro.restore')}
-          isBusy={runningAction === 'restore'}
-          isDisabled={runningAction === 'purchase'}
-          onPress={restorePurchases}
-        />
-      </View>
+      {!isLargeText && <View className="-mb-2 -mt-1">{restoreButton}</View>}
     </>
   );
 
@@ -98,6 +102,7 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactNode {
       <ScrollBody footer={footer}>
         <PaywallHeading reason={reason} />
         {isShortScreen && plans}
+        {isLargeText && restoreButton}
         <BenefitList reason={reason} />
         {!isShortScreen && plans}
       </ScrollBody>

@@ -43,7 +43,7 @@ export function PlanPicker({ products, selectedPeriod, isDisabled, onSelect }: P
             />
             <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
               <View
-                className="shrink grow flex-row flex-wrap items-center gap-x-2"
+                className="max-w-full grow flex-row flex-wrap items-center gap-x-2 gap-y-0.5"
                 style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}
               >
                 <Text weight="semibold">{t(`pro.periods.${period}`)}</Text>

@@ -10,6 +10,7 @@ import { useLocalization } from '@/context/LocalizationContext';
 import { FREE_ACTIVE_JOB_LIMIT } from '@/domain/entitlement';
 import type { SubscriptionStatus } from '@/domain/subscription';
 import { useEntitlement } from '@/hooks/useEntitlement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 const TONES: Record<SubscriptionStatus | 'unconfirmed', Tone> = {
   free: 'neutral',
@@ -20,6 +21,7 @@ const TONES: Record<SubscriptionStatus | 'unconfirmed', Tone> = {
 
 export function SubscriptionCard(): ReactNode {
   const { t, formatter } = useLocalization();
+  const isLargeText = useIsLargeText();
   const { status: storedStatus, period, endDate, isRenewalDue } = useEntitlement();
   // The term is over, but the server has not said whether it was renewed.
   const status = storedStatus === 'expired' && isRenewalDue ? 'unconfirmed' : storedStatus;
@@ -27,7 +29,7 @@ export function SubscriptionCard(): ReactNode {
     <RowGroup>
       <View className="gap-3 p-4">
         <View className="flex-row items-center gap-3">
-          <Mark size={64} />
+          {!isLargeText && <Mark size={64} />}
           <View className="flex-1 items-start gap-1">
             <Text role="heading" size="title" weight="bold">
               {t(status === 'free' ? 'pro.subscription.freePlan' : 'pro.name')}

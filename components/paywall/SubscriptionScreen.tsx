@@ -4,7 +4,6 @@ import { ActivityIndicator, Platform } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
-import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -47,7 +46,7 @@ export function SubscriptionScreen(): ReactNode {
               icon="card-outline"
               title={t('pro.subscription.manage')}
               subtitle={t('pro.subscription.manageHint')}
-              trailing={<Icon name="open-outline" size={18} color="textMuted" />}
+              trailingIcon="open-outline"
               onPress={() => openUrl(MANAGEMENT_URL)}
             />
           )}

@@ -24,8 +24,8 @@ export function Teaser({ feature, children }: PropsWithChildren<{ feature: 'clie
       <TabHeader title={t(`common.tabs.${feature}`)} accessory={<Badge tone="warning" label={t('common.pro')} />} />
       <ScrollView contentContainerClassName="grow px-4 pb-3">
         <VerificationBanner className="pb-3" />
-        <View className={`grow justify-center ${isShortScreen ? 'flex-col-reverse gap-3' : 'gap-1'}`}>
-          <View aria-hidden className="mb-6 w-full max-w-[300px] self-center px-3 pt-2">
+        <View className={`grow justify-center gap-4 ${isShortScreen ? 'flex-col-reverse' : ''}`}>
+          <View aria-hidden className="mb-4 w-full max-w-[300px] self-center px-3 pt-2">
             <View className="absolute inset-x-3 bottom-0 top-2 rotate-3 rounded-card bg-surface-muted" />
             <View className="-rotate-2">{children}</View>
             <View className="absolute -bottom-4 right-0 h-14 w-14 items-center justify-center rounded-full border-4 border-background bg-accent">

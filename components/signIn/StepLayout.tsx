@@ -7,6 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { LIMITED_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { SignInFailure } from '@/hooks/useSignIn';
 
 interface StepLayoutProps extends PropsWithChildren {
@@ -19,13 +20,15 @@ interface StepLayoutProps extends PropsWithChildren {
 }
 
 export function StepLayout({ title, body, failure, footer, onBack, children }: StepLayoutProps): ReactNode {
+  // A smaller title keeps the field above the keyboard.
+  const titleSize = useIsShortScreen() ? 'title' : 'display';
   useBackButton(onBack);
   return (
     <Screen>
       <Header onExit={onBack} />
       <ScrollBody footer={footer}>
         <View className="mb-2 gap-2">
-          <Text role="heading" size="display" weight="bold">
+          <Text role="heading" size={titleSize} weight="bold">
             {title}
           </Text>
           <Text color="textMuted" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>

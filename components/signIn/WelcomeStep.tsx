@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Mark } from '@/components/ui/Mark';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { Text } from '@/components/ui/Text';
+import { LIMITED_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useLocalization } from '@/context/LocalizationContext';
 import { useIsConnected } from '@/hooks/useIsConnected';
 
@@ -24,13 +24,17 @@ export function WelcomeStep({ onStart }: { onStart(): void }): ReactNode {
           <Text role="heading" size="display" weight="bold" className="mt-6">
             Siteslip
           </Text>
-          <Text color="textMuted" className="mt-2 text-center leading-[26px]">
+          <Text
+            color="textMuted"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            className="mt-2 text-center leading-[26px]"
+          >
             {t('auth.welcome.tagline')}
           </Text>
         </View>
         {!isConnected && <Banner tone="warning" icon="cloud-offline" text={t('auth.offline')} />}
         <Button label={t('auth.welcome.signIn')} icon="mail" onPress={onStart} />
-        <Text size="detail" color="textMuted" className="text-center">
+        <Text size="detail" color="textMuted" maxFontSizeMultiplier={LIMITED_FONT_SCALE} className="text-center">
           {t('auth.welcome.worksOffline')}
         </Text>
       </ScrollBody>

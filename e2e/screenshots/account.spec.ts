@@ -1,4 +1,5 @@
 import { createUniqueEmail } from '../support/accounts';
+import { API_URL } from '../support/environment';
 import { describeInLanguages, expect, test } from '../support/fixtures';
 import { saveSeal } from '../support/signature';
 import { sendAsAccount, submitEmail } from '../support/signIn';
@@ -24,6 +25,7 @@ describeInLanguages(() => {
     await app.captureLargeText('delete-account');
     await page.getByRole('button', { name: t('sync.delete.title') }).tap();
     await app.captureScreen('delete-account-confirm');
+    await app.captureLargeText('delete-account-confirm');
   });
 
   test('account deleted on another phone', async ({ app, page, t }) => {
@@ -31,6 +33,8 @@ describeInLanguages(() => {
     await sendAsAccount(app, 'DELETE', '/account');
     await expect(page.getByText(t('sync.deleted.title'))).toBeVisible();
     await app.captureScreen('account-deleted');
+    await page.getByRole('button', { name: t('sync.deleted.erase') }).tap();
+    await app.captureScreen('account-deleted-confirm');
   });
 });
 
@@ -47,6 +51,20 @@ test('sign-in failures', { tag: '@en' }, async ({ app, page, t }) => {
   await app.captureScreen('sign-in-wrong-code');
 });
 
+test('sign-in with a malformed address, then rate limited', { tag: '@en' }, async ({ app, page, t }) => {
+  await app.open({ data: 'signedOut' });
+  await submitEmail(app, 'owner@example');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await app.captureScreen('sign-in-malformed-email');
+  await page.route('**/auth/code', (route) =>
+    route.fulfill({ status: 429, json: { code: 'rate_limited', message: 'rate_limited' } }),
+  );
+  await page.getByLabel(t('auth.email.label')).fill(createUniqueEmail());
+  await page.getByRole('button', { name: t('auth.sendCode') }).tap();
+  await expect(page.getByText(/^Too many requests/)).toBeVisible();
+  await app.captureScreen('sign-in-rate-limited');
+});
+
 test('sign in again', { tag: '@en' }, async ({ app, page, t }) => {
   await app.open({ data: 'sampleData', tier: 'pro', path: '/settings/signature' });
   await sendAsAccount(app, 'DELETE', '/auth/session');
@@ -56,6 +74,7 @@ test('sign in again', { tag: '@en' }, async ({ app, page, t }) => {
   await app.captureScreen('sign-in-again-banner');
   await page.getByRole('button', { name: t('auth.again.title') }).tap();
   await app.captureScreen('sign-in-again');
+  await app.captureLargeText('sign-in-again', page.getByText(t('auth.again.body')));
 });
 
 test('delete account offline', { tag: '@en' }, async ({ app, page, t }) => {
@@ -64,8 +83,19 @@ test('delete account offline', { tag: '@en' }, async ({ app, page, t }) => {
   await app.captureScreen('delete-account-offline');
 });
 
+test('delete account, unconfirmed', { tag: '@en' }, async ({ app, page, t }) => {
+  await app.open({ path: '/settings/delete-account' });
+  await page.route(`${API_URL}/account`, (route) => route.abort());
+  await page.getByRole('button', { name: t('sync.delete.title') }).tap();
+  await page.getByRole('button', { name: t('sync.delete.confirm') }).tap();
+  await expect(page.getByText(t('sync.delete.unconfirmed'))).toBeVisible();
+  await app.captureScreen('delete-account-unconfirmed');
+  await app.captureLargeText('delete-account-unconfirmed');
+});
+
 test('sign out', { tag: '@en' }, async ({ app, page, t }) => {
   await app.open({ path: '/settings' });
   await page.getByRole('button', { name: t('settings.signOut') }).tap();
   await app.captureScreen('sign-out');
+  await app.captureLargeText('sign-out');
 });

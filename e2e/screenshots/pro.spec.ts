@@ -8,11 +8,13 @@ function findSubscribeButton(page) {
 }
 
 describeInLanguages(() => {
-  test('paywall', async ({ app, page }) => {
+  test('paywall', async ({ app, page, t }) => {
     await app.open({ data: 'sampleData', path: '/paywall?reason=jobLimit' });
     await expect(findSubscribeButton(page)).toBeVisible();
     await app.captureScreen('paywall');
     await app.captureLargeText('paywall');
+    await app.captureLargeText('paywall-plans', page.getByRole('radiogroup', { name: t('pro.plan') }));
+    await app.captureLargeText('paywall-benefits', page.getByText(t('pro.benefits.jobLimit'), { exact: true }));
   });
 
   test('subscription', async ({ app, page, t }) => {
@@ -43,6 +45,7 @@ test.describe('states', { tag: '@en' }, () => {
       await findSubscribeButton(page).tap();
       await expect(page.getByText(t(messageKey)).filter({ visible: true })).toBeVisible();
       await app.captureScreen(`paywall-${name}`);
+      await app.captureLargeText(`paywall-${name}`);
     });
   }
 
