@@ -23,7 +23,7 @@ export function BackupStatusCard(): ReactNode {
           <View className={`h-12 w-12 items-center justify-center rounded-field ${className}`}>
             <Icon name={isProtected ? 'shield-checkmark' : 'shield-half'} size={26} color={color} />
           </View>
-          <View className="flex-1">
+          <View accessible className="flex-1">
             <Text size="label" color="textMuted">
               {t('backup.status.last')}
             </Text>

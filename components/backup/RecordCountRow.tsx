@@ -12,17 +12,17 @@ export function RecordCountRow({ label, counts }: { label: string; counts: Recor
   const { t, formatter } = useLocalization();
   return (
     <View className="gap-1 px-4 py-3">
-      <Text size="label" weight="semibold" color="textMuted">
+      <Text size="detail" weight="semibold">
         {label}
       </Text>
       <View className="flex-row flex-wrap gap-x-3 gap-y-1">
         {COUNT_FIELDS.map((field) => (
           <View key={field} accessible className="min-w-[28%] grow">
-            <Text size="title" weight="bold" isNumeric>
-              {formatter.formatDecimal(String(counts[field]))}
-            </Text>
             <Text size="label" color="textMuted">
               {t(`backup.counts.${field}`)}
+            </Text>
+            <Text size="title" weight="bold" isNumeric>
+              {formatter.formatDecimal(String(counts[field]))}
             </Text>
           </View>
         ))}

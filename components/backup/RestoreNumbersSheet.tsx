@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { NumberingFields } from '@/components/settings/NumberingFields';
-import { Button } from '@/components/ui/Button';
+import { ButtonPair } from '@/components/ui/ButtonPair';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useLocalization } from '@/context/LocalizationContext';
@@ -30,14 +30,14 @@ export function RestoreNumbersSheet({
       footer={
         <>
           {progress !== null && <ProgressBar label={t('backup.restore.progress')} progress={progress} />}
-          <Button
-            label={t('backup.restore.confirm')}
-            isBusy={isRunning}
-            onPress={form.handleSubmit((numbering) => void restore.confirmRestore(candidate, numbering))}
+          <ButtonPair
+            primary={{
+              label: t('backup.restore.confirm'),
+              isBusy: isRunning,
+              onPress: form.handleSubmit((numbering) => void restore.confirmRestore(candidate, numbering)),
+            }}
+            secondary={progress === null ? { label: t('common.cancel'), onPress: restore.cancelRestore } : null}
           />
-          {progress === null && (
-            <Button label={t('common.cancel')} variant="secondary" onPress={restore.cancelRestore} />
-          )}
         </>
       }
     >

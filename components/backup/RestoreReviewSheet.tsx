@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
+import { ButtonPair } from '@/components/ui/ButtonPair';
 import { RowGroup } from '@/components/ui/Card';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { useLocalization } from '@/context/LocalizationContext';
 import type { RestoreCandidate } from '@/hooks/useRestore';
@@ -27,13 +29,17 @@ export function RestoreReviewSheet({ candidate, onContinue, onCancel }: RestoreR
     { key: 'updated', tone: 'info', count: summary.updatedInvoiceCount },
   ] as const;
   return (
-    <ConfirmSheet
+    <Sheet
       title={t('backup.restore.reviewTitle')}
-      body={t(summary.replacedCounts ? 'backup.restore.replaces' : 'backup.restore.brings')}
-      confirmLabel={t('backup.restore.continue')}
-      onConfirm={onContinue}
-      onCancel={onCancel}
+      footer={
+        <ButtonPair
+          primary={{ label: t('backup.restore.continue'), onPress: onContinue }}
+          secondary={{ label: t('common.cancel'), onPress: onCancel }}
+        />
+      }
+      onClose={onCancel}
     >
+      <Text color="textMuted">{t(summary.replacedCounts ? 'backup.restore.replaces' : 'backup.restore.brings')}</Text>
       {notices.map(
         ({ key, tone, count }) =>
           count > 0 && <Banner key={key} tone={tone} text={t(`backup.restore.${key}`, { count })} />,
@@ -50,6 +56,6 @@ export function RestoreReviewSheet({ candidate, onContinue, onCancel }: RestoreR
           <RecordCountRow label={t('backup.restore.onPhone')} counts={summary.replacedCounts} />
         )}
       </RowGroup>
-    </ConfirmSheet>
+    </Sheet>
   );
 }

@@ -27,8 +27,11 @@ describeInLanguages(() => {
     await page.getByRole('button', { name: t('backup.create.action') }).tap();
     await captureSheet(app, t('backup.create.questionTitle'), 'backup-question');
     await page.getByRole('button', { name: t('backup.create.saved') }).tap();
-    await page.getByRole('button', { name: t('backup.csv.action') }).scrollIntoViewIfNeeded();
-    await app.captureScreen('backup-export');
+    await expect(page.getByText(t('backup.status.never'))).toBeHidden();
+    await app.navigateTo('/settings/backup');
+    const exportHeading = page.getByRole('heading', { name: t('backup.csv.section') });
+    await app.captureScreen('backup-export', exportHeading);
+    await app.captureLargeText('backup-export', exportHeading);
   });
 });
 
@@ -37,8 +40,10 @@ test('restore over existing data', async ({ app, page, t }) => {
   // Without the unanswered "Did you send it?", which would cover the screen afterwards.
   await pickBackup(app, BACKUP_TEXT.replace(/"askedAt":"[^"]+"/, '"askedAt":null'));
   await captureSheet(app, t('backup.restore.reviewTitle'), 'restore-review');
+  await app.captureLargeText('restore-review');
   await page.getByRole('button', { name: t('backup.restore.continue') }).tap();
   await captureSheet(app, t('backup.restore.numbersTitle'), 'restore-numbers');
+  await app.captureLargeText('restore-numbers');
   await page.getByRole('button', { name: t('backup.restore.confirm'), exact: true }).tap();
   await expect(page.getByText(t('backup.copies.jobs', { count: 44 }))).toBeVisible();
   await app.captureScreen('restore-done');
@@ -46,8 +51,7 @@ test('restore over existing data', async ({ app, page, t }) => {
 
 test('restore on first run', async ({ app, page, t }) => {
   await app.open({ data: 'noProfile' });
-  await page.getByRole('button', { name: t('backup.restore.action') }).scrollIntoViewIfNeeded();
-  await app.captureScreen('restore-first-run');
+  await app.captureScreen('restore-first-run', page.getByRole('button', { name: t('backup.restore.action') }));
   await pickBackup(app, BACKUP_TEXT.slice(0, 5000));
   await captureSheet(app, t('backup.refusals.title'), 'restore-refused');
 });
