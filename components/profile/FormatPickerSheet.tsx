@@ -8,6 +8,8 @@ import { FORMAT_IDS, type FormatId } from '@/domain/formats';
 import { useAllowance } from '@/hooks/useAllowance';
 import { useToast } from '@/hooks/useToast';
 
+import { FormatThumbnail } from './FormatThumbnail';
+
 interface FormatPickerSheetProps {
   value: FormatId;
   taxNumber: string | null;
@@ -48,7 +50,7 @@ export function FormatPickerSheet({
       value: formatId,
       title: t(`common.formats.${formatId}`),
       subtitle: t(`profile.formatDescriptions.${formatId}`),
-      icon: isLocked ? ('lock-closed-outline' as const) : ('document-text-outline' as const),
+      leading: <FormatThumbnail formatId={formatId} />,
       trailing: isLocked && <Badge label={t('common.pro')} tone="warning" />,
     };
   });

@@ -3,6 +3,7 @@ import { Image, View } from 'react-native';
 
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Card } from '@/components/ui/Card';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Row } from '@/components/ui/Row';
 import { Tile } from '@/components/ui/Tile';
 import { useLocalization } from '@/context/LocalizationContext';
@@ -14,7 +15,8 @@ export function LogoCard(): ReactNode {
   const { t } = useLocalization();
   const logoUri = useAssetUri('logo');
   const { savePickedImage, removeImage } = useAssetActions('logo');
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'actions' | 'remove' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
 
   return (
     <Card>
@@ -35,16 +37,34 @@ export function LogoCard(): ReactNode {
         subtitle={t('profile.logo.hint')}
         isEmphasized
         hasChevron
-        onPress={logoUri ? () => setIsMenuOpen(true) : savePickedImage}
+        onPress={logoUri ? () => setOpenSheet('actions') : savePickedImage}
       />
-      {isMenuOpen && (
+      {openSheet === 'actions' && (
         <ActionSheet
           title={t('profile.logo.title')}
-          onClose={() => setIsMenuOpen(false)}
+          onClose={closeSheet}
           actions={[
             { title: t('profile.logo.choose'), icon: 'image-outline', onPress: savePickedImage },
-            { title: t('profile.logo.remove'), icon: 'trash-outline', isDestructive: true, onPress: removeImage },
+            {
+              title: t('profile.logo.remove'),
+              icon: 'trash-outline',
+              isDestructive: true,
+              onPress: () => setOpenSheet('remove'),
+            },
           ]}
+        />
+      )}
+      {openSheet === 'remove' && (
+        <ConfirmSheet
+          title={t('profile.logo.removeTitle')}
+          body={t('signature.remove.body')}
+          confirmLabel={t('profile.logo.remove')}
+          isDestructive
+          onConfirm={() => {
+            closeSheet();
+            void removeImage();
+          }}
+          onCancel={closeSheet}
         />
       )}
     </Card>

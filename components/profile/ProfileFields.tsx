@@ -2,14 +2,14 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { FormField } from '@/components/ui/FormField';
-import { CollapsibleSection } from '@/components/ui/Section';
 import { useLocalization } from '@/context/LocalizationContext';
 import type { ProfileFormValues } from '@/domain/forms/profile';
 import { getQualifiedTaxNumberProblem } from '@/domain/taxNumber';
-import type { ProfileField, ProfileForm, ProfileSection } from '@/hooks/useProfileForm';
+import type { ProfileField, ProfileForm } from '@/hooks/useProfileForm';
 
 import { DocumentStyleFields } from './DocumentStyleFields';
 import { LogoCard } from './LogoCard';
+import { OptionalSection } from './OptionalSection';
 import { RegionFields } from './RegionFields';
 
 type TextFieldName = Exclude<ProfileField, 'language'>;
@@ -33,25 +33,18 @@ export function ProfileFields({ form, isFirstRun }: { form: ProfileForm; isFirst
     };
   }
 
-  function getSectionProps(section: ProfileSection): ComponentProps<typeof CollapsibleSection> {
-    return {
-      title: t(`profile.sections.${section}`),
-      isExpanded: form.expandedSections.includes(section),
-      onToggle: () => form.toggleSection(section),
-    };
-  }
-
   return (
     <>
       <FormField
         {...getFieldProps('name', 'defaultTaxRate')}
+        isWrapping
         autoCapitalize="words"
         textContentType="organizationName"
       />
       <RegionFields form={form} isFirstRun={isFirstRun} />
       <FormField {...getFieldProps('defaultTaxRate')} keyboardType="decimal-pad" suffix="%" selectTextOnFocus />
       <LogoCard />
-      <CollapsibleSection {...getSectionProps('contact')}>
+      <OptionalSection form={form} section="contact">
         <FormField {...getFieldProps('addressLines')} multiline autoCapitalize="words" />
         <FormField {...getFieldProps('phone', 'email')} keyboardType="phone-pad" autoComplete="tel" />
         <FormField
@@ -61,8 +54,8 @@ export function ProfileFields({ form, isFirstRun }: { form: ProfileForm; isFirst
           autoCapitalize="none"
           autoCorrect={false}
         />
-      </CollapsibleSection>
-      <CollapsibleSection {...getSectionProps('tax')}>
+      </OptionalSection>
+      <OptionalSection form={form} section="tax">
         <FormField
           {...getFieldProps('taxNumber', 'taxLabel')}
           hint={isTaxNumberMalformed ? t('profile.hints.malformedTaxNumber') : undefined}
@@ -71,8 +64,8 @@ export function ProfileFields({ form, isFirstRun }: { form: ProfileForm; isFirst
         />
         <FormField {...getFieldProps('taxLabel', 'defaultTaxNote')} autoCorrect={false} />
         <FormField {...getFieldProps('defaultTaxNote')} hint={t('profile.hints.defaultTaxNote')} multiline />
-      </CollapsibleSection>
-      <CollapsibleSection {...getSectionProps('payment')}>
+      </OptionalSection>
+      <OptionalSection form={form} section="payment">
         <FormField {...getFieldProps('paymentInstructions')} hint={t('profile.hints.paymentInstructions')} multiline />
         <FormField
           {...getFieldProps('paymentTermsDays', 'estimateValidityDays')}
@@ -80,11 +73,11 @@ export function ProfileFields({ form, isFirstRun }: { form: ProfileForm; isFirst
           selectTextOnFocus
         />
         <FormField {...getFieldProps('estimateValidityDays')} keyboardType="number-pad" selectTextOnFocus />
-      </CollapsibleSection>
-      <CollapsibleSection {...getSectionProps('documents')}>
+      </OptionalSection>
+      <OptionalSection form={form} section="documents">
         <DocumentStyleFields form={form} isFirstRun={isFirstRun} />
         <FormField {...getFieldProps('legalFooter')} hint={t('profile.hints.legalFooter')} multiline />
-      </CollapsibleSection>
+      </OptionalSection>
     </>
   );
 }

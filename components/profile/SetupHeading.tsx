@@ -4,12 +4,14 @@ import { View } from 'react-native';
 import { SignOutSheet } from '@/components/account/SignOutSheet';
 import { Button } from '@/components/ui/Button';
 import { Mark } from '@/components/ui/Mark';
-import { Text } from '@/components/ui/Text';
+import { LIMITED_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useLocalization } from '@/context/LocalizationContext';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 
 /** The top of a first-run step. Sign out is the way back for someone who typed the wrong address. */
 export function SetupHeading({ title, body }: { title: string; body: string }): ReactNode {
   const { t } = useLocalization();
+  const isShortScreen = useIsShortScreen();
   const [isSigningOut, setIsSigningOut] = useState(false);
   return (
     <View className="gap-1 pb-1 pt-2">
@@ -22,10 +24,12 @@ export function SetupHeading({ title, body }: { title: string; body: string }): 
           onPress={() => setIsSigningOut(true)}
         />
       </View>
-      <Text role="heading" size="display" weight="bold">
+      <Text role="heading" size={isShortScreen ? 'title' : 'display'} weight="bold">
         {title}
       </Text>
-      <Text color="textMuted">{body}</Text>
+      <Text color="textMuted" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+        {body}
+      </Text>
       {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
     </View>
   );

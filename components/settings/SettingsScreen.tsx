@@ -16,6 +16,7 @@ import { useLocalization } from '@/context/LocalizationContext';
 import { formatDocumentNumber } from '@/domain/numbering';
 import { useAllowance } from '@/hooks/useAllowance';
 import { useAssetUri } from '@/hooks/useAssetUri';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useNumbering } from '@/hooks/useNumbering';
 import { useProfile } from '@/hooks/useProfile';
 
@@ -33,17 +34,20 @@ export function SettingsScreen(): ReactNode {
   const { isPro } = useAllowance();
   const logoUri = useAssetUri('logo');
   const numbering = useNumbering();
+  // On a small screen the badge moves to the header, because the business name needs the row's width.
+  const isShortScreen = useIsShortScreen();
+  const proBadge = isPro && <Badge label={t('common.pro')} tone="success" />;
 
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.settings')} />
+      <TabHeader title={t('common.tabs.settings')} accessory={isShortScreen && proBadge} />
       <ScrollView contentContainerClassName="gap-3 px-4 pb-5">
         <Card>
           <Row
             leading={<BusinessBadge name={name} logoUri={logoUri} />}
             title={name}
             subtitle={t('settings.profileSubtitle', { currency })}
-            trailing={isPro && <Badge label={t('common.pro')} tone="success" />}
+            trailing={!isShortScreen && proBadge}
             isEmphasized
             hasChevron
             onPress={() => router.push('/settings/profile')}

@@ -30,6 +30,8 @@ test('a 4000 × 3000 photo, and the logo sheet', async ({ app, page }) => {
   await app.captureScreen('logo-photo');
   await tapButton(page, /Change logo/);
   await app.captureScreen('logo-sheet');
+  await tapButton(page, /Remove logo/);
+  await app.captureScreen('logo-remove');
 });
 
 test('a 1200 × 100 transparent image', async ({ app, page, t }) => {

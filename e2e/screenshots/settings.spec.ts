@@ -15,6 +15,9 @@ describeInLanguages(() => {
     await page.getByText(t('settings.signature')).waitFor();
     await app.captureScreen('settings');
     await app.captureLargeText('settings');
+    const accountHeading = page.getByRole('heading', { name: t('settings.sections.account'), exact: true });
+    await app.captureScreen('settings-account', accountHeading);
+    await app.captureLargeText('settings-account', accountHeading);
   });
 });
 
@@ -56,6 +59,10 @@ test('settings sheets', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Numbering' }).tap();
   await app.captureScreen('settings-numbering');
   await app.captureLargeText('settings-numbering');
+  await page.getByLabel('Next estimate number').fill('0');
+  await tapButton(page, 'Save');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await app.captureScreen('settings-numbering-error');
 });
 
 test('business profile', async ({ app, page }) => {
@@ -64,8 +71,8 @@ test('business profile', async ({ app, page }) => {
   await app.captureScreen('profile');
   await app.captureLargeText('profile');
   await page.getByLabel('How to pay').fill('Bank transfer to Example Bank\nRouting 000000000\nAccount 0000000');
-  await page.getByLabel('Footer').scrollIntoViewIfNeeded();
-  await app.captureScreen('profile-payment');
+  await app.captureScreen('profile-tax', page.getByRole('button', { name: 'Tax details' }));
+  await app.captureScreen('profile-payment', page.getByRole('button', { name: 'Payment and terms' }));
   await page.getByRole('button', { name: 'Back' }).tap();
   await app.captureScreen('profile-discard');
 });

@@ -43,3 +43,16 @@ test('an unreadable image gets a message and keeps the old logo', async () => {
   await screen.findByText('That image could not be read. Choose another one.');
   await waitFor(async () => expect(await app.query(getBranding)).toMatchObject({ logoPath }));
 });
+
+test('the logo is removed only after a confirmation', async () => {
+  const app = await renderProfile();
+  app.adapters.picks.image = { status: 'picked', pngBase64: 'iVBORw0KGgo=' };
+  await pressButton(/Add a logo/);
+  await pressButton(/Change logo/);
+  await pressButton(/Remove logo/);
+  await screen.findByText('Remove your logo?');
+  expect((await app.query(getBranding)).logoPath).not.toBeNull();
+  await pressButton('Remove logo');
+  await screen.findByText('Add a logo');
+  expect((await app.query(getBranding)).logoPath).toBeNull();
+});
