@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { Badge } from '@/components/ui/Badge';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
@@ -27,11 +25,12 @@ export function LockedSignature(): ReactNode {
   const { t } = useLocalization();
   const { name } = useProfile();
   const { signaturePath, sealPath } = useBranding();
+  const hasSavedImage = signaturePath !== null || sealPath !== null;
   return (
     <ScrollBody
       footer={<Button label={t('signature.locked.action')} variant="accent" onPress={() => openPaywall('signature')} />}
     >
-      <View className="mt-auto pb-14">
+      <View className="mt-auto pb-12">
         <SignaturePaper>
           {signaturePath ? (
             <SavedImage kind="signature" />
@@ -60,16 +59,14 @@ export function LockedSignature(): ReactNode {
           </SealPaper>
         </View>
       </View>
-      <View className="mb-auto items-center gap-2 px-2">
-        <Badge label={t('common.pro')} tone="warning" />
+      <View className="mb-auto gap-1">
         <Text role="heading" size="title" weight="bold" className="text-center">
           {t('signature.locked.title')}
         </Text>
         <Text color="textMuted" className="text-center">
-          {t('signature.locked.body')}
+          {t(hasSavedImage ? 'signature.locked.kept' : 'signature.locked.body')}
         </Text>
       </View>
-      {(signaturePath ?? sealPath) !== null && <Banner icon="lock-closed" text={t('signature.locked.kept')} />}
     </ScrollBody>
   );
 }

@@ -5,7 +5,13 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useLocalization } from '@/context/LocalizationContext';
 import { useAssetActions } from '@/hooks/useAssetActions';
 
-export function RemoveImageButton({ kind }: { kind: 'signature' | 'seal' }): ReactNode {
+interface RemoveImageButtonProps {
+  kind: 'signature' | 'seal';
+  /** For layout only. */
+  className?: string;
+}
+
+export function RemoveImageButton({ kind, className }: RemoveImageButtonProps): ReactNode {
   const { t } = useLocalization();
   const { removeImage } = useAssetActions(kind);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -15,7 +21,7 @@ export function RemoveImageButton({ kind }: { kind: 'signature' | 'seal' }): Rea
         label={t('signature.remove.confirm')}
         accessibilityLabel={t(`signature.remove.${kind}Label`)}
         variant="secondary"
-        className="flex-1"
+        className={className}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (

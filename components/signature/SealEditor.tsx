@@ -4,7 +4,6 @@ import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useLocalization } from '@/context/LocalizationContext';
@@ -14,8 +13,10 @@ import { useProfile } from '@/hooks/useProfile';
 import { useToast } from '@/hooks/useToast';
 import { getDefaultSealShape } from '@/templates/sealLayout';
 
+import { ButtonRow, ROW_BUTTON_CLASS } from './ButtonRow';
+import { SealCard } from './SealCard';
 import { SealDrawing } from './SealDrawing';
-import { SEAL_PREVIEW_SIZE, SealPaper } from './SealPaper';
+import { SEAL_PREVIEW_SIZE } from './SealPaper';
 
 interface SealEditorProps {
   /** True when a saved seal is there to go back to. */
@@ -48,28 +49,28 @@ export function SealEditor({ canCancel, onClose }: SealEditorProps): ReactNode {
 
   return (
     <>
-      <Card className="flex-row flex-wrap items-center justify-center gap-3 p-3">
-        <SealPaper>
+      <SealCard
+        seal={
           <View ref={captureRef} accessible role="img" aria-label={t('signature.seal.preview')} collapsable={false}>
             <SealDrawing text={text} shape={shape} size={SEAL_PREVIEW_SIZE} />
           </View>
-        </SealPaper>
-        <View className="grow basis-44 gap-1">
-          <SegmentedControl
-            label={t('signature.seal.shape')}
-            options={SEAL_SHAPES.map((value) => ({ value, label: t(`signature.seal.${value}`) }))}
-            value={shape}
-            onChange={(value) => form.setValue('shape', value)}
-          />
-          <Button
-            label={t('signature.seal.pickImage')}
-            variant="plain"
-            icon="image-outline"
-            isDisabled={isSaving}
-            onPress={() => void finishSave(savePickedImage())}
-          />
-        </View>
-      </Card>
+        }
+      >
+        <SegmentedControl
+          label={t('signature.seal.shape')}
+          options={SEAL_SHAPES.map((value) => ({ value, label: t(`signature.seal.${value}`) }))}
+          value={shape}
+          onChange={(value) => form.setValue('shape', value, { shouldDirty: true })}
+        />
+        <Button
+          label={t('signature.seal.pickImage')}
+          variant="plain"
+          icon="image-outline"
+          isCompact
+          isDisabled={isSaving}
+          onPress={() => void finishSave(savePickedImage())}
+        />
+      </SealCard>
       <FormField
         control={form.control}
         name="text"
@@ -77,15 +78,19 @@ export function SealEditor({ canCancel, onClose }: SealEditorProps): ReactNode {
         autoCorrect={false}
         returnKeyType="done"
       />
-      <View className="flex-row gap-3">
-        {canCancel && <Button label={t('common.cancel')} variant="secondary" className="flex-1" onPress={onClose} />}
+      <ButtonRow>
+        {canCancel && (
+          <Button label={t('common.cancel')} variant="secondary" className={ROW_BUTTON_CLASS} onPress={onClose} />
+        )}
         <Button
           label={t('signature.seal.save')}
+          // Until the user turns to the seal, the signature's Save is the screen's one primary action.
+          variant={canCancel || form.formState.isDirty ? 'primary' : 'secondary'}
           isBusy={isSaving}
-          className="flex-1"
+          className={ROW_BUTTON_CLASS}
           onPress={() => void form.handleSubmit(saveDrawing)()}
         />
-      </View>
+      </ButtonRow>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -11,6 +11,7 @@ import { useBranding } from '@/hooks/useBranding';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useToast } from '@/hooks/useToast';
 
+import { ButtonRow, ROW_BUTTON_CLASS } from './ButtonRow';
 import { RemoveImageButton } from './RemoveImageButton';
 import { SavedImage } from './SavedImage';
 import { SignaturePad } from './SignaturePad';
@@ -40,15 +41,15 @@ export function SignatureSection(): ReactNode {
         <SignaturePaper>
           <SavedImage kind="signature" />
         </SignaturePaper>
-        <View className="flex-row gap-3">
-          <RemoveImageButton kind="signature" />
+        <ButtonRow>
+          <RemoveImageButton kind="signature" className={ROW_BUTTON_CLASS} />
           <Button
             label={t('signature.pad.redraw')}
             variant="secondary"
-            className="flex-1"
+            className={ROW_BUTTON_CLASS}
             onPress={() => setIsRedrawing(true)}
           />
-        </View>
+        </ButtonRow>
       </Section>
     );
   }
@@ -57,12 +58,12 @@ export function SignatureSection(): ReactNode {
   return (
     <Section title={t('signature.pad.heading')}>
       <SignaturePad strokes={strokes} captureRef={captureRef} onChange={setStrokes} />
-      <View className="flex-row gap-3">
+      <ButtonRow>
         <Button
           label={t(canCancel ? 'common.cancel' : 'signature.pad.clear')}
           variant="secondary"
           isDisabled={isSaving || !(hasInk || canCancel)}
-          className="flex-1"
+          className={ROW_BUTTON_CLASS}
           onPress={() => (canCancel ? setIsRedrawing(false) : setStrokes([]))}
         />
         <Button
@@ -70,10 +71,10 @@ export function SignatureSection(): ReactNode {
           accessibilityLabel={t('signature.pad.save')}
           isBusy={isSaving}
           isDisabled={!hasInk}
-          className="flex-1"
+          className={ROW_BUTTON_CLASS}
           onPress={() => void saveSignature()}
         />
-      </View>
+      </ButtonRow>
       {leaveGuard.isAsking && (
         <ConfirmSheet
           title={t('common.discardTitle')}

@@ -21,10 +21,14 @@ const SEAL_TEXTS = [
 describeInLanguages((language) => {
   const region = language === 'ja' ? 'JP' : 'US';
 
-  test('signature and stamp', async ({ app }) => {
+  test('signature and stamp', async ({ app, page, t }) => {
     await app.open({ tier: 'pro', region, path });
     await drawSignature(app);
     await app.captureScreen('signature-drawing');
+    await app.captureLargeText('signature-drawing');
+    const sealHeading = page.getByRole('heading', { name: t('signature.seal.heading'), exact: true });
+    await app.captureScreen('signature-seal-editor', sealHeading);
+    await app.captureLargeText('signature-seal-editor', sealHeading);
   });
 
   test('signature and stamp, locked', async ({ app, page, t }) => {
@@ -43,11 +47,21 @@ test('signature and stamp, from empty to lapsed', { tag: '@en' }, async ({ app, 
   await saveSeal(app);
   await expect(page.getByText(t('signature.seal.saved'))).toBeHidden();
   await app.captureScreen('signature-saved');
+  await app.captureLargeText('signature-saved', page.getByRole('button', { name: t('signature.pad.redraw') }));
+  await app.captureLargeText('signature-placement', page.getByText(t('signature.placement.heading')));
   await page.getByRole('button', { name: t('signature.remove.sealLabel') }).tap();
   await app.captureScreen('signature-remove');
   await app.setTier('expired');
   await expect(page.getByText(t('signature.locked.kept'))).toBeVisible();
   await app.captureScreen('signature-lapsed');
+});
+
+test('leaving with an unsaved signature', { tag: '@en' }, async ({ app, page, t }) => {
+  await app.open({ tier: 'pro', path });
+  await drawSignature(app);
+  await page.getByRole('button', { name: t('common.back') }).tap();
+  await expect(page.getByText(t('signature.pad.unsaved'))).toBeVisible();
+  await app.captureScreen('signature-discard');
 });
 
 test('generated seals', { tag: '@en' }, async ({ app, page, t }) => {
