@@ -27,7 +27,8 @@ export function ClientCard({ formState }: { formState: JobFormState }): ReactNod
   const { control } = form;
   const { pickClient, unlinkClient, saveTypedClient } = useJobClient(formState);
   const [isPicking, setIsPicking] = useState(false);
-  const [clientId, name] = useWatch({ control, name: ['clientId', 'clientName'] });
+  const [clientId, clientName, company] = useWatch({ control, name: ['clientId', 'clientName', 'clientCompany'] });
+  const name = clientName.trim() || company.trim();
   const details = useWatch({ control, name: CLIENT_DETAIL_FIELDS });
   const summaryDetails = isExpanded ? [] : details.filter(Boolean).slice(0, MAX_SUMMARY_DETAIL_COUNT);
   const hasDetails = isExpanded || summaryDetails.length > 0;
@@ -74,7 +75,7 @@ export function ClientCard({ formState }: { formState: JobFormState }): ReactNod
         {isLargeText && canUseClients && <ActionRow {...chooseAction} />}
         {isLargeText && hasDetails && <ActionRow {...detailsAction} />}
         {isExpanded && <ClientDetailFields form={form} />}
-        {canUseClients && clientId === null && name.trim() !== '' && (
+        {canUseClients && clientId === null && name !== '' && (
           <TypedClientActions name={name} onPick={pickClient} onSave={saveTypedClient} />
         )}
         {!hasDetails && (

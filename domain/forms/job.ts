@@ -87,10 +87,10 @@ export function toJobClient(client: (ClientInput & { id: string }) | null): JobC
   };
 }
 
-/** Returns the client that was typed into a job, for saving to the client list. */
+/** Returns the client that was typed into a job, for saving to the client list. A company can stand for its name. */
 export function getTypedClient(values: JobFormValues): ClientFormValues {
   return {
-    name: values.clientName,
+    name: values.clientName.trim() || values.clientCompany,
     company: values.clientCompany,
     email: values.clientEmail,
     phone: values.clientPhone,

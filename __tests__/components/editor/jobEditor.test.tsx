@@ -135,6 +135,15 @@ describe('saved clients', () => {
     expect(await saveAndReadJob(app)).toMatchObject({ clientAddress: null, clientTaxNumber: null });
   });
 
+  test('a client with only a company is saved under that name', async () => {
+    const app = await renderApp({ tier: 'pro', path: '/jobs/new' });
+    await pressButton('Add email, phone and more');
+    await typeInto('Company', 'Corner Books');
+    await pressButton('Save to clients');
+    await screen.findByText('Corner Books was saved to your clients.');
+    expect((await app.query(listClients)).clients).toMatchObject([{ name: 'Corner Books', company: 'Corner Books' }]);
+  });
+
   test('a typed client is saved in one tap and linked to the job', async () => {
     const app = await renderApp({ tier: 'pro', path: '/jobs/new' });
     await typeInto('Job title', 'Kitchen rewire');
