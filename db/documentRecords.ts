@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, inArray, notExists } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, notExists, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { DocumentKind, DocumentSnapshot, EstimateSnapshot, InvoiceSnapshot } from '@/domain/document';
@@ -28,18 +28,34 @@ export function listDocuments<Kind extends DocumentKind>(
     .all() as StoredDocument<Snapshots[Kind]>[];
 }
 
-/** Returns the latest estimate revision of each of `jobIds` that has one. */
-export function listLatestEstimates(database: Database, jobIds: string[]): StoredDocument<EstimateSnapshot>[] {
+/** Returns the documents that match `condition` and are the latest of `kind` in their job. */
+function listLatestDocuments<Kind extends DocumentKind>(
+  database: Database,
+  kind: Kind,
+  condition: SQL,
+): StoredDocument<Snapshots[Kind]>[] {
   const later = alias(documents, 'later');
   const laterRevisions = database
     .select({ revision: later.revision })
     .from(later)
-    .where(and(eq(later.jobId, documents.jobId), eq(later.kind, 'estimate'), gt(later.revision, documents.revision)));
+    .where(and(eq(later.jobId, documents.jobId), eq(later.kind, kind), gt(later.revision, documents.revision)));
   return database
     .select()
     .from(documents)
-    .where(and(inArray(documents.jobId, jobIds), eq(documents.kind, 'estimate'), notExists(laterRevisions)))
-    .all() as StoredDocument<EstimateSnapshot>[];
+    .where(and(condition, eq(documents.kind, kind), notExists(laterRevisions)))
+    .all() as StoredDocument<Snapshots[Kind]>[];
+}
+
+/** Returns the latest estimate revision of each of `jobIds` that has one. */
+export function listLatestEstimates(database: Database, jobIds: string[]): StoredDocument<EstimateSnapshot>[] {
+  return listLatestDocuments(database, 'estimate', inArray(documents.jobId, jobIds));
+}
+
+/** Returns the invoices with one of `invoiceNumbers` that are the latest of their job, void ones included. */
+export function listLatestInvoices(database: Database, invoiceNumbers: string[]): StoredDocument<InvoiceSnapshot>[] {
+  // One JSON parameter holds any number of values, so the table is scanned once.
+  const numbers = sql`(select value from json_each(${JSON.stringify(invoiceNumbers)}))`;
+  return listLatestDocuments(database, 'invoice', inArray(documents.documentNumber, numbers));
 }
 
 /** Returns the job's invoice that is not void. */

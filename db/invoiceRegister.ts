@@ -2,7 +2,7 @@ import { and, count, eq } from 'drizzle-orm';
 
 import { toTimestamp } from '@/domain/calendarDate';
 import type { InvoiceSnapshot } from '@/domain/document';
-import { getInvoiceKey, type InvoiceKey, type RegisteredDocument, type RegisterEntry } from '@/domain/invoiceRegister';
+import { getInvoiceKey, type RegisteredDocument, type RegisterEntry } from '@/domain/invoiceRegister';
 import type { DateRange } from '@/domain/period';
 
 import type { Database } from './database';
@@ -54,12 +54,20 @@ export function updateRegisterEntry(
   changes: Partial<Pick<RegisterEntry, 'status' | 'issueDate' | 'supplyDate' | 'dueDate' | 'paidDate'>>,
   now: Date,
 ): void {
-  const keyConditions = Object.entries(getInvoiceKey(invoice)).map(([field, value]) =>
-    eq(invoiceRegister[field as keyof InvoiceKey], value),
-  );
-  transaction
+  const key = getInvoiceKey(invoice);
+  const result = transaction
     .update(invoiceRegister)
     .set({ ...changes, updatedAt: toTimestamp(now) })
-    .where(and(...keyConditions))
+    .where(
+      and(
+        eq(invoiceRegister.invoiceNumber, key.invoiceNumber),
+        eq(invoiceRegister.createdAt, key.createdAt),
+        eq(invoiceRegister.title, key.title),
+        eq(invoiceRegister.clientName, key.clientName),
+        eq(invoiceRegister.currency, key.currency),
+        eq(invoiceRegister.total, key.total),
+      ),
+    )
     .run();
+  if (result.changes === 0) throw new Error(`invoice_register has no row for invoice "${key.invoiceNumber}"`);
 }

@@ -122,7 +122,7 @@ export function markJobPaid(database: Database, jobId: string, date: CalendarDat
   runTransaction(database, (transaction) => writePayment(transaction, jobId, paidDate, now));
 }
 
-/** Terms that were changed on the invoice become the job's own, so that its replacement has them too. */
+/** The replacement keeps the void invoice's terms. They become the job's own unless they are the profile's. */
 function getReplacementTerms(database: Database, job: Job, invoice: InvoiceSnapshot): Job['paymentTermsDays'] {
   const { paymentTermsDays } = getInvoiceDates(invoice);
   const isDefault = job.paymentTermsDays === null && paymentTermsDays === requireProfile(database).paymentTermsDays;
@@ -147,7 +147,7 @@ export function reopenJob(database: Database, jobId: string, now: Date): void {
   });
 }
 
-/** Brings a restored job with an unpaid invoice up to `entry`, which holds that invoice's later dates and status. */
+/** Brings a job with an unpaid invoice up to `entry`, which holds that invoice's later dates and status. */
 export function applyRegisterEntry(transaction: Database, jobId: string, entry: RegisterEntry, now: Date): void {
   const { issueDate, supplyDate, dueDate, paidDate } = entry;
   writeInvoiceDates(transaction, jobId, { issueDate, supplyDate, dueDate }, now);

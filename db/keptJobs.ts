@@ -1,49 +1,74 @@
-import { and, eq, inArray } from 'drizzle-orm';
 import uuid from 'react-native-uuid';
 
 import type { Backup, BackupDocument, BackupJob } from '@/domain/backup/schema';
-import { splitIntoBatches } from '@/domain/batches';
-import { getDocumentIdentity, getInvoiceIdentity, type RegisterEntry } from '@/domain/invoiceRegister';
+import {
+  getDocumentIdentity,
+  getInvoiceIdentity,
+  type RegisterEntry,
+  type RegisterMerge,
+} from '@/domain/invoiceRegister';
 
-import { readBackupJobs } from './backup';
 import { getClient } from './clients';
 import type { Database } from './database';
-import { documents } from './schema';
+import { listLatestInvoices, type StoredDocument } from './documentRecords';
+
+/** A file that the user holds outside the app, or the app's own copy of the data that an earlier restore replaced. */
+export type RestoreSource = 'file' | 'replacedCopy';
+
+interface JobRetention {
+  /** This phone's jobs that stay, so that their invoice can still be paid or voided. */
+  keptJobIds: string[];
+  /** The invoices, void ones aside, whose job is replaced although the backup has no job for them. */
+  orphanedInvoiceCount: number;
+}
 
 /** Oldest first, void ones included. */
-function listInvoices(job: BackupJob): BackupDocument[] {
-  return job.documents
-    .filter(({ kind }) => kind === 'invoice')
-    .sort((first, second) => first.revision - second.revision);
+function listInvoiceIdentities(job: BackupJob): string[] {
+  const invoices = job.documents.filter(({ kind }) => kind === 'invoice');
+  return invoices.sort((first, second) => first.revision - second.revision).map(getDocumentIdentity);
 }
 
-export function listInvoiceIdentities(job: BackupJob): string[] {
-  return listInvoices(job).map(getDocumentIdentity);
+/** Returns the job's invoice that is not void. */
+export function findCurrentInvoice(job: BackupJob): BackupDocument | undefined {
+  return job.documents.find(({ kind, voidedAt }) => kind === 'invoice' && voidedAt === null);
 }
 
-/** Returns this phone's jobs whose latest invoice is one of `entries`. */
-export function findInvoicedJobs(database: Database, entries: RegisterEntry[]): BackupJob[] {
+/** The invoices that `backup` lacks, and those that are unpaid or paid after the merge but belong to none of its jobs. */
+function listUnrestoredEntries(backup: Backup, merge: RegisterMerge): RegisterEntry[] {
+  const heldIdentities = new Set(backup.jobs.flatMap((job) => findCurrentInvoice(job) ?? []).map(getDocumentIdentity));
+  return [
+    ...merge.localOnlyEntries.filter(({ status }) => status === 'void'),
+    ...merge.entries.filter((entry) => entry.status !== 'void' && !heldIdentities.has(getInvoiceIdentity(entry))),
+  ];
+}
+
+/**
+ * A job outlasts a restore when the backup does not bring its latest invoice. A replaced copy undoes a restore, so it
+ * keeps only the jobs that were invoiced since, and not those that the restore brought.
+ */
+export function getJobRetention(
+  database: Database,
+  backup: Backup,
+  source: RestoreSource,
+  merge: RegisterMerge,
+): JobRetention {
+  const entries = listUnrestoredEntries(backup, merge);
   const identities = new Set(entries.map(getInvoiceIdentity));
-  const jobIds = splitIntoBatches(entries.map(({ invoiceNumber }) => invoiceNumber)).flatMap((invoiceNumbers) =>
-    database
-      .select({ jobId: documents.jobId })
-      .from(documents)
-      .where(and(eq(documents.kind, 'invoice'), inArray(documents.documentNumber, invoiceNumbers)))
-      .all()
-      .map(({ jobId }) => jobId),
+  const invoiceNumbers = entries.map(({ invoiceNumber }) => invoiceNumber);
+  const invoices = listLatestInvoices(database, invoiceNumbers).filter((invoice) =>
+    identities.has(getDocumentIdentity(invoice)),
   );
-  return splitIntoBatches([...new Set(jobIds)])
-    .flatMap((batch) => readBackupJobs(database, batch))
-    .filter((job) => identities.has(listInvoiceIdentities(job).at(-1) ?? ''));
+  const isKept = ({ createdAt }: StoredDocument): boolean => source === 'file' || createdAt > backup.createdAt;
+  return {
+    keptJobIds: invoices.filter(isKept).map(({ jobId }) => jobId),
+    orphanedInvoiceCount: invoices.filter((invoice) => !isKept(invoice) && invoice.voidedAt === null).length,
+  };
 }
 
-/** False when the two phones went separate ways: `restoredJob` was paid, or has an invoice that `keptJob` lacks. */
+/** False when the two versions have diverged: `restoredJob` was paid, or has a document that `keptJob` lacks. */
 function isEarlierVersion(restoredJob: BackupJob, keptJob: BackupJob): boolean {
-  const keptIdentities = listInvoiceIdentities(keptJob);
-  return (
-    restoredJob.status !== 'paid' &&
-    listInvoiceIdentities(restoredJob).every((identity) => keptIdentities.includes(identity))
-  );
+  const keptDocumentIds = keptJob.documents.map(({ id }) => id);
+  return restoredJob.status !== 'paid' && restoredJob.documents.every(({ id }) => keptDocumentIds.includes(id));
 }
 
 function removeInvoices(job: BackupJob, identities: Set<string>): BackupJob {

@@ -1,7 +1,13 @@
-import type { Backup, BackupJob } from '@/domain/backup/schema';
+import type { Backup, BackupDocument, BackupJob } from '@/domain/backup/schema';
 import { splitIntoBatches } from '@/domain/batches';
 import type { Branding } from '@/domain/branding';
-import { getInvoiceIdentity, mergeRegisters, type RegisterEntry, type RegisterMerge } from '@/domain/invoiceRegister';
+import {
+  getDocumentIdentity,
+  getInvoiceIdentity,
+  mergeRegisters,
+  type RegisterEntry,
+  type RegisterMerge,
+} from '@/domain/invoiceRegister';
 import { mergeNumbering, type Numbering } from '@/domain/numbering';
 
 import { countRecords, type RecordCounts } from './backup';
@@ -13,13 +19,10 @@ import { type Database, runTransaction } from './database';
 import { listRegisterEntries } from './invoiceRegister';
 import { applyRegisterEntry } from './invoices';
 import { toJobRow, toLineItemRows } from './jobRecords';
-import { addKeptJobs, findInvoicedJobs, listInvoiceIdentities } from './keptJobs';
+import { findCurrentInvoice, getJobRetention, type RestoreSource } from './keptJobs';
 import { getNumbering, saveNumbering } from './numbering';
 import { getProfile, writeProfile } from './profile';
 import { clients, documents, estimateRegister, invoiceRegister, jobs, lineItems } from './schema';
-
-/** A file that the user holds outside the app, or the app's own copy of the data that an earlier restore replaced. */
-export type RestoreSource = 'file' | 'replacedCopy';
 
 export interface RestoreSummary {
   restoredCounts: RecordCounts;
@@ -27,7 +30,7 @@ export interface RestoreSummary {
   replacedCounts: RecordCounts | null;
   /** This phone's jobs that stay, because the backup lacks their latest invoice. */
   keptJobCount: number;
-  /** This phone's invoices that are not void, and stay in the register without a job. */
+  /** This phone's invoices that are not void, and lose their job. Only a replaced copy has any. */
   orphanedInvoiceCount: number;
   sharedNumberCount: number;
   updatedInvoiceCount: number;
@@ -36,9 +39,9 @@ export interface RestoreSummary {
 }
 
 export interface RestorePlan {
-  /** From `includeKeptJobs`. */
-  backup: Backup;
-  /** From `prepareJobInserts`, for all of the backup's jobs. */
+  /** The backup with the kept jobs added, from `addKeptJobs`. */
+  mergedBackup: Backup;
+  /** From `prepareJobInserts`, for all of its jobs. */
   jobInserts: PreparedInsert[];
   /** The images to replace or remove. Their files are already written. */
   imagePaths: Partial<Branding>;
@@ -60,36 +63,16 @@ export function prepareJobInserts(database: Database, backupJobs: BackupJob[]): 
   ];
 }
 
-/** The invoices that no job of the backup holds: it lacks them, or has voided one that this phone was paid for. */
-function listUnrestoredEntries(merge: RegisterMerge): RegisterEntry[] {
-  return [...merge.localOnlyEntries, ...merge.reinstatedEntries];
-}
-
-/**
- * A job outlasts a restore when the backup lacks its latest invoice, so that the invoice can still be paid or voided.
- * A replaced copy undoes a restore, so it keeps only the jobs invoiced since, and not those that the restore brought.
- */
-function findKeptJobs(database: Database, backup: Backup, source: RestoreSource, merge: RegisterMerge): BackupJob[] {
-  const entries = listUnrestoredEntries(merge).filter(
-    ({ createdAt }) => source === 'file' || createdAt > backup.createdAt,
-  );
-  return findInvoicedJobs(database, entries);
-}
-
-/** Returns the data that restoring `backup` writes: its own, and the jobs that this phone keeps. */
-export function includeKeptJobs(database: Database, backup: Backup, source: RestoreSource): Backup {
+/** Returns the ids of this phone's jobs that restoring `backup` keeps. */
+export function listKeptJobIds(database: Database, backup: Backup, source: RestoreSource): string[] {
   const merge = mergeRegisters(listRegisterEntries(database), backup.invoiceRegister);
-  return addKeptJobs(database, backup, findKeptJobs(database, backup, source, merge));
+  return getJobRetention(database, backup, source, merge).keptJobIds;
 }
 
 /** Returns what restoring `backup` would bring, replace and keep. It writes nothing. */
 export function summarizeRestore(database: Database, backup: Backup, source: RestoreSource): RestoreSummary {
   const merge = mergeRegisters(listRegisterEntries(database), backup.invoiceRegister);
-  const keptJobs = findKeptJobs(database, backup, source, merge);
-  const keptIdentities = new Set(keptJobs.flatMap(listInvoiceIdentities));
-  const orphanedEntries = listUnrestoredEntries(merge).filter(
-    (entry) => entry.status !== 'void' && !keptIdentities.has(getInvoiceIdentity(entry)),
-  );
+  const { keptJobIds, orphanedInvoiceCount } = getJobRetention(database, backup, source, merge);
   return {
     restoredCounts: {
       jobCount: backup.jobs.length,
@@ -97,16 +80,15 @@ export function summarizeRestore(database: Database, backup: Backup, source: Res
       clientCount: backup.clients.length,
     },
     replacedCounts: getProfile(database) && countRecords(database),
-    keptJobCount: keptJobs.length,
-    orphanedInvoiceCount: orphanedEntries.length,
+    keptJobCount: keptJobIds.length,
+    orphanedInvoiceCount,
     sharedNumberCount: merge.sharedNumberCount,
     updatedInvoiceCount: merge.updatedEntries.length,
     numbering: mergeNumbering(getNumbering(database), backup.numbering),
   };
 }
 
-/** Call this after the backup's jobs are inserted, because it updates those whose invoice has changed since. */
-function writeMergedRegisters(transaction: Database, backup: Backup, now: Date): RegisterMerge {
+function writeMergedRegisters(transaction: Database, backup: Backup): RegisterMerge {
   for (const batch of splitIntoBatches(backup.estimateNumbers)) {
     const rows = batch.map((estimateNumber) => ({ estimateNumber }));
     transaction.insert(estimateRegister).values(rows).onConflictDoNothing().run();
@@ -114,14 +96,31 @@ function writeMergedRegisters(transaction: Database, backup: Backup, now: Date):
   const merge = mergeRegisters(listRegisterEntries(transaction), backup.invoiceRegister);
   transaction.delete(invoiceRegister).run();
   insertRows(transaction, invoiceRegister, merge.entries);
-
-  const unpaidJobs = backup.jobs.filter(({ status }) => status === 'completed');
-  const jobIdsByInvoice = new Map(unpaidJobs.map((job) => [listInvoiceIdentities(job).at(-1), job.id]));
-  for (const entry of merge.updatedEntries) {
-    const jobId = jobIdsByInvoice.get(getInvoiceIdentity(entry));
-    if (jobId) applyRegisterEntry(transaction, jobId, entry, now);
-  }
   return merge;
+}
+
+function isUnchangedInvoice({ snapshot }: BackupDocument, entry: RegisterEntry): boolean {
+  const dateFields = ['issueDate', 'supplyDate', 'dueDate'] as const;
+  return (
+    entry.status === 'issued' &&
+    snapshot.kind === 'invoice' &&
+    dateFields.every((field) => snapshot[field] === entry[field])
+  );
+}
+
+/** Updates each of `insertedJobs` whose unpaid invoice was paid, voided or redated on the other side of the merge. */
+function applyMergedEntries(
+  transaction: Database,
+  insertedJobs: BackupJob[],
+  entries: RegisterEntry[],
+  now: Date,
+): void {
+  const entriesByIdentity = new Map(entries.map((entry) => [getInvoiceIdentity(entry), entry]));
+  for (const job of insertedJobs.filter(({ status }) => status === 'completed')) {
+    const invoice = findCurrentInvoice(job);
+    const entry = invoice && entriesByIdentity.get(getDocumentIdentity(invoice));
+    if (entry && !isUnchangedInvoice(invoice, entry)) applyRegisterEntry(transaction, job.id, entry, now);
+  }
 }
 
 function recordRestoredBackup(transaction: Database, backup: Backup, now: Date): void {
@@ -131,7 +130,7 @@ function recordRestoredBackup(transaction: Database, backup: Backup, now: Date):
 
 /** Replaces the account's records in one transaction. The caller deletes the replaced files. */
 export function commitRestore(database: Database, plan: RestorePlan, now: Date): void {
-  const { backup } = plan;
+  const { mergedBackup: backup } = plan;
   runTransaction(database, (transaction) => {
     transaction.delete(jobs).run();
     transaction.delete(clients).run();
@@ -139,7 +138,8 @@ export function commitRestore(database: Database, plan: RestorePlan, now: Date):
     updateBranding(transaction, { ...backup.brandingToggles, ...plan.imagePaths });
     insertRows(transaction, clients, backup.clients.map(toClientRow));
     for (const insert of plan.jobInserts) insert.run();
-    const { localOnlyEntries } = writeMergedRegisters(transaction, backup, now);
+    const { entries, localOnlyEntries } = writeMergedRegisters(transaction, backup);
+    applyMergedEntries(transaction, backup.jobs, entries, now);
     saveNumbering(transaction, plan.numbering);
     if (plan.source === 'file' && localOnlyEntries.length === 0) recordRestoredBackup(transaction, backup, now);
   });

@@ -35,8 +35,6 @@ export interface RegisterMerge {
   entries: RegisterEntry[];
   /** The restored invoices that were paid, voided or redated on this phone, in that later state. */
   updatedEntries: RegisterEntry[];
-  /** Those of them that the restored side had voided, and that were paid on this phone. */
-  reinstatedEntries: RegisterEntry[];
   /** The invoices that only this phone has. */
   localOnlyEntries: RegisterEntry[];
   /** How many of them have a number that the restored side uses for a different invoice. */
@@ -44,10 +42,7 @@ export interface RegisterMerge {
 }
 
 /** The fields that never change after issue. The number alone is not enough, because two phones can both issue it. */
-export type InvoiceKey = Pick<
-  RegisterEntry,
-  'invoiceNumber' | 'createdAt' | 'title' | 'clientName' | 'currency' | 'total'
->;
+type InvoiceKey = Pick<RegisterEntry, 'invoiceNumber' | 'createdAt' | 'title' | 'clientName' | 'currency' | 'total'>;
 
 /** The part of a stored invoice that names its entry in the register. */
 export interface RegisteredDocument {
@@ -87,7 +82,6 @@ export function mergeRegisters(local: readonly RegisterEntry[], restored: readon
   const unmatchedLocal = new Map(local.map((entry) => [getInvoiceIdentity(entry), entry]));
   const nextIndexByNumber = new Map<string, number>();
   const updatedEntries: RegisterEntry[] = [];
-  const reinstatedEntries: RegisterEntry[] = [];
 
   const entries = restored.map((restoredEntry) => {
     const { invoiceNumber, duplicateIndex } = restoredEntry;
@@ -98,7 +92,6 @@ export function mergeRegisters(local: readonly RegisterEntry[], restored: readon
     if (!localEntry || !isLaterState(localEntry, restoredEntry)) return restoredEntry;
     const updatedEntry = { ...localEntry, duplicateIndex };
     updatedEntries.push(updatedEntry);
-    if (restoredEntry.status === 'void') reinstatedEntries.push(updatedEntry);
     return updatedEntry;
   });
 
@@ -109,5 +102,5 @@ export function mergeRegisters(local: readonly RegisterEntry[], restored: readon
     nextIndexByNumber.set(entry.invoiceNumber, duplicateIndex + 1);
     entries.push({ ...entry, duplicateIndex });
   }
-  return { entries, updatedEntries, reinstatedEntries, localOnlyEntries, sharedNumberCount };
+  return { entries, updatedEntries, localOnlyEntries, sharedNumberCount };
 }

@@ -2,7 +2,8 @@ import { useState } from 'react';
 
 import { useAdapters } from '@/context/AdaptersContext';
 import { useLocalization } from '@/context/LocalizationContext';
-import { type RestoreSource, type RestoreSummary, summarizeRestore } from '@/db/restore';
+import type { RestoreSource } from '@/db/keptJobs';
+import { type RestoreSummary, summarizeRestore } from '@/db/restore';
 import { BackupError } from '@/domain/backup/backupError';
 import type { Backup } from '@/domain/backup/schema';
 import type { ProgressListener } from '@/domain/batches';

@@ -1,12 +1,14 @@
 import type { PickedFile } from '@/adapters/pickers';
+import { readBackupJobs } from '@/db/backup';
 import { getBranding } from '@/db/branding';
 import type { PreparedInsert } from '@/db/bulkInserts';
+import { addKeptJobs } from '@/db/keptJobs';
 import { getProfile } from '@/db/profile';
-import { commitRestore, includeKeptJobs, prepareJobInserts, type RestorePlan } from '@/db/restore';
+import { commitRestore, listKeptJobIds, prepareJobInserts, type RestorePlan } from '@/db/restore';
 import { ASSET_KINDS } from '@/domain/assets';
 import { assertBackupSize, BackupError } from '@/domain/backup/backupError';
 import { parseBackup } from '@/domain/backup/file';
-import type { Backup } from '@/domain/backup/schema';
+import type { Backup, BackupJob } from '@/domain/backup/schema';
 import { type ProgressListener, runInBatches, scaleProgress, yieldToEventLoop } from '@/domain/batches';
 
 import type { Account } from './account';
@@ -14,7 +16,7 @@ import { queueAssets, writeAssetFile } from './assets';
 import { deleteAllPdfs } from './jobFiles';
 import { deleteOldestCopies, type ReplacedCopy, writeReplacedCopy } from './replacedCopies';
 
-type RestoreRequest = Pick<RestorePlan, 'backup' | 'numbering' | 'source'>;
+type RestoreRequest = Pick<RestorePlan, 'numbering' | 'source'> & { backup: Backup };
 
 async function loadBackup(reading: Promise<string>, onProgress?: ProgressListener): Promise<Backup> {
   const text = await reading.catch((cause: unknown) => Promise.reject(new BackupError('unreadable', '', { cause })));
@@ -33,6 +35,14 @@ export function readReplacedCopy(account: Account, copy: ReplacedCopy, onProgres
   return loadBackup(account.adapters.files.readText(copy.path), onProgress);
 }
 
+async function includeKeptJobs({ database }: Account, { backup, source }: RestoreRequest): Promise<Backup> {
+  const keptJobs: BackupJob[] = [];
+  await runInBatches(listKeptJobIds(database, backup, source), (jobIds) =>
+    keptJobs.push(...readBackupJobs(database, jobIds)),
+  );
+  return addKeptJobs(database, backup, keptJobs);
+}
+
 /** A leftover file only takes space, so a failure is ignored. */
 async function deleteFiles({ adapters: { files } }: Account, paths: string[]): Promise<void> {
   await Promise.allSettled(paths.map((path) => files.deleteFile(path)));
@@ -49,8 +59,7 @@ export async function restoreBackup(
   onProgress?: ProgressListener,
 ): Promise<void> {
   const { database } = account;
-  const backup = includeKeptJobs(database, request.backup, request.source);
-  const { images, jobs } = backup;
+  const { images } = request.backup;
   const isFirstRun = getProfile(database) === null;
   // First run keeps no copy, so it removes no image: one that the backup lacks may exist only on the server.
   const replacedKinds = ASSET_KINDS.filter((kind) => images[kind] || !isFirstRun);
@@ -65,12 +74,17 @@ export async function restoreBackup(
       if (path) writtenPaths.push(path);
       imagePaths[`${kind}Path`] = path;
     }
+    const mergedBackup = await includeKeptJobs(account, request);
     const jobInserts: PreparedInsert[] = [];
     const onPrepareProgress = scaleProgress(onProgress, isFirstRun ? 0 : 0.4, 0.8);
-    await runInBatches(jobs, (batch) => jobInserts.push(...prepareJobInserts(database, batch)), onPrepareProgress);
+    await runInBatches(
+      mergedBackup.jobs,
+      (batch) => jobInserts.push(...prepareJobInserts(database, batch)),
+      onPrepareProgress,
+    );
     await yieldToEventLoop();
     replacedPaths = replacedKinds.flatMap((kind) => getBranding(database)[`${kind}Path`] ?? []);
-    commitRestore(database, { ...request, backup, jobInserts, imagePaths }, now);
+    commitRestore(database, { ...request, mergedBackup, jobInserts, imagePaths }, now);
   } catch (error) {
     await deleteFiles(account, writtenPaths);
     throw error;

@@ -13,6 +13,7 @@ import { ASSET_KINDS } from '@/domain/assets';
 import { ACTIVE_STATUSES } from '@/domain/jobStatus';
 import { calculateTotals } from '@/domain/totals';
 import { saveAsset } from '@/services/assets';
+import { listReplacedCopies } from '@/services/replacedCopies';
 
 import { backUpPhone, createPngBase64, openPhone, readBranding, readTables, restoreText } from '../support/backups';
 import { addCompletedJob, addJob, buildClient, buildLine, getRefusalCode, NOW } from '../support/factories';
@@ -131,6 +132,14 @@ test('restoring into diverged data loses no invoice or its job, repeats no numbe
     const jobId = addCompletedJob(target.database);
     expect(issuedNumbers).not.toContain(readTables(target.database).jobs.find(({ id }) => id === jobId).invoice_number);
     await expect(backUpPhone(target)).resolves.toContain(jobId);
+
+    // An undo leaves register rows without jobs. Restoring that state on the source must not cost it a job.
+    const [copy] = await listReplacedCopies(target);
+    await restoreText(target, await target.adapters.files.readText(copy.path), NOW, 'replacedCopy');
+    const paidInvoices = listJobInvoices(source).filter((invoice) => invoice.endsWith('paid'));
+    await restoreText(source, await backUpPhone(target));
+    expect(listJobInvoices(source)).toEqual(expect.arrayContaining(paidInvoices));
+    await expect(backUpPhone(source)).resolves.toContain('siteslip-backup');
   });
   await fc.assert(property, { seed: 20270308, numRuns: 8, endOnFailure: true });
   for (const countName of ['keptJobCount', 'sharedNumberCount', 'updatedInvoiceCount']) {

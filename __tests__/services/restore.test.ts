@@ -4,7 +4,7 @@ import { getEntitlement } from '@/db/entitlement';
 import { listRegisterEntries } from '@/db/invoiceRegister';
 import { completeJob, markJobPaid, reopenJob, updateInvoiceDates } from '@/db/invoices';
 import { getJob } from '@/db/jobRecords';
-import { deleteJob } from '@/db/jobs';
+import { deleteJob, saveJob } from '@/db/jobs';
 import { getNumbering, saveNumbering } from '@/db/numbering';
 import { createTestAdapters } from '@/dev/testAdapters';
 import { DEFAULT_NUMBERING } from '@/domain/numbering';
@@ -14,7 +14,7 @@ import { saveAsset } from '@/services/assets';
 import { listReplacedCopies, MAX_REPLACED_COPY_COUNT } from '@/services/replacedCopies';
 
 import { backUpPhone, createPngBase64, openPhone, readBranding, readTables, restoreText } from '../support/backups';
-import { addCompletedJob, addJob, buildClient, createInstant, NOW, sendEstimate } from '../support/factories';
+import { addCompletedJob, addJob, buildClient, buildJob, createInstant, NOW, sendEstimate } from '../support/factories';
 
 const LATER = createInstant('2027-03-20T15:00:00Z');
 
@@ -182,6 +182,21 @@ describe('an older backup', () => {
     },
   );
 
+  test('keeps both versions of a job whose estimate the other phone revised', async () => {
+    const otherPhone = await openPhone({ hasProfile: false });
+    await restoreText(otherPhone, text);
+    const { id } = readTables(account.database).jobs.find(({ status }) => status === 'estimate_sent');
+    saveJob(otherPhone.database, id, buildJob({ title: 'Revised' }), LATER);
+    sendEstimate(otherPhone.database, id, LATER);
+    completeJob(account.database, id, 'en', LATER);
+    await restoreText(account, await backUpPhone(otherPhone));
+    expect(listJobStates(account)).toEqual([
+      'First completed INV-0001',
+      'First completed INV-0002',
+      'Revised estimate_sent null',
+    ]);
+  });
+
   test('replaces a later job that has no invoice', async () => {
     const draftId = addJob(account.database, {}, LATER);
     await restoreText(account, text);
@@ -264,6 +279,32 @@ describe('a backup that uses the same number for another invoice', () => {
     expect(await restoreLatestCopy(account)).toMatchObject({ keptJobCount: 0, orphanedInvoiceCount: 1 });
     expect(readTables(account.database)).toMatchObject(expectedTables);
     expect(await readBranding(account)).toEqual(expectedBranding);
+  });
+});
+
+describe("a backup that has an invoice's register row without its job", () => {
+  let account, otherPhone, jobId;
+
+  beforeEach(async () => {
+    [account, otherPhone] = [await openPhone(), await openPhone()];
+    jobId = addCompletedJob(account.database);
+    await restoreText(otherPhone, await backUpPhone(account));
+  });
+
+  async function restoreUndonePhone() {
+    await restoreLatestCopy(otherPhone);
+    return restoreText(account, await backUpPhone(otherPhone));
+  }
+
+  test("keeps this phone's job", async () => {
+    expect(await restoreUndonePhone()).toMatchObject({ keptJobCount: 1 });
+    expect(getJob(account.database, jobId).status).toBe('completed');
+  });
+
+  test("gives this phone's job the payment that the row records", async () => {
+    markJobPaid(otherPhone.database, jobId, '2027-03-19', LATER);
+    await restoreUndonePhone();
+    expect(getJob(account.database, jobId)).toMatchObject({ status: 'paid', paidDate: '2027-03-19' });
   });
 });
 
