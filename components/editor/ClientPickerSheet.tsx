@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { RowGroup } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -26,9 +27,10 @@ function ClientSearch({ onPick, onClose }: ClientPickerSheetProps): ReactNode {
     <>
       <SearchField placeholder={t('editor.client.searchPlaceholder')} value={search} onChangeText={setSearch} />
       {clients.length === 0 ? (
-        <Text color="textMuted" className="py-8 text-center">
-          {t(search.trim() === '' ? 'editor.client.noneSaved' : 'common.noMatches')}
-        </Text>
+        <EmptyState
+          icon="people-outline"
+          body={t(search.trim() === '' ? 'editor.client.noneSaved' : 'common.noMatches')}
+        />
       ) : (
         <RowGroup>
           {clients.map((client) => (

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { FieldMessage } from '@/components/ui/FieldFrame';
 import { PINNED_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { useLocalization } from '@/context/LocalizationContext';
@@ -25,7 +25,9 @@ export function TotalsBar({ totals, currency, onPreview }: TotalsBarProps): Reac
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isNarrowScreen = useIsNarrowScreen();
 
-  if (isTotalTooLarge(totals.total, currency)) return <FieldMessage error={t('validation.totalTooLarge')} />;
+  if (isTotalTooLarge(totals.total, currency)) {
+    return <Banner tone="danger" icon="alert-circle" text={t('validation.totalTooLarge')} />;
+  }
   return (
     <>
       {!isNarrowScreen && !isKeyboardVisible && <TotalsBreakdown totals={totals} currency={currency} />}

@@ -8,7 +8,7 @@ import { Mark } from './Mark';
 import { Text } from './Text';
 
 interface EmptyStateProps extends PropsWithChildren {
-  title: string;
+  title?: string;
   body?: string;
   /** Without an icon the Siteslip mark is drawn. */
   icon?: IconName;
@@ -33,14 +33,18 @@ export function EmptyState({ title, body, icon, isInList, children }: EmptyState
   return (
     <View className={`grow items-center justify-center ${isShortScreen ? 'px-2 py-3' : 'px-6 py-8'}`}>
       {!(isInList && isShortScreen) && <Picture icon={icon} isSmall={isShortScreen} />}
-      <Text role="heading" size="title" weight="bold" className={`text-center ${isShortScreen ? 'mt-3' : 'mt-5'}`}>
-        {title}
-      </Text>
-      {body ? (
-        <Text color="textMuted" className="mt-1 text-center">
-          {body}
-        </Text>
-      ) : null}
+      <View className={`gap-1 ${isShortScreen ? 'mt-3' : 'mt-5'}`}>
+        {title ? (
+          <Text role="heading" size="title" weight="bold" className="text-center">
+            {title}
+          </Text>
+        ) : null}
+        {body ? (
+          <Text color="textMuted" className="text-center">
+            {body}
+          </Text>
+        ) : null}
+      </View>
       {children ? <View className={`w-full max-w-80 gap-3 ${isShortScreen ? 'mt-4' : 'mt-6'}`}>{children}</View> : null}
     </View>
   );

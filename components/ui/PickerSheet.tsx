@@ -4,10 +4,10 @@ import { useLocalization } from '@/context/LocalizationContext';
 import { normalizeSearchText } from '@/domain/search';
 
 import { RowGroup } from './Card';
+import { EmptyState } from './EmptyState';
 import { Row, type RowProps } from './Row';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
 
 /** More than a screen's worth. */
 const FIRST_RENDER_ROW_COUNT = 20;
@@ -48,9 +48,7 @@ function OptionList<Value>({
     <>
       {isSearchable && <SearchField placeholder={t('common.search')} value={searchText} onChangeText={setSearchText} />}
       {matches.length === 0 ? (
-        <Text color="textMuted" className="py-8 text-center">
-          {t('common.noMatches')}
-        </Text>
+        <EmptyState icon="search" body={t('common.noMatches')} />
       ) : (
         <RowGroup role="radiogroup" aria-label={title}>
           {renderedMatches.map(({ value: optionValue, trailing, ...rowProps }) => (

@@ -1,7 +1,7 @@
 import { SMALL_PHONE } from '../support/environment';
 import { describeInLanguages, expect, test } from '../support/fixtures';
 import { getField, tapButton } from '../support/jobs';
-import { emulatePhone } from '../support/screens';
+import { emulatePhone, waitUntilSettled } from '../support/screens';
 
 async function fillLine({ page, t }, texts) {
   for (const [field, text] of Object.entries(texts)) {
@@ -106,11 +106,15 @@ test('long names', async ({ app, page, t }) => {
 test('a full-width price stays whole in its field', async ({ app, page, t }) => {
   await app.open({ region: 'JP', path: '/jobs/new' });
   await tapButton(page, t('editor.items.add'));
-  await fillLine(app, { description: '分電盤の交換', unit: '式', unitPrice: '１２８０００' });
+  await fillLine(app, { description: '分電盤の交換', unit: '式' });
+  const priceField = getField(page, t('editor.item.unitPrice'));
+  await priceField.tap();
+  await waitUntilSettled(page);
+  await priceField.pressSequentially('１２８０００');
+  await expect(priceField).toHaveValue('１２８０００');
   await app.captureScreen('editor-item-wide-price');
   await app.captureLargeText('editor-item-wide-price');
   await emulatePhone(page, SMALL_PHONE);
-  const priceField = getField(page, t('editor.item.unitPrice'));
   await expect.poll(() => priceField.evaluate((input) => input.scrollWidth - input.clientWidth)).toBe(0);
 });
 
