@@ -51,7 +51,7 @@ export function Banner({
           <Pressable
             role="button"
             onPress={action.onPress}
-            className="-mt-1.5 min-h-12 min-w-12 justify-center active:opacity-60"
+            className={`min-h-12 min-w-12 justify-center active:opacity-60 ${isLargeText ? 'mt-1' : '-mt-1.5'}`}
           >
             <Text size="detail" weight="bold" color={color} className="underline">
               {action.label}
