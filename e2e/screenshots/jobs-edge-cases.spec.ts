@@ -1,3 +1,5 @@
+import { LIMITS } from '@/domain/forms/fields';
+
 import { expect, test } from '../support/fixtures';
 import { chooseAction, getField, openJob, quoteJob, tapButton } from '../support/jobs';
 import { openPaidInvoice, saveSignature } from '../support/signature';
@@ -29,6 +31,33 @@ test('long names and a huge amount', async ({ app, page, t }) => {
   await app.captureScreen('job-long-text-totals', page.getByRole('heading', { name: t('job.items.title') }));
   await tapButton(page, t('common.back'));
   await app.captureScreen('jobs-long-text');
+});
+
+test('a job with the most lines allowed', async ({ app, page, t }) => {
+  test.slow();
+  await app.open({ path: '/jobs/new' });
+  await getField(page, t('editor.title')).fill('Office fit-out');
+  await tapButton(page, t('editor.items.add'));
+  for (let number = 1; number <= LIMITS.lineItemCount; number++) {
+    await page.getByRole('heading', { name: t('editor.item.title', { number }), exact: true }).waitFor();
+    await getField(page, t('editor.item.description')).fill(`Floor box, desk ${number}`);
+    await getField(page, t('editor.item.unitPrice')).fill('64');
+    if (number < LIMITS.lineItemCount) await page.getByRole('button', { name: t('editor.item.addAnother') }).tap();
+  }
+  await app.captureScreen('editor-last-line-sheet');
+  await tapButton(page, t('common.done'));
+  const limitNotice = page.getByText(t('validation.tooManyLineItems', { count: LIMITS.lineItemCount }));
+  await app.captureScreen('editor-line-limit', limitNotice);
+});
+
+test('the free plan with all its active jobs', async ({ app, page, t }) => {
+  await app.open({ data: 'sampleData' });
+  await openJob(page, 'Ceiling fans');
+  await chooseAction(app, t('job.actions.duplicate'));
+  await expect(page.getByText(t('job.duplicated'))).toBeVisible();
+  await app.navigateTo('/');
+  await expect(page.getByText(t('jobs.activeCount', { count: 5, limit: 5 }))).toBeVisible();
+  await app.captureScreen('jobs-at-limit');
 });
 
 test('changes to a sent estimate', async ({ app, page, t }) => {
@@ -90,4 +119,25 @@ test('a signature whose file is lost', async ({ app, page, t }) => {
   await openPaidInvoice(app);
   await expect(page.getByText(t('preview.notices.missingImage.signature'))).toBeVisible();
   await app.captureScreen('preview-missing-image');
+});
+
+test('a preview whose signature is being read', async ({ app, page, t }) => {
+  await app.open({ data: 'sampleData', tier: 'pro', path: '/settings/signature' });
+  await saveSignature(app);
+  await app.navigateTo('/');
+  await openJob(page, 'Ceiling fans');
+  await chooseAction(app, t('job.actions.complete'));
+  // A write transaction that never ends keeps every later read of a file waiting.
+  await page.evaluate(() => {
+    const request = indexedDB.open('siteslip-files');
+    request.onsuccess = () => {
+      const store = request.result.transaction('records', 'readwrite').objectStore('records');
+      const countRecords = () => (store.count().onsuccess = countRecords);
+      countRecords();
+    };
+  });
+  await tapButton(page, t('job.complete.confirm'));
+  await page.getByRole('button', { name: t('preview.share.invoice') }).waitFor();
+  await expect(page.getByLabel(t('common.loading'))).toBeVisible();
+  await app.captureScreen('preview-loading');
 });
