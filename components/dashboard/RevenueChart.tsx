@@ -98,6 +98,8 @@ export function RevenueChart({ months, currency, selectedDate, onSelect }: Reven
             ))}
           </View>
         </View>
+        {/* Keeps touches from the library's disabled scroll view, which stops the screen from scrolling in a browser. */}
+        <View className="absolute inset-0" />
       </View>
     </GestureDetector>
   );
