@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { LIMITED_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { useLocalization } from '@/context/LocalizationContext';
 import type { PaywallReason } from '@/hooks/navigation';
@@ -26,7 +26,11 @@ export function BenefitList({ reason }: { reason?: PaywallReason }): ReactNode {
       {BENEFITS.map((benefit) => (
         <View key={benefit.reason} className="flex-row items-center gap-3 px-4 py-2">
           {!isLargeText && <Tile icon={benefit.icon} />}
-          <Text weight={benefit.reason === reason ? 'semibold' : 'regular'} className="flex-1">
+          <Text
+            weight={benefit.reason === reason ? 'semibold' : 'regular'}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            className="min-w-0 flex-1"
+          >
             {t(`pro.benefits.${benefit.reason}`)}
           </Text>
         </View>

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { TabHeader } from '@/components/ui/Header';
 import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { LIMITED_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useLocalization } from '@/context/LocalizationContext';
 import { openPaywall } from '@/hooks/navigation';
 import { useEntitlement } from '@/hooks/useEntitlement';
@@ -36,7 +36,7 @@ export function Teaser({ feature, children }: PropsWithChildren<{ feature: 'clie
             <Text role="heading" size="title" weight="bold" className="text-center">
               {t(`${feature}.teaser.title`)}
             </Text>
-            <Text color="textMuted" className="px-2 text-center">
+            <Text color="textMuted" maxFontSizeMultiplier={LIMITED_FONT_SCALE} className="px-2 text-center">
               {t(`${feature}.teaser.${status === 'expired' ? 'expiredBody' : 'body'}`)}
             </Text>
           </View>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { BackupRow } from '@/components/backup/BackupRow';
 import { BusinessBadge } from '@/components/profile/BusinessBadge';
@@ -16,7 +16,7 @@ import { useLocalization } from '@/context/LocalizationContext';
 import { formatDocumentNumber } from '@/domain/numbering';
 import { useAllowance } from '@/hooks/useAllowance';
 import { useAssetUri } from '@/hooks/useAssetUri';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useNumbering } from '@/hooks/useNumbering';
 import { useProfile } from '@/hooks/useProfile';
 
@@ -27,6 +27,9 @@ import { SignatureRow } from './SignatureRow';
 import { SignOutRow } from './SignOutRow';
 import { SubscriptionRow } from './SubscriptionRow';
 
+/** On a narrower screen, the Pro badge would leave the business name too little of its row. */
+const MIN_WIDTH_FOR_ROW_BADGE = 360;
+
 export function SettingsScreen(): ReactNode {
   const { t } = useLocalization();
   const { system } = useAdapters();
@@ -34,20 +37,21 @@ export function SettingsScreen(): ReactNode {
   const { isPro } = useAllowance();
   const logoUri = useAssetUri('logo');
   const numbering = useNumbering();
-  // On a small screen the badge moves to the header, because the business name needs the row's width.
-  const isShortScreen = useIsShortScreen();
+  const { width } = useWindowDimensions();
+  // With large text the row moves the badge under the name by itself.
+  const isBadgeInHeader = !useIsLargeText() && width < MIN_WIDTH_FOR_ROW_BADGE;
   const proBadge = isPro && <Badge label={t('common.pro')} tone="success" />;
 
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.settings')} accessory={isShortScreen && proBadge} />
+      <TabHeader title={t('common.tabs.settings')} accessory={isBadgeInHeader && proBadge} />
       <ScrollView contentContainerClassName="gap-3 px-4 pb-5">
         <Card>
           <Row
             leading={<BusinessBadge name={name} logoUri={logoUri} />}
             title={name}
             subtitle={t('settings.profileSubtitle', { currency })}
-            trailing={!isShortScreen && proBadge}
+            trailing={!isBadgeInHeader && proBadge}
             isEmphasized
             hasChevron
             onPress={() => router.push('/settings/profile')}
