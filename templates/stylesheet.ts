@@ -14,9 +14,13 @@ const FONT_FAMILIES = {
   serif: { default: 'ui-serif, Noto Serif, serif', japanese: 'Hiragino Mincho ProN, Noto Serif CJK JP, serif' },
 };
 
+/** Covers the Inter subsets, so that a run of Japanese or Thai is not shaped with Inter first. */
+const INTER_UNICODE_RANGE = 'U+0-36F, U+1E00-22FF';
+
 const FONT_FACES = Object.entries(INTER_SUBSETS).map(
   ([weight, data]) => renderHtml`
-@font-face { font-family: Inter; font-weight: ${weight}; font-display: swap; src: url(data:font/woff2;base64,${data}) }`,
+@font-face { font-family: Inter; font-weight: ${weight}; font-display: swap; unicode-range: ${INTER_UNICODE_RANGE};
+  src: url(data:font/woff2;base64,${data}) }`,
 );
 
 /** Han characters have regional forms, and `lang="en"` selects none, so a business in Japan names Japan's fonts. */
@@ -37,7 +41,7 @@ export function renderStylesheet(document: PrintableDocument, theme: Theme, pape
 html { color: ${COLORS.text}; font-family: ${getFontFamily(document, theme)}; text-rendering: geometricPrecision;
   -webkit-text-size-adjust: none; text-size-adjust: none }
 img { display: block }
-p { white-space: pre-line; overflow-wrap: anywhere }
+p { white-space: pre-line; overflow-wrap: break-word }
 .sheet { container-type: inline-size }
 .sheet + .sheet { break-before: page }
 .page { position: relative; z-index: 0; display: flex; flex-direction: column; justify-content: space-between;
