@@ -99,7 +99,7 @@ test('acceptance check 12: an estimate in French has French labels and numbers',
   expectTexts(text, [
     'Devis',
     'Désignation',
-    'Valable jusqu’au 1 avr. 2027',
+    'Valable jusqu’au 1er avr. 2027',
     '42,5',
     'Total TTC 1 269,54 €',
     'Bon pour accord',
