@@ -39,6 +39,8 @@ export interface BoxStyle {
   gap?: number;
   /** A box with a minimum height is drawn even when it has no content. */
   minHeight?: number;
+  /** The size that the children's `em` lengths refer to. */
+  fontSize?: number;
   role?: 'table' | 'row';
 }
 
@@ -71,8 +73,8 @@ function formatBorder(border: Border | undefined): string | undefined {
   return border && `${formatLength(border.width)} ${border.isDouble ? 'double' : 'solid'} ${border.color}`;
 }
 
-export function getBoxDeclarations(style: BoxStyle): Declarations {
-  return {
+function renderBox(children: Block[], contentHeight: number, style: BoxStyle, flowStyle: Declarations): Block {
+  const css = formatStyle({
     padding: style.padding && getPadding(style).map(formatLength).join(' '),
     'border-top': formatBorder(style.borders?.top),
     'border-right': formatBorder(style.borders?.right),
@@ -82,11 +84,9 @@ export function getBoxDeclarations(style: BoxStyle): Declarations {
     'min-height': style.minHeight,
     background: style.tint,
     gap: style.gap,
-  };
-}
-
-function renderBox(children: Block[], contentHeight: number, style: BoxStyle, flowStyle: Declarations): Block {
-  const css = formatStyle({ ...getBoxDeclarations(style), ...flowStyle });
+    'font-size': style.fontSize,
+    ...flowStyle,
+  });
   const role = style.role ? renderHtml` role="${style.role}"` : '';
   const fillClass = style.fill ? renderHtml` class="filled"` : '';
   const fill = style.fill

@@ -69,14 +69,13 @@ export function createTable(context: RenderContext, columns: TableColumn[], widt
     return columns.map((column, index) => {
       const style: TextStyle =
         index === 0 ? text : { align: column.align ?? 'right', ...text, size: text.size * textScale };
-      return createCellFactory(
-        role,
-        { ...style, lineHeight: getLineHeight(body) / style.size },
-        {
-          padding: [verticalPadding, index === 0 ? CELL_SIDE_PADDING : sidePadding],
-          borders: { left: index === 0 ? undefined : table.columnBorder },
-        },
-      );
+      return createCellFactory(role, {
+        text: { ...style, lineHeight: getLineHeight(body) / style.size },
+        rowFontSize: body.size,
+        verticalPadding,
+        sidePadding: index === 0 ? CELL_SIDE_PADDING : sidePadding,
+        leftBorder: index === 0 ? undefined : table.columnBorder,
+      });
     });
   }
 
@@ -85,7 +84,7 @@ export function createTable(context: RenderContext, columns: TableColumn[], widt
       content: createCell(texts[index] ?? ''),
       width: widths[index - 1],
     }));
-    return createRow(cells, { ...rowBox, role: 'row' });
+    return createRow(cells, { ...rowBox, fontSize: body.size, role: 'row' });
   }
 
   const headings = columns.map((column) => column.heading);
