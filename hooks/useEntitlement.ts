@@ -12,6 +12,8 @@ interface EntitlementSummary {
   /** The local date on which the current term ends, or the last one ended. */
   endDate: CalendarDate | null;
   isRenewalDue: boolean;
+  /** True when the term is over, but the server has not said whether it was renewed. */
+  isRenewalUnconfirmed: boolean;
   /** True while a purchase waits for the server's verification. */
   hasUnconfirmedPurchase: boolean;
 }
@@ -20,11 +22,13 @@ interface EntitlementSummary {
 export function useEntitlement(): EntitlementSummary {
   return useDatabaseQuery(['entitlement'], (database, now) => {
     const entitlement = getEntitlement(database);
+    const status = getSubscriptionStatus(entitlement, now);
     return {
-      status: getSubscriptionStatus(entitlement, now),
+      status,
       period: getBillingPeriod(entitlement?.productId ?? null),
       endDate: entitlement?.expiresAt ? getTimestampDate(entitlement.expiresAt, now) : null,
       isRenewalDue: isRenewalDue(entitlement, now),
+      isRenewalUnconfirmed: status === 'expired' && isRenewalDue(entitlement, now),
       hasUnconfirmedPurchase: listPendingReceipts(database).length > 0,
     };
   });

@@ -97,6 +97,14 @@ test('the Jobs list asks for a sign-in when an expired token blocks a renewal', 
   expect(await screen.findByText('Sign in again to confirm your renewal.')).toBeOnTheScreen();
 });
 
+test('the subscription screen offers no purchase while a renewal is unconfirmed', async () => {
+  const app = await renderApp({ tier: 'pro', path: '/settings/subscription', simulation: { isConnected: false } });
+  await app.simulate({ now: (await app.query(getEntitlement)).expiresAt });
+  await advanceTime(60_000);
+  await screen.findByText('Connect to confirm your renewal.');
+  expect(screen.queryByRole('button', { name: 'Get Siteslip Pro' })).toBeNull();
+});
+
 test("the subscription screen links to the phone's store", async () => {
   const app = await renderApp({ tier: 'pro', path: '/settings/subscription' });
   await pressButton(/Manage in the store/);

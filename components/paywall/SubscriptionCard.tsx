@@ -22,9 +22,8 @@ const TONES: Record<SubscriptionStatus | 'unconfirmed', Tone> = {
 export function SubscriptionCard(): ReactNode {
   const { t, formatter } = useLocalization();
   const isLargeText = useIsLargeText();
-  const { status: storedStatus, period, endDate, isRenewalDue } = useEntitlement();
-  // The term is over, but the server has not said whether it was renewed.
-  const status = storedStatus === 'expired' && isRenewalDue ? 'unconfirmed' : storedStatus;
+  const { status: storedStatus, period, endDate, isRenewalUnconfirmed } = useEntitlement();
+  const status = isRenewalUnconfirmed ? 'unconfirmed' : storedStatus;
   return (
     <RowGroup>
       <View className="gap-3 p-4">

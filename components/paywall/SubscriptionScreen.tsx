@@ -29,14 +29,14 @@ export function SubscriptionScreen(): ReactNode {
   const { t } = useLocalization();
   const colors = useColors();
   const openUrl = useOpenUrl();
-  const { status } = useEntitlement();
+  const { status, isRenewalUnconfirmed } = useEntitlement();
   const { runningAction, outcome, restorePurchases } = usePurchase();
   const offerButton = <Button variant="accent" label={t('pro.getPro')} onPress={() => openPaywall('settings')} />;
 
   return (
     <Screen>
       <Header title={t('pro.subscription.title')} />
-      <ScrollBody footer={status === 'active' ? undefined : offerButton}>
+      <ScrollBody footer={status === 'active' || isRenewalUnconfirmed ? undefined : offerButton}>
         {runningAction === null && <VerificationBanner />}
         <SubscriptionCard />
         <OutcomeBanner outcome={outcome} />
