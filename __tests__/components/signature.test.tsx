@@ -36,6 +36,23 @@ test('a cleared pad cannot be saved', async () => {
   expect(screen.getByRole('button', { name: 'Save signature' })).toBeDisabled();
 });
 
+test('leaving with an unsaved seal text asks first', async () => {
+  await renderApp({ tier: 'pro', path });
+  fireEvent.changeText(screen.getByLabelText('Text on the seal'), 'Brightline');
+  await pressButton('Back');
+  await pressButton('Keep editing');
+  expect(screen.getByLabelText('Text on the seal')).toHaveDisplayValue('Brightline');
+});
+
+test('discarding both an unsaved signature and a seal text leaves the screen', async () => {
+  await renderApp({ tier: 'pro', path });
+  drawStroke();
+  fireEvent.changeText(screen.getByLabelText('Text on the seal'), 'Brightline');
+  await pressButton('Back');
+  await pressButton('Discard changes');
+  await waitFor(() => expect(screen.queryByLabelText('Text on the seal')).toBeNull());
+});
+
 test('a failed save keeps the drawing', async () => {
   await renderApp({ tier: 'pro', path, simulation: { isDiskFull: true } });
   drawStroke();

@@ -21,10 +21,12 @@ import { SEAL_PREVIEW_SIZE } from './SealPaper';
 interface SealEditorProps {
   /** True when a saved seal is there to go back to. */
   canCancel: boolean;
+  /** `isEdited` is false when the text is the business name again. */
+  onTextEdited(isEdited: boolean): void;
   onClose(): void;
 }
 
-export function SealEditor({ canCancel, onClose }: SealEditorProps): ReactNode {
+export function SealEditor({ canCancel, onTextEdited, onClose }: SealEditorProps): ReactNode {
   const { t } = useLocalization();
   const { showMessage } = useToast();
   const { name } = useProfile();
@@ -76,7 +78,10 @@ export function SealEditor({ canCancel, onClose }: SealEditorProps): ReactNode {
         name="text"
         label={t('signature.seal.text')}
         autoCorrect={false}
+        isWrapping
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        onChangeText={(typedText) => onTextEdited(typedText !== name)}
       />
       <ButtonRow>
         {canCancel && (

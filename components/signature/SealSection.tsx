@@ -10,14 +10,20 @@ import { SavedImage } from './SavedImage';
 import { SealCard } from './SealCard';
 import { SealEditor } from './SealEditor';
 
-export function SealSection(): ReactNode {
+export function SealSection({ onTextEdited }: { onTextEdited(isEdited: boolean): void }): ReactNode {
   const { t } = useLocalization();
   const hasSeal = useBranding().sealPath !== null;
   const [isEditing, setIsEditing] = useState(false);
+
+  function closeEditor(): void {
+    setIsEditing(false);
+    onTextEdited(false);
+  }
+
   return (
     <Section title={t('signature.seal.heading')}>
       {isEditing || !hasSeal ? (
-        <SealEditor canCancel={hasSeal} onClose={() => setIsEditing(false)} />
+        <SealEditor canCancel={hasSeal} onTextEdited={onTextEdited} onClose={closeEditor} />
       ) : (
         <SealCard seal={<SavedImage kind="seal" />}>
           <Button label={t('signature.seal.change')} variant="secondary" onPress={() => setIsEditing(true)} />

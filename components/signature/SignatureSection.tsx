@@ -1,14 +1,12 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import type { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Section } from '@/components/ui/Section';
 import { useLocalization } from '@/context/LocalizationContext';
 import type { Stroke } from '@/domain/signature';
 import { useAssetActions } from '@/hooks/useAssetActions';
 import { useBranding } from '@/hooks/useBranding';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useToast } from '@/hooks/useToast';
 
 import { ButtonRow, ROW_BUTTON_CLASS } from './ButtonRow';
@@ -17,20 +15,24 @@ import { SavedImage } from './SavedImage';
 import { SignaturePad } from './SignaturePad';
 import { SignaturePaper } from './SignaturePaper';
 
-export function SignatureSection(): ReactNode {
+interface SignatureSectionProps {
+  /** The drawing that is not yet saved. */
+  strokes: Stroke[];
+  onStrokesChange: Dispatch<SetStateAction<Stroke[]>>;
+}
+
+export function SignatureSection({ strokes, onStrokesChange }: SignatureSectionProps): ReactNode {
   const { t } = useLocalization();
   const { showMessage } = useToast();
   const { isSaving, saveView } = useAssetActions('signature');
   const hasSignature = useBranding().signaturePath !== null;
   const [isRedrawing, setIsRedrawing] = useState(false);
-  const [strokes, setStrokes] = useState<Stroke[]>([]);
   const captureRef = useRef<View>(null);
   const hasInk = strokes.length > 0;
-  const leaveGuard = useLeaveGuard(hasInk);
 
   async function saveSignature(): Promise<void> {
     if (!captureRef.current || !(await saveView(captureRef.current))) return;
-    setStrokes([]);
+    onStrokesChange([]);
     setIsRedrawing(false);
     showMessage(t('signature.pad.saved'));
   }
@@ -57,14 +59,14 @@ export function SignatureSection(): ReactNode {
   const canCancel = hasSignature && !hasInk;
   return (
     <Section title={t('signature.pad.heading')}>
-      <SignaturePad strokes={strokes} captureRef={captureRef} onChange={setStrokes} />
+      <SignaturePad strokes={strokes} captureRef={captureRef} onChange={onStrokesChange} />
       <ButtonRow>
         <Button
           label={t(canCancel ? 'common.cancel' : 'signature.pad.clear')}
           variant="secondary"
           isDisabled={isSaving || !(hasInk || canCancel)}
           className={ROW_BUTTON_CLASS}
-          onPress={() => (canCancel ? setIsRedrawing(false) : setStrokes([]))}
+          onPress={() => (canCancel ? setIsRedrawing(false) : onStrokesChange([]))}
         />
         <Button
           label={t('common.save')}
@@ -75,17 +77,6 @@ export function SignatureSection(): ReactNode {
           onPress={() => void saveSignature()}
         />
       </ButtonRow>
-      {leaveGuard.isAsking && (
-        <ConfirmSheet
-          title={t('common.discardTitle')}
-          body={t('signature.pad.unsaved')}
-          confirmLabel={t('common.discard')}
-          cancelLabel={t('common.keepEditing')}
-          isDestructive
-          onConfirm={leaveGuard.confirmLeave}
-          onCancel={leaveGuard.cancelLeave}
-        />
-      )}
     </Section>
   );
 }

@@ -7,17 +7,19 @@ import { ConfirmSheet } from './ConfirmSheet';
 interface DiscardSheetProps {
   /** Replaces the question about leaving the screen. */
   title?: string;
+  /** Names what is unsaved. */
+  body?: string;
   onDiscard(): void;
   onKeepEditing(): void;
 }
 
 /** Asks before unsaved text is thrown away. */
-export function DiscardSheet({ title, onDiscard, onKeepEditing }: DiscardSheetProps): ReactNode {
+export function DiscardSheet({ title, body, onDiscard, onKeepEditing }: DiscardSheetProps): ReactNode {
   const { t } = useLocalization();
   return (
     <ConfirmSheet
       title={title ?? t('common.discardTitle')}
-      body={t('common.discardBody')}
+      body={body ?? t('common.discardBody')}
       confirmLabel={t('common.discard')}
       cancelLabel={t('common.keepEditing')}
       isDestructive

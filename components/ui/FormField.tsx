@@ -10,7 +10,7 @@ interface FormFieldProps<Values extends FieldValues> extends Omit<TextFieldProps
   name: FieldPathByValue<Values, string>;
   /** Makes the return key a Next key. Pass `() => form.setFocus('nextField')`. */
   onNext?(): void;
-  /** For text without line breaks that can be longer than the field is wide, such as a name. It needs `onNext`. */
+  /** For text without line breaks that can be longer than the field is wide, such as a name. It needs `onNext` or a `submitBehavior`. */
   isWrapping?: boolean;
 }
 
