@@ -4,6 +4,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { useAnimatedRef } from 'react-native-reanimated';
 
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { FormField } from '@/components/ui/FormField';
 import { Header } from '@/components/ui/Header';
@@ -57,7 +58,11 @@ export function JobEditor({ source }: { source: EditorSource }): ReactNode {
         />
         <ClientCard formState={formState} />
         <LineItemsSection list={lineList} currency={currency} scrollRef={scrollRef} onOpenLine={lineEditor.openSheet} />
-        {hasLines && isNarrowScreen && <TotalsBreakdown totals={totals} currency={currency} />}
+        {hasLines && isNarrowScreen && (
+          <Card className="px-4 py-3">
+            <TotalsBreakdown totals={totals} currency={currency} />
+          </Card>
+        )}
         <FormField control={control} name="notes" label={t('editor.notes')} multiline />
         <PaymentSection formState={formState} currency={currency} hasPrices={hasLines} />
       </ScrollBody>

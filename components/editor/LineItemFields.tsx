@@ -18,18 +18,20 @@ import { useFieldBasis } from './useFieldBasis';
 
 interface LineItemFieldsProps {
   form: LineItemForm;
+  lineIndex: number;
   currency: CurrencyCode;
   /** Called when a field other than the description gains focus. */
   onFieldFocus(): void;
   onDone(): void;
 }
 
-export function LineItemFields({ form, currency, onFieldFocus, onDone }: LineItemFieldsProps): ReactNode {
-  const { t, decimalSeparator } = useLocalization();
+export function LineItemFields({ form, lineIndex, currency, onFieldFocus, onDone }: LineItemFieldsProps): ReactNode {
+  const { t, decimalSeparator, formatter } = useLocalization();
   const { control, setFocus, setValue } = form;
   const taxRateLabel = useProfile().taxLabel ?? t('editor.item.taxRate');
   const [isSuggesting, setIsSuggesting] = useState(false);
-  const priceBasis = useFieldBasis(control, ['quantity', 'unitPrice']);
+  const currencySymbol = formatter.formatCurrencySymbol(currency);
+  const priceBasis = useFieldBasis(control, ['quantity', 'unitPrice'], currencySymbol);
   const discountBasis = useFieldBasis(control, ['discountValue']);
 
   const narrowField = {
@@ -86,6 +88,7 @@ export function LineItemFields({ form, currency, onFieldFocus, onDone }: LineIte
             {...numberField}
             name="unitPrice"
             label={t('editor.item.unitPrice')}
+            suffix={currencySymbol}
             className={`grow-[5] ${priceBasis}`}
             onNext={() => setFocus('discountValue')}
           />
@@ -94,7 +97,8 @@ export function LineItemFields({ form, currency, onFieldFocus, onDone }: LineIte
         <LineFieldError control={control} name="unit" label={t('editor.item.unit')} />
         <LineFieldError control={control} name="unitPrice" label={t('editor.item.unitPrice')} />
       </View>
-      <UnitChips form={form} />
+      {/* The key scrolls the chips back to their start for the next line. */}
+      <UnitChips key={lineIndex} form={form} />
       <View>
         <View className="flex-row flex-wrap items-center gap-2">
           <FormField

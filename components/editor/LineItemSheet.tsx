@@ -61,6 +61,7 @@ export function LineItemSheet({ editor, index, currency }: LineItemSheetProps): 
         }
       >
         <LineItemFields
+          lineIndex={index ?? lineCount}
           form={form}
           currency={currency}
           onFieldFocus={() => (shouldFocusOnOpen.current = false)}

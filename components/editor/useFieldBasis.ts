@@ -17,13 +17,17 @@ function estimateTextWidth(text: string): number {
 }
 
 /** Returns the class that puts three fields in a row, or two when the text is large or one of `names` would overflow. */
-export function useFieldBasis(control: LineItemForm['control'], names: (keyof LineItemFormValues)[]): string {
+export function useFieldBasis(
+  control: LineItemForm['control'],
+  names: (keyof LineItemFormValues)[],
+  suffix = '',
+): string {
   const isLargeText = useIsLargeText();
   const { width, fontScale } = useWindowDimensions();
   const maxTextWidth = (width - ROW_OVERHEAD_WIDTH) / 3 / fontScale;
   const isOverflowing = useWatch({
     control,
-    compute: (values) => names.some((name) => estimateTextWidth(values[name]) > maxTextWidth),
+    compute: (values) => names.some((name) => estimateTextWidth(values[name] + suffix) > maxTextWidth),
   });
   return isLargeText || isOverflowing ? 'basis-[45%]' : 'basis-0';
 }
