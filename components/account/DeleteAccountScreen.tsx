@@ -47,9 +47,11 @@ export function DeleteAccountScreen(): ReactNode {
             {(stage === 'unconfirmed' || !isConnected) && (
               <FooterNotices>
                 {stage === 'unconfirmed' && (
-                  <Banner tone="danger" icon="alert-circle" text={t('sync.delete.unconfirmed')} />
+                  <Banner isPinned tone="danger" icon="alert-circle" text={t('sync.delete.unconfirmed')} />
                 )}
-                {!isConnected && <Banner tone="warning" icon="cloud-offline" text={t('sync.delete.offline')} />}
+                {!isConnected && (
+                  <Banner isPinned tone="warning" icon="cloud-offline" text={t('sync.delete.offline')} />
+                )}
               </FooterNotices>
             )}
             <Button

@@ -37,7 +37,7 @@ export function RevenueCard({ dashboard }: { dashboard: Dashboard }): ReactNode 
             <Text size="detail" weight="semibold">
               {formatter.formatMonthYear(selectedMonth.startDate)}
             </Text>
-            <Text size="detail" weight="bold" isNumeric>
+            <Text size="detail" weight="bold" isNumeric className="ml-auto">
               {formatter.formatMoney(selectedMonth.invoiced, currency)}
             </Text>
           </View>
@@ -45,11 +45,11 @@ export function RevenueCard({ dashboard }: { dashboard: Dashboard }): ReactNode 
         {SERIES.map(({ figure, className }) => (
           <View key={figure} className="flex-row flex-wrap items-center gap-x-1.5">
             <View className={`h-2.5 w-2.5 rounded-full ${className}`} />
-            <Text size="detail" color="textMuted" className="grow">
+            <Text size="detail" color="textMuted">
               {t(`dashboard.${figure}`)}
             </Text>
             {selectedMonth && (
-              <Text size="detail" isNumeric>
+              <Text size="detail" isNumeric className="ml-auto">
                 {formatter.formatMoney(selectedMonth[figure], currency)}
               </Text>
             )}

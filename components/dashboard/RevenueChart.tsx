@@ -90,7 +90,7 @@ export function RevenueChart({ months, currency, selectedDate, onSelect }: Reven
                 color={isHighlighted(month) ? 'text' : 'textMuted'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={labelWidth === 'narrow' ? 1 : 1.3}
                 className="flex-1 text-center"
               >
                 {formatter.formatMonth(month.startDate, labelWidth)}

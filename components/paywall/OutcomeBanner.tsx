@@ -21,9 +21,14 @@ const STYLES: Record<Exclude<PurchaseOutcome, 'unconfirmed'>, { tone: Tone; icon
   invalidReceipt: FAILURE,
 };
 
+interface OutcomeBannerProps {
+  outcome: PurchaseOutcome | null;
+  isPinned?: boolean;
+}
+
 /** The result of a purchase or a restore. `VerificationBanner` shows an unconfirmed one, which outlasts the screen. */
-export function OutcomeBanner({ outcome }: { outcome: PurchaseOutcome | null }): ReactNode {
+export function OutcomeBanner({ outcome, isPinned }: OutcomeBannerProps): ReactNode {
   const { t } = useLocalization();
   if (!outcome || outcome === 'unconfirmed') return null;
-  return <Banner {...STYLES[outcome]} text={t(`pro.outcomes.${outcome}`)} isAnnounced />;
+  return <Banner {...STYLES[outcome]} text={t(`pro.outcomes.${outcome}`)} isAnnounced isPinned={isPinned} />;
 }

@@ -33,7 +33,7 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactNode {
   const { isFetching: isChecking, refetch } = useEntitlementCheck();
   // On a short screen the benefits would push the plans out of sight, so the plans come first.
   const isShortScreen = useIsShortScreen();
-  // With large text Restore scrolls with the plans, because a second pinned button would leave them no room.
+  // With large text Restore scrolls with the content, because a second pinned button would leave them no room.
   const isLargeText = useIsLargeText();
   const [selectedPeriod, setSelectedPeriod] = useState<BillingPeriod>('yearly');
   const products = productList?.problem === null ? productList.products : null;
@@ -70,8 +70,8 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactNode {
     <>
       {runningAction === null && (outcome || hasUnconfirmedPurchase || isRenewalDue) && (
         <FooterNotices>
-          <VerificationBanner />
-          <OutcomeBanner outcome={outcome} />
+          <VerificationBanner isPinned />
+          <OutcomeBanner isPinned outcome={outcome} />
         </FooterNotices>
       )}
       {renderMainButton()}
@@ -102,9 +102,9 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactNode {
       <ScrollBody footer={footer}>
         <PaywallHeading reason={reason} />
         {isShortScreen && plans}
-        {isLargeText && restoreButton}
         <BenefitList reason={reason} />
         {!isShortScreen && plans}
+        {isLargeText && restoreButton}
       </ScrollBody>
     </Screen>
   );

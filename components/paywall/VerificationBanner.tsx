@@ -11,7 +11,7 @@ import { isReceiptRefusal } from '@/services/entitlement';
 const ICONS = { offline: 'cloud-offline', signInRequired: 'key', unavailable: 'time' } as const;
 
 /** Says what a purchase or a renewal is waiting for. It draws nothing when neither is waiting. */
-export function VerificationBanner({ className }: { className?: string }): ReactNode {
+export function VerificationBanner({ className, isPinned }: { className?: string; isPinned?: boolean }): ReactNode {
   const { t } = useLocalization();
   const { hasUnconfirmedPurchase, isRenewalDue } = useEntitlement();
   const { data: checkProblem } = useEntitlementCheck();
@@ -24,6 +24,7 @@ export function VerificationBanner({ className }: { className?: string }): React
     <View className={className}>
       <Banner
         tone="warning"
+        isPinned={isPinned}
         icon={ICONS[problem]}
         text={t(`pro.${hasUnconfirmedPurchase ? 'unconfirmedPurchase' : 'unconfirmedRenewal'}.${problem}`)}
         action={problem === 'signInRequired' ? signInAction : undefined}

@@ -38,7 +38,7 @@ export function DocumentView({ preview, images }: DocumentViewProps): ReactNode 
   if (!images) return <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} className="flex-1" />;
   if (html === null || html === failedHtml) {
     return (
-      <ScrollView contentContainerClassName="grow">
+      <ScrollView contentContainerClassName="grow px-4">
         <EmptyState icon="document-outline" title={t('preview.renderError.title')} body={t('preview.renderError.body')}>
           {html === null ? (
             <Button label={t('common.back')} variant="secondary" onPress={goBack} />

@@ -132,7 +132,7 @@ export function PreviewNotice({
   if (!notice) return null;
   return (
     <View className="mb-1.5 mt-1">
-      <Banner onDismiss={() => setDismissedTexts([...dismissedTexts, notice.text])} {...notice} />
+      <Banner isPinned onDismiss={() => setDismissedTexts([...dismissedTexts, notice.text])} {...notice} />
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { TONES, type Tone } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, PINNED_FONT_SCALE, Text } from './Text';
 
 interface BannerProps {
   text: string;
@@ -16,6 +16,8 @@ interface BannerProps {
   icon?: IconName;
   /** Has screen readers speak the text when it appears. On by default for the `danger` tone. */
   isAnnounced?: boolean;
+  /** For a banner outside the scrolling content, which must leave that content room with large text. */
+  isPinned?: boolean;
   action?: { label: string; onPress(): void };
   onDismiss?(): void;
 }
@@ -26,12 +28,14 @@ export function Banner({
   tone = 'info',
   icon = 'information-circle',
   isAnnounced = tone === 'danger',
+  isPinned,
   action,
   onDismiss,
 }: BannerProps): ReactNode {
   const { t } = useLocalization();
   const isLargeText = useIsLargeText();
   const { className, color } = TONES[tone];
+  const maxFontScale = isPinned ? PINNED_FONT_SCALE : MAX_FONT_SCALE;
   useAnnouncement(isAnnounced ? text : undefined);
   return (
     <View
@@ -44,7 +48,7 @@ export function Banner({
         </View>
       )}
       <View className={`flex-1 items-start pt-3.5 ${action && !isLargeText ? '' : 'pb-3.5'}`}>
-        <Text size="detail" color={color}>
+        <Text size="detail" color={color} maxFontSizeMultiplier={maxFontScale}>
           {text}
         </Text>
         {action && (
@@ -53,7 +57,7 @@ export function Banner({
             onPress={action.onPress}
             className={`min-h-12 min-w-12 justify-center active:opacity-60 ${isLargeText ? 'mt-1' : '-mt-1.5'}`}
           >
-            <Text size="detail" weight="bold" color={color} className="underline">
+            <Text size="detail" weight="bold" color={color} maxFontSizeMultiplier={maxFontScale} className="underline">
               {action.label}
             </Text>
           </Pressable>

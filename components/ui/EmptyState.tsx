@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 
 import { Icon, type IconName } from './Icon';
@@ -30,9 +31,11 @@ function Picture({ icon, isSmall }: { icon?: IconName; isSmall: boolean }): Reac
 /** A centred picture and message for empty, missing and failed content. `children` are its buttons. */
 export function EmptyState({ title, body, icon, isInList, children }: EmptyStateProps): ReactNode {
   const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
+  const isPictureHidden = isShortScreen && (isInList || isLargeText);
   return (
     <View className={`grow items-center justify-center ${isShortScreen ? 'px-2 py-3' : 'px-6 py-8'}`}>
-      {!(isInList && isShortScreen) && <Picture icon={icon} isSmall={isShortScreen} />}
+      {!isPictureHidden && <Picture icon={icon} isSmall={isShortScreen} />}
       <View className={`gap-1 ${isShortScreen ? 'mt-3' : 'mt-5'}`}>
         {title ? (
           <Text role="heading" size="title" weight="bold" className="text-center">

@@ -54,7 +54,7 @@ export function Header({ title, exit = 'back', action, onExit = goBack }: Header
 /** The large title of a tab, with a badge or a chip at its end. */
 export function TabHeader({ title, accessory }: { title: string; accessory?: ReactNode }): ReactNode {
   return (
-    <View className="min-h-16 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-4 py-2">
+    <View className="min-h-16 flex-row flex-wrap content-center items-center justify-between gap-x-3 gap-y-1 px-4 py-2">
       <Text role="heading" size="display" weight="bold" maxFontSizeMultiplier={PINNED_FONT_SCALE}>
         {title}
       </Text>

@@ -18,7 +18,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       onPress={() => onChange(!isOn)}
       trailing={
         <View
-          className={`h-[30px] w-[50px] justify-center rounded-full px-[3px] ${isOn ? 'items-end bg-primary' : 'items-start bg-text-muted/40'}`}
+          className={`ml-auto h-[30px] w-[50px] justify-center rounded-full px-[3px] ${isOn ? 'items-end bg-primary' : 'items-start bg-text-muted/40'}`}
         >
           <View className={`h-6 w-6 rounded-full ${isOn ? 'bg-on-primary' : 'bg-white'}`} />
         </View>

@@ -100,7 +100,7 @@ export function TextField({
               setIsFocused(false);
               onBlur?.(event);
             }}
-            className="max-h-40 min-h-[22px] min-w-0 flex-1 p-0 font-inter text-[16px] text-text outline-none placeholder:text-text-muted"
+            className={`min-h-[22px] min-w-0 flex-1 p-0 font-inter text-[16px] text-text outline-none placeholder:text-text-muted ${isLargeText ? 'max-h-64' : 'max-h-40'}`}
             {...inputProps}
           />
           {suffix && !isLabelResting ? (
