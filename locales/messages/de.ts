@@ -668,8 +668,8 @@ export const de: Catalog = {
     search: 'Kunden suchen',
     fromContacts: 'Aus Kontakten',
     newClient: 'Neuer Kunde',
-    editClient: 'Kunde bearbeiten',
-    save: 'Kunde speichern',
+    editClient: 'Kunden bearbeiten',
+    save: 'Kunden speichern',
     saved: 'Kunde gespeichert.',
     jobCount: { one: '%{count} Auftrag', other: '%{count} Aufträge' },
     dueBadge: '%{amount} offen',
@@ -698,7 +698,7 @@ export const de: Catalog = {
       openSettings: 'Einstellungen öffnen',
     },
     delete: {
-      action: 'Kunde löschen',
+      action: 'Kunden löschen',
       title: '%{name} löschen?',
       body: 'Der Kunde wird aus Ihrer Liste entfernt. Das lässt sich nicht rückgängig machen.',
       bodyWithJobs: {

@@ -246,7 +246,7 @@ export const ja: Catalog = {
       confirm: '完全に削除',
     },
     deleted: {
-      title: 'このアカウントは削除されました',
+      title: 'アカウントは削除済みです',
       body: '別の端末から削除されました。続けるには、この端末の案件をバックアップしてから消去してください。',
       erase: '消去してログアウト',
       confirmTitle: 'Siteslipのデータを消去しますか？',
@@ -470,7 +470,7 @@ export const ja: Catalog = {
     terms: { title: '支払条件', days: '支払期限（日数）', hint: '発行日から0〜%{max}日の範囲で設定できます。' },
     notices: {
       void: '案件を再開したため、この請求書は無効です。',
-      paid: '%{date}に入金済みです。',
+      paid: '%{date}に入金済み',
       earlierRevision: 'これは見積書の旧版です。',
       showCurrent: '最新版を表示',
       noItems: '見積書を共有するには、明細を1件以上追加してください。',
@@ -754,7 +754,7 @@ export const ja: Catalog = {
     shareFailed: 'ファイルを共有できませんでした。もう一度お試しください。',
     restore: {
       action: 'バックアップから復元',
-      hint: 'Siteslipのバックアップファイルを選択',
+      hint: 'バックアップファイルを選択',
       checking: 'バックアップを確認中',
       pickerFailed: 'ファイルを開けませんでした。この端末にダウンロードしてから、もう一度お試しください。',
       reviewTitle: 'このバックアップを復元しますか？',
