@@ -125,6 +125,6 @@ test('random job actions with failing writes keep numbers, invoices, statuses an
   }
 
   const sequences = fc.array(stepArbitrary, { minLength: 40, maxLength: 60 });
-  await fc.assert(fc.asyncProperty(sequences, runSequence), { seed: 20270305, numRuns: 12 });
+  await fc.assert(fc.asyncProperty(sequences, runSequence), { seed: 20270305, numRuns: 20 });
   expect(succeededActions).toEqual(new Set(Object.keys(JOB_ACTIONS)));
 });

@@ -108,7 +108,7 @@ test('a backup restored into an empty app gives the same jobs, documents, images
     await restoreText(target, await backUpPhone(source));
     expect(await readState(target)).toEqual(await readState(source));
   });
-  await fc.assert(property, { seed: 20270307, numRuns: 10, endOnFailure: true });
+  await fc.assert(property, { seed: 20270307, numRuns: 25, endOnFailure: true });
   expect(succeededActions).toEqual(new Set(Object.keys(ACTIONS)));
 });
 
@@ -141,7 +141,7 @@ test('restoring into diverged data loses no invoice or its job, repeats no numbe
     expect(listJobInvoices(source)).toEqual(expect.arrayContaining(paidInvoices));
     await expect(backUpPhone(source)).resolves.toContain('siteslip-backup');
   });
-  await fc.assert(property, { seed: 20270308, numRuns: 8, endOnFailure: true });
+  await fc.assert(property, { seed: 20270308, numRuns: 20, endOnFailure: true });
   for (const countName of ['keptJobCount', 'sharedNumberCount', 'updatedInvoiceCount']) {
     expect(summaries.some((summary) => summary[countName] > 0)).toBe(true);
   }
